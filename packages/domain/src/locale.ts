@@ -1,0 +1,9 @@
+export const LOCALES = ['nl', 'en'] as const;
+
+export type Locale = (typeof LOCALES)[number];
+
+/** Returns the first supported language in `languageTags` (BCP 47, most preferred first), or Dutch. */
+export function selectLocale(languageTags: readonly string[]): Locale {
+  const languages = languageTags.map((tag) => tag.toLowerCase().split('-')[0]);
+  return languages.find((language) => language === 'nl' || language === 'en') ?? 'nl';
+}
