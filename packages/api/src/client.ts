@@ -1,0 +1,76 @@
+import { createFetch, FetchError } from 'ofetch';
+// A type-only import keeps arktype out of the booking page's first load.
+import type { RouteKey, RouteRequest, RouteResponse } from './contract';
+import { ApiError, NetworkError, type ErrorResponse } from './errors';
+import { parseRouteKey } from './route-definition';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 2;
+const FIRST_RETRY_DELAY_MS = 250;
+// ofetch treats a network error as status 500.
+const RETRY_STATUS_CODES = [408, 500, 502, 504];
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  fetch: typeof fetch;
+  createIdempotencyKey: () => string;
+}
+
+export interface RequestOptions {
+  accessToken?: string;
+  /** Set it to repeat a write across calls. By default each call gets a new key, which its retries share. */
+  idempotencyKey?: string;
+}
+
+export interface ApiClient {
+  request<Key extends RouteKey>(
+    routeKey: Key,
+    request: RouteRequest<Key> & RequestOptions,
+  ): Promise<RouteResponse<Key>>;
+}
+
+interface UntypedRequest extends RequestOptions {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: Record<string, unknown>;
+}
+
+/** Creates a client whose requests reject with `ApiError` or `NetworkError`. */
+export function createApiClient({ baseUrl, fetch, createIdempotencyKey }: ApiClientOptions): ApiClient {
+  const fetchJson = createFetch({ fetch }).create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    retry: RETRY_COUNT,
+    retryStatusCodes: RETRY_STATUS_CODES,
+    retryDelay: ({ options }) => FIRST_RETRY_DELAY_MS * 2 ** (RETRY_COUNT - Number(options.retry)),
+    // ofetch passes an attempt's abort signal on to its retry, which would then have no timeout of its own.
+    onRequest: ({ options }) => {
+      options.signal = undefined;
+    },
+  });
+
+  return {
+    async request<Key extends RouteKey>(routeKey: Key, request: RouteRequest<Key> & RequestOptions) {
+      const { params = {}, query, body, accessToken, idempotencyKey } = request as UntypedRequest;
+      const { method, path } = parseRouteKey(routeKey);
+      const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+
+      const headers: Record<string, string> = {};
+      if (accessToken) headers.authorization = `Bearer ${accessToken}`;
+      if (method !== 'GET') headers['idempotency-key'] = idempotencyKey ?? createIdempotencyKey();
+
+      try {
+        return await fetchJson<RouteResponse<Key>>(url, { method, headers, query, body });
+      } catch (error) {
+        throw toClientError(routeKey, error);
+      }
+    },
+  };
+}
+
+function toClientError(routeKey: RouteKey, cause: unknown): ApiError | NetworkError {
+  const response = cause instanceof FetchError ? (cause.data as Partial<ErrorResponse> | undefined) : undefined;
+  return response?.error?.code
+    ? new ApiError(response.error.code, response.error.message, response.error.fields)
+    : new NetworkError(`${routeKey} received no response from the API`, { cause });
+}

@@ -1,0 +1,38 @@
+import { appointmentRoutes } from './routes/appointments';
+import { authRoutes } from './routes/auth';
+import { bookingRoutes } from './routes/bookings';
+import { businessRoutes } from './routes/business';
+import { calendarRoutes } from './routes/calendar';
+import { healthRoutes } from './routes/health';
+import { publicBusinessRoutes } from './routes/public-business';
+import { serviceRoutes } from './routes/services';
+import { userRoutes } from './routes/users';
+
+export const contract = {
+  ...appointmentRoutes,
+  ...authRoutes,
+  ...bookingRoutes,
+  ...businessRoutes,
+  ...calendarRoutes,
+  ...healthRoutes,
+  ...publicBusinessRoutes,
+  ...serviceRoutes,
+  ...userRoutes,
+};
+
+export type Contract = typeof contract;
+export type RouteKey = keyof Contract;
+
+type RequestPart<Key extends RouteKey> = keyof Contract[Key] & ('params' | 'query' | 'body');
+type InputOf<Schema> = Schema extends { inferIn: infer Input } ? Input : never;
+type OutputOf<Schema> = Schema extends { infer: infer Output } ? Output : never;
+
+/** A request as the client sends it. */
+export type RouteRequest<Key extends RouteKey> = { [Part in RequestPart<Key>]: InputOf<Contract[Key][Part]> };
+
+/** A request after validation, as its handler receives it. */
+export type ParsedRouteRequest<Key extends RouteKey> = { [Part in RequestPart<Key>]: OutputOf<Contract[Key][Part]> };
+
+export type RouteResponse<Key extends RouteKey> = Contract[Key] extends { response: infer Schema }
+  ? OutputOf<Schema>
+  : unknown;

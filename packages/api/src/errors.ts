@@ -1,0 +1,62 @@
+export const STATUS_BY_ERROR_CODE = {
+  validation_failed: 400,
+  invalid_code: 400,
+  unauthenticated: 401,
+  business_required: 403,
+  booking_unavailable: 403,
+  not_found: 404,
+  business_exists: 409,
+  slug_taken: 409,
+  slot_taken: 409,
+  service_not_bookable: 409,
+  invalid_transition: 409,
+  appointment_not_started: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  too_many_bookings: 429,
+  internal_error: 500,
+  provider_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+/** Technical messages by field path, such as `openingHours.0.start`. */
+export type FieldMessages = Record<string, string>;
+
+export interface ErrorResponse {
+  error: { code: ErrorCode; message: string; fields?: FieldMessages };
+}
+
+/** The server throws this to send an error response, and the client throws it on receiving one. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly fields: FieldMessages | undefined;
+
+  constructor(code: ErrorCode, message: string, fields?: FieldMessages) {
+    super(message);
+    this.code = code;
+    this.status = STATUS_BY_ERROR_CODE[code];
+    this.fields = fields;
+  }
+}
+
+/** No response from the API arrived. A write may or may not have been applied. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}
+
+export function createValidationError(fields: FieldMessages): ApiError {
+  const messages = Object.entries(fields).map(([path, message]) => `${path} ${message}`);
+  return new ApiError('validation_failed', messages.join('; '), fields);
+}
+
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('not_found', `${resourceName} ${id} does not exist`);
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

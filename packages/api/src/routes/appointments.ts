@@ -1,0 +1,75 @@
+import { APPOINTMENT_STATUSES, CANCELLATION_REASONS } from '@salon/domain/appointment-status';
+import { type } from 'arktype';
+import type { RouteDefinitions } from '../route-definition';
+import { idParamsSchema, idSchema } from '../schemas/id';
+import { notesSchema } from '../schemas/text';
+import { dateTimeSchema } from '../schemas/time';
+import { serviceIdsSchema, serviceSchema } from './services';
+
+/** A service as it was when the appointment was booked. */
+export const serviceLineSchema = serviceSchema
+  .pick(
+    'name',
+    'durationMin',
+    'priceCents',
+    'isFromPrice',
+    'processingOffsetMinutes',
+    'processingDurationMinutes',
+    'bufferMinutes',
+  )
+  .merge({ serviceId: 'string' });
+
+export const appointmentSchema = type({
+  id: 'string',
+  staffId: 'string',
+  /** `null` for a walk-in and after the client was deleted. */
+  clientId: 'string | null',
+  clientName: 'string | null',
+  /** The unverified details that were entered with an online booking. */
+  contactName: 'string | null',
+  contactPhone: 'string | null',
+  contactEmail: 'string | null',
+  attendeeName: 'string | null',
+  /** The booking matched the client by phone but has another e-mail address, and the owner has yet to choose. */
+  hasEmailConflict: 'boolean',
+  services: serviceLineSchema.array(),
+  start: 'string',
+  end: 'string',
+  priceCents: 'number',
+  depositCents: 'number',
+  status: type.enumerated(...APPOINTMENT_STATUSES),
+  source: "'online' | 'manual'",
+  cancellationDeadline: 'string',
+  cancellationReason: type.enumerated(...CANCELLATION_REASONS, null),
+  notes: 'string',
+});
+
+const newAppointmentSchema = type({
+  serviceIds: serviceIdsSchema,
+  start: dateTimeSchema,
+  'clientId?': idSchema.or('null'),
+  'staffId?': idSchema,
+  'notes?': notesSchema,
+});
+
+const moveRequestSchema = type({ start: dateTimeSchema, 'staffId?': idSchema });
+
+export type ServiceLine = typeof serviceLineSchema.infer;
+export type Appointment = typeof appointmentSchema.infer;
+export type NewAppointment = typeof newAppointmentSchema.infer;
+export type MoveRequest = typeof moveRequestSchema.infer;
+
+const appointmentRoute = { access: 'owner', params: idParamsSchema, response: appointmentSchema } as const;
+
+export const appointmentRoutes = {
+  'POST /api/appointments': { access: 'owner', body: newAppointmentSchema, response: appointmentSchema },
+  'GET /api/appointments/:id': appointmentRoute,
+  'POST /api/appointments/:id/move': { ...appointmentRoute, body: moveRequestSchema },
+  'POST /api/appointments/:id/cancel': {
+    ...appointmentRoute,
+    body: type({ reason: "'by_salon' | 'by_client' = 'by_salon'" }),
+  },
+  'POST /api/appointments/:id/complete': appointmentRoute,
+  'POST /api/appointments/:id/no-show': appointmentRoute,
+  'POST /api/appointments/:id/reopen': appointmentRoute,
+} satisfies RouteDefinitions;

@@ -1,0 +1,66 @@
+import { type } from 'arktype';
+import type { RouteDefinitions } from '../route-definition';
+import { timeRangeSchema } from '../schemas/hours';
+import { idSchema } from '../schemas/id';
+import { createTextSchema } from '../schemas/text';
+import { limitDateRange, localDateSchema } from '../schemas/time';
+import { businessSchema } from './business';
+import { serviceIdsSchema, serviceSchema } from './services';
+
+/** Accepts any host label, so that a malformed slug gives 404 like an unknown one. */
+export const slugParamsSchema = type({ slug: createTextSchema(1, 63).pipe((slug) => slug.toLowerCase()) });
+
+const publicServiceSchema = serviceSchema
+  .pick('id', 'name', 'category', 'description', 'durationMin', 'priceCents', 'isFromPrice', 'depositCents')
+  .merge({ bookableOnline: 'boolean' });
+
+const publicBusinessSchema = businessSchema
+  .pick(
+    'name',
+    'slug',
+    'addressText',
+    'phone',
+    'description',
+    'contactEmail',
+    'kvkNumber',
+    'openingHours',
+    'bookingPageUrl',
+    'payoutReady',
+    'cancelCutoffHours',
+  )
+  .merge({
+    /** `phone` in display notation, which saves the booking page from loading phone number metadata. */
+    formattedPhone: 'string',
+    today: 'string',
+    lastBookableDate: 'string',
+    dateHours: type({ date: 'string', hours: timeRangeSchema.array() }).array(),
+    services: publicServiceSchema.array(),
+    /** `serviceIds` is `null` for a staff member who performs every service. */
+    staff: type({ id: 'string', name: 'string', serviceIds: 'string[] | null' }).array(),
+  });
+
+const availabilityQuerySchema = type({
+  serviceIds: type('string')
+    .pipe((text) => text.split(','))
+    .pipe(serviceIdsSchema),
+  from: localDateSchema,
+  to: localDateSchema,
+  'staffId?': idSchema,
+}).narrow(limitDateRange(62));
+
+export const availabilitySchema = type({ days: type({ date: 'string', slots: 'string[]' }).array() });
+
+export type PublicService = typeof publicServiceSchema.infer;
+export type PublicBusiness = typeof publicBusinessSchema.infer;
+export type AvailabilityQuery = typeof availabilityQuerySchema.infer;
+export type Availability = typeof availabilitySchema.infer;
+
+export const publicBusinessRoutes = {
+  'GET /api/public/businesses/:slug': { access: 'public', params: slugParamsSchema, response: publicBusinessSchema },
+  'GET /api/public/businesses/:slug/availability': {
+    access: 'public',
+    params: slugParamsSchema,
+    query: availabilityQuerySchema,
+    response: availabilitySchema,
+  },
+} satisfies RouteDefinitions;
