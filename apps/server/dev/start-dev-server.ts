@@ -1,0 +1,67 @@
+import fastifyCors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { createSmtpEmailSender } from '../src/adapters/smtp-email-sender';
+import type { ServerConfig } from '../src/config';
+import { createServer } from '../src/create-server';
+import { connectPool } from '../src/database/connection';
+import { registerDevConsole } from './console/register-dev-console';
+import type { DevContext } from './dev-context';
+import { AdjustableClock } from './fakes/adjustable-clock';
+import { SmtpInbox } from './fakes/smtp-inbox';
+
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  logger: Logger;
+  configOverrides?: Partial<ServerConfig>;
+}
+
+export interface DevServer {
+  url: string;
+  app: FastifyInstance;
+  context: DevContext;
+  close: () => Promise<void>;
+}
+
+/** Starts the real server with stand-ins for its providers. Development, tests and benchmarks share this. */
+export async function startDevServer({
+  databaseUrl,
+  host,
+  port,
+  logger,
+  configOverrides,
+}: DevServerOptions): Promise<DevServer> {
+  const url = `http://localhost:${port}`;
+  const config: ServerConfig = {
+    publicUrl: url,
+    secretKey: 'development-key-that-protects-no-real-data',
+    maxDailyBookingsPerIp: 1_000_000,
+    ...configOverrides,
+  };
+  const pool = await connectPool(databaseUrl, logger);
+  const clock = new AdjustableClock();
+  const inbox = new SmtpInbox();
+  const emailSender = createSmtpEmailSender({ smtpUrl: await inbox.listen(), senderAddress: 'noreply@example.com' });
+
+  const { app, context: serverContext } = await createServer({ config, pool, logger, clock, emailSender });
+  const context: DevContext = { ...serverContext, clock, inbox };
+
+  // The browser preview of the phone app has its own port. Production serves no other origin.
+  await app.register(fastifyCors, {
+    origin: PREVIEW_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await registerDevConsole(app, context);
+  await app.listen({ host, port });
+
+  async function close(): Promise<void> {
+    await app.close();
+    emailSender.close();
+    await Promise.all([inbox.close(), pool.end()]);
+  }
+  return { url, app, context, close };
+}

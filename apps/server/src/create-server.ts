@@ -1,0 +1,52 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { ApiError } from '@salon/api/errors';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { registerChangeEventsRoute } from './change-events/websocket-route';
+import type { ServerContext, ServerDependencies } from './context';
+import { createDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { sendErrorResponse } from './http/error-handler';
+import { createOpenApiDocument } from './http/openapi';
+import { Router } from './http/router';
+import { migrateJobQueue } from './jobs/worker';
+import { registerRoutes } from './register-routes';
+
+const MAX_JSON_BODY_BYTES = 100_000;
+const MAX_WEBSOCKET_MESSAGE_BYTES = 4096;
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+/** Migrates the database and builds the HTTP application. The entry point starts listening and starts the worker. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const context: ServerContext = { ...dependencies, database: createDatabase(dependencies.pool) };
+  await migrateDatabase(context.database);
+  await migrateJobQueue(context);
+
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    // Fastify logs the URL, which can contain a token. The hook below logs the route pattern instead.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: sendErrorResponse,
+  });
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
+    done();
+  });
+  app.setErrorHandler(sendErrorResponse);
+  app.setNotFoundHandler(({ method }) => {
+    throw new ApiError('not_found', `No ${method} route matches the URL`);
+  });
+  await app.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+
+  registerRoutes(new Router(app, context), context);
+  registerChangeEventsRoute(app, context);
+  let openApiDocument: object | undefined;
+  app.get('/api/openapi.json', () => (openApiDocument ??= createOpenApiDocument()));
+
+  return { app, context };
+}

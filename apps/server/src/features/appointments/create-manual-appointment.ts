@@ -1,0 +1,51 @@
+import { createValidationError } from '@salon/api/errors';
+import type { NewAppointment } from '@salon/api/routes/appointments';
+import { performsServices } from '@salon/domain/staff-services';
+import type { BusinessWriteContext } from '../../context';
+import { getClientRow } from '../clients/get-client-row';
+import { listServices } from '../services/list-services';
+import { selectAppointmentServices } from '../services/select-appointment-services';
+import { getStaffRow, listStaffRows, type StaffRow } from '../staff/list-staff-rows';
+import { insertAppointment } from './insert-appointment';
+import { createOverlapError, hasOverlappingAppointment } from './overlap';
+import { calculateTimeColumns } from './time-columns';
+
+/** Books for the owner, who may choose any time that does not overlap another appointment. Returns the id. */
+export async function createManualAppointment(
+  context: BusinessWriteContext,
+  newAppointment: NewAppointment,
+): Promise<string> {
+  const { serviceIds, start, clientId, notes } = newAppointment;
+  const services = selectAppointmentServices(await listServices(context.transaction, context.business.id), serviceIds);
+  const client = clientId ? await getClientRow(context, clientId) : null;
+  const timeColumns = calculateTimeColumns(services, start);
+
+  for (const { id: staffId } of await listCandidateStaff(context, newAppointment)) {
+    if (await hasOverlappingAppointment(context, { staffId, ...timeColumns })) continue;
+
+    return insertAppointment(context, {
+      services,
+      start,
+      staffId,
+      clientId: client?.id,
+      notes,
+      status: 'confirmed',
+      source: 'manual',
+    });
+  }
+  throw createOverlapError(start);
+}
+
+async function listCandidateStaff(
+  { transaction, business }: BusinessWriteContext,
+  { staffId, serviceIds }: NewAppointment,
+): Promise<StaffRow[]> {
+  if (staffId) return [await getStaffRow(transaction, business.id, staffId)];
+
+  const staff = await listStaffRows(transaction, business.id);
+  const candidates = staff.filter((staffMember) => performsServices(staffMember, serviceIds));
+  if (candidates.length === 0) {
+    throw createValidationError({ staffId: 'is required, because no staff member performs all of serviceIds' });
+  }
+  return candidates;
+}

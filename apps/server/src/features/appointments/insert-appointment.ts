@@ -1,0 +1,52 @@
+import type { Service } from '@salon/api/routes/services';
+import { calculateCancellationDeadline } from '@salon/domain/cancellation';
+import { sumBy } from '@salon/domain/sum-by';
+import type { Insertable } from 'kysely';
+import type { BusinessWriteContext } from '../../context';
+import type { Appointments } from '../../database/tables';
+import { createRandomToken } from '../../secrets';
+import { toServiceLine } from '../services/service-lines';
+import { publishAppointmentChange } from './publish-appointment-change';
+import { calculateTimeColumns } from './time-columns';
+
+type AppointmentColumns = Insertable<Appointments>;
+
+type AppointmentInput = { services: Service[]; start: Date } & Pick<
+  AppointmentColumns,
+  'staffId' | 'status' | 'source'
+> &
+  Partial<AppointmentColumns>;
+
+/** Stores an appointment whose time the caller has checked, and returns its id. */
+export async function insertAppointment(
+  context: BusinessWriteContext,
+  { services, start, ...columns }: AppointmentInput,
+): Promise<string> {
+  const { transaction, business, now } = context;
+
+  const appointment = await transaction
+    .insertInto('appointments')
+    .values({
+      ...columns,
+      ...calculateTimeColumns(services, start),
+      businessId: business.id,
+      priceCents: sumBy(services, (service) => service.priceCents),
+      managementToken: createRandomToken(),
+      cancelCutoffHours: business.cancelCutoffHours,
+      cancellationDeadline: calculateCancellationDeadline(start, business.cancelCutoffHours),
+      createdAt: now,
+      updatedAt: now,
+    })
+    .returning(['id', 'clientId'])
+    .executeTakeFirstOrThrow();
+
+  const serviceLines = services.map((service, lineIndex) => ({
+    ...toServiceLine(service),
+    appointmentId: appointment.id,
+    lineIndex,
+  }));
+  await transaction.insertInto('appointmentServices').values(serviceLines).execute();
+
+  await publishAppointmentChange(context, appointment);
+  return appointment.id;
+}

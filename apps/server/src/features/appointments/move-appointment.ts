@@ -1,0 +1,32 @@
+import type { MoveRequest } from '@salon/api/routes/appointments';
+import { calculateDeadlineAfterOwnerMove } from '@salon/domain/cancellation';
+import type { BusinessWriteContext } from '../../context';
+import { getStaffRow } from '../staff/list-staff-rows';
+import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
+import { assertNoOverlap } from './overlap';
+import { calculateTimeColumns } from './time-columns';
+
+/** Moves an appointment for the owner, to another time, another staff member or both. */
+export async function moveAppointment(
+  context: BusinessWriteContext,
+  appointmentId: string,
+  move: MoveRequest,
+): Promise<void> {
+  const { transaction, business, now } = context;
+  const appointment = await getAppointmentRow(context, appointmentId);
+  assertActionAllowed('move', appointment);
+
+  const staffId = move.staffId ? (await getStaffRow(transaction, business.id, move.staffId)).id : appointment.staffId;
+  const timeColumns = calculateTimeColumns(appointment.services, move.start);
+  await assertNoOverlap(context, { id: appointmentId, staffId, ...timeColumns });
+
+  const isSameTime = move.start.getTime() === appointment.startAt.getTime();
+  if (isSameTime) return updateAppointmentRow(context, appointment, { staffId });
+
+  await updateAppointmentRow(context, appointment, {
+    ...timeColumns,
+    staffId,
+    cancellationDeadline: calculateDeadlineAfterOwnerMove(move.start, appointment.cancelCutoffHours, now),
+    reminderSent: false,
+  });
+}

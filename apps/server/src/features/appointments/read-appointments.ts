@@ -1,0 +1,63 @@
+import { createNotFoundError } from '@salon/api/errors';
+import type { Appointment } from '@salon/api/routes/appointments';
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { DB } from '../../database/tables';
+import { serviceLinesJson } from '../services/service-lines';
+
+export type AppointmentFilter = (expression: ExpressionBuilder<DB, 'appointments'>) => Expression<SqlBool>;
+
+/** Lists the appointments of a business that match `filter`, as the owner sees them, earliest first. */
+export async function listAppointments(
+  database: Database,
+  businessId: string,
+  filter: AppointmentFilter,
+): Promise<Appointment[]> {
+  const rows = await database
+    .selectFrom('appointments')
+    .select((expression) => [
+      'id',
+      'staffId',
+      'clientId',
+      'contactName',
+      'contactPhone',
+      'contactEmail',
+      'attendeeName',
+      'hasEmailConflict',
+      'startAt as start',
+      'endAt as end',
+      'priceCents',
+      'depositCents',
+      'status',
+      'source',
+      'cancellationDeadline',
+      'cancellationReason',
+      'notes',
+      expression.selectFrom('clients').select('name').whereRef('clients.id', '=', 'clientId').as('clientName'),
+      serviceLinesJson.as('services'),
+    ])
+    .where('businessId', '=', businessId)
+    .where(filter)
+    .orderBy('startAt')
+    .execute();
+
+  return rows.map((row) => ({
+    ...row,
+    start: toDateTimeString(row.start),
+    end: toDateTimeString(row.end),
+    cancellationDeadline: toDateTimeString(row.cancellationDeadline),
+  }));
+}
+
+export async function getAppointment(
+  database: Database,
+  businessId: string,
+  appointmentId: string,
+): Promise<Appointment> {
+  const [appointment] = await listAppointments(database, businessId, (expression) =>
+    expression('id', '=', appointmentId),
+  );
+  if (!appointment) throw createNotFoundError('Appointment', appointmentId);
+  return appointment;
+}

@@ -1,0 +1,19 @@
+import type { BusinessWriteContext } from '../../context';
+import { adjustLoyaltyCounts } from '../loyalty/adjust-loyalty-counts';
+import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
+import { assertNoOverlap } from './overlap';
+
+/** Undoes a completion or a no-show. */
+export async function reopenAppointment(context: BusinessWriteContext, appointmentId: string): Promise<void> {
+  const appointment = await getAppointmentRow(context, appointmentId);
+  assertActionAllowed('reopen', appointment);
+
+  const { status, clientId, stampGranted } = appointment;
+  // A no-show releases its slot, so another appointment may have taken it.
+  if (status === 'no_show') await assertNoOverlap(context, appointment);
+  if (status === 'completed' && clientId) {
+    await adjustLoyaltyCounts(context, clientId, { visitDelta: -1, stampDelta: stampGranted ? -1 : 0 });
+  }
+
+  await updateAppointmentRow(context, appointment, { status: 'confirmed', stampGranted: false });
+}

@@ -1,0 +1,116 @@
+import {
+  contract,
+  type Contract,
+  type ParsedRouteRequest,
+  type RouteKey,
+  type RouteResponse,
+} from '@salon/api/contract';
+import { parseRouteKey, type RouteDefinition } from '@salon/api/route-definition';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import {
+  runBusinessTransaction,
+  runTransaction,
+  type BusinessWriteContext,
+  type ServerContext,
+  type WriteContext,
+} from '../context';
+import { authenticateOwner, authenticateUser, type OwnerCaller, type UserCaller } from './authentication';
+import { executeOnce } from './idempotency';
+import { parseInput } from './validation';
+
+interface TypesByAccess {
+  public: { caller: undefined; writeContext: WriteContext };
+  user: { caller: UserCaller; writeContext: WriteContext };
+  owner: { caller: OwnerCaller; writeContext: BusinessWriteContext };
+}
+
+type AccessTypes<Key extends RouteKey> = TypesByAccess[Contract[Key]['access']];
+
+type RouteInput<Key extends RouteKey> = ParsedRouteRequest<Key> & {
+  caller: AccessTypes<Key>['caller'];
+  request: FastifyRequest;
+};
+
+type RouteHandler<Key extends RouteKey> = (input: RouteInput<Key>) => Promise<RouteResponse<Key>>;
+
+interface WriteHandlers<Key extends RouteKey, ResourceId> {
+  /** Runs in the transaction, and not on a replay. A write that creates a resource returns its id. */
+  execute: (context: AccessTypes<Key>['writeContext'], input: RouteInput<Key>) => Promise<ResourceId>;
+  /** Builds the response after the commit, also on a replay. */
+  respond?: (input: RouteInput<Key>, resourceId: ResourceId) => Promise<RouteResponse<Key>>;
+}
+
+/** Connects the routes of the contract to their handlers, with authentication and validation in both directions. */
+export class Router {
+  constructor(
+    private readonly app: FastifyInstance,
+    private readonly context: ServerContext,
+  ) {}
+
+  /** Adds a read, or an operation that manages its own transactions. */
+  addRoute<Key extends RouteKey>(routeKey: Key, handle: RouteHandler<NoInfer<Key>>): void {
+    const { method, path } = parseRouteKey(routeKey);
+    const definition: RouteDefinition = contract[routeKey];
+    const [paramsSchema, querySchema, bodySchema, responseSchema] = [
+      definition.params,
+      definition.query,
+      definition.body,
+      definition.response,
+    ].map((schema) => schema?.onDeepUndeclaredKey('delete'));
+
+    this.app.route({
+      method,
+      url: path,
+      handler: async (request, reply) => {
+        const input = {
+          request,
+          caller: await this.authenticateCaller(definition, request),
+          params: paramsSchema && parseInput(paramsSchema, request.params, 'params'),
+          query: querySchema && parseInput(querySchema, request.query, 'query'),
+          body: bodySchema && parseInput(bodySchema, request.body ?? {}, 'body'),
+        };
+        const response = await handle(input as RouteInput<Key>);
+
+        reply.header('cache-control', 'no-store');
+        return responseSchema ? responseSchema.assert(response) : reply.code(204).send();
+      },
+    });
+  }
+
+  /** Adds a write that commits together with its `Idempotency-Key`. An owner's write holds the business lock. */
+  addWriteRoute<Key extends RouteKey, ResourceId>(
+    routeKey: Key,
+    { execute, respond }: WriteHandlers<NoInfer<Key>, ResourceId>,
+  ): void {
+    const { access }: RouteDefinition = contract[routeKey];
+
+    this.addRoute(routeKey, async (input) => {
+      const caller: UserCaller | undefined = input.caller;
+      const executeWrite = (context: WriteContext): Promise<unknown> =>
+        executeOnce(context, {
+          request: input.request,
+          userId: caller?.userId,
+          execute: () => execute(context, input),
+        });
+
+      const resourceId =
+        access === 'owner' && caller?.businessId
+          ? await runBusinessTransaction(this.context, caller.businessId, executeWrite)
+          : await runTransaction(this.context, executeWrite);
+
+      return (await respond?.(input, resourceId as ResourceId)) as RouteResponse<Key>;
+    });
+  }
+
+  private async authenticateCaller(
+    { access }: RouteDefinition,
+    request: FastifyRequest,
+  ): Promise<UserCaller | undefined> {
+    if (access === 'public') return undefined;
+
+    const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    return access === 'owner'
+      ? authenticateOwner(this.context, accessToken)
+      : authenticateUser(this.context, accessToken);
+  }
+}

@@ -1,0 +1,14 @@
+import { createValidationError } from '@salon/api/errors';
+import { type, type Type } from 'arktype';
+
+/** Returns the parsed `value`, or throws a validation error that names each invalid field, or else `rootName`. */
+export function parseInput<Schema extends Type>(schema: Schema, value: unknown, rootName: string): Schema['infer'] {
+  const result = schema(value);
+  if (result instanceof type.errors) {
+    const entries = [...result].map(
+      ({ path, expected }) => [path.join('.') || rootName, `must be ${expected}`] as const,
+    );
+    throw createValidationError(Object.fromEntries(entries));
+  }
+  return result;
+}

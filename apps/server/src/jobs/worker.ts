@@ -1,0 +1,62 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import type { ServerContext } from '../context';
+import { lockKey } from '../database/locks';
+import type { Job, ScheduledJob } from './job';
+
+const WORKER_CONCURRENCY = 5;
+
+export interface JobRegistry {
+  queuedJobs: Job<unknown>[];
+  scheduledJobs: ScheduledJob[];
+}
+
+export async function migrateJobQueue(context: ServerContext): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    // graphile-worker fails when two processes create its schema at the same time.
+    await lockKey(transaction, 'migrate-job-queue');
+    await runMigrations({ pgPool: context.pool, logger: createWorkerLogger(context) });
+  });
+}
+
+export function startWorker(context: ServerContext, registry: JobRegistry): Promise<Runner> {
+  // A scheduled job needs no retry: its next run finds the same due rows.
+  const cronItems = registry.scheduledJobs.map(({ name, cronPattern }) => ({
+    task: name,
+    match: cronPattern,
+    options: { maxAttempts: 1 },
+  }));
+  return run({
+    ...createRunnerOptions(context, registry),
+    concurrency: WORKER_CONCURRENCY,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
+export function createRunnerOptions(context: ServerContext, { queuedJobs, scheduledJobs }: JobRegistry): RunnerOptions {
+  const taskList: TaskList = {};
+  for (const job of [...queuedJobs, ...scheduledJobs]) {
+    taskList[job.name] = (payload): Promise<void> => job.run(context, payload);
+  }
+
+  return {
+    pgPool: context.pool,
+    logger: createWorkerLogger(context),
+    taskList,
+    noHandleSignals: true,
+    // Without batching, a runner can stop before it has recorded the results of its jobs.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+}
+
+function createWorkerLogger({ logger }: ServerContext): Logger {
+  const pinoLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+  return new Logger((scope) => (level, message) => logger[pinoLevels[level]](scope, message));
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+process.loadEnvFile('../../.env.development');
+
+export default defineConfig({
+  test: {
+    globalSetup: 'test/support/create-template-database.ts',
+    // Each worker has a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 4,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
