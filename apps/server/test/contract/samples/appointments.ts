@@ -1,0 +1,31 @@
+import { createTestAppointment, createTestBooking, listAppointments } from '../../support/factories';
+import type { RouteSamples } from '../route-samples';
+
+async function createPastAppointmentRequest(business) {
+  const { id } = await createTestAppointment(business, { start: '2027-05-31T10:00' });
+  return { params: { id } };
+}
+
+export const samples: RouteSamples = {
+  'POST /api/appointments': async (business) => {
+    await createTestBooking(business);
+    const [{ clientId, staffId }] = await listAppointments(business);
+    return { body: { serviceIds: [business.service.id], start: '2027-06-08T14:00', clientId, staffId, notes: 'Kort' } };
+  },
+  'GET /api/appointments/:id': createPastAppointmentRequest,
+  'POST /api/appointments/:id/move': async (business) => {
+    const { id, staffId } = await createTestAppointment(business);
+    return { params: { id }, body: { start: '2027-06-08T14:00', staffId } };
+  },
+  'POST /api/appointments/:id/cancel': async (business) => {
+    const { id } = await createTestAppointment(business);
+    return { params: { id }, body: { reason: 'by_client' } };
+  },
+  'POST /api/appointments/:id/complete': createPastAppointmentRequest,
+  'POST /api/appointments/:id/no-show': createPastAppointmentRequest,
+  'POST /api/appointments/:id/reopen': async (business) => {
+    const request = await createPastAppointmentRequest(business);
+    await business.api.request('POST /api/appointments/:id/complete', request);
+    return request;
+  },
+};

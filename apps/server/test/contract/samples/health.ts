@@ -1,0 +1,5 @@
+import type { RouteSamples } from '../route-samples';
+
+export const samples: RouteSamples = {
+  'GET /api/health': () => ({}),
+};
