@@ -11,6 +11,12 @@ export const STATUS_BY_ERROR_CODE = {
   service_not_bookable: 409,
   invalid_transition: 409,
   appointment_not_started: 409,
+  id_taken: 409,
+  notes_conflict: 409,
+  notes_too_long: 409,
+  reward_not_ready: 409,
+  no_contact_details: 409,
+  last_staff_member: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,
@@ -55,6 +61,11 @@ export function createValidationError(fields: FieldMessages): ApiError {
 
 export function createNotFoundError(resourceName: string, id: string): ApiError {
   return new ApiError('not_found', `${resourceName} ${id} does not exist`);
+}
+
+/** For a record whose `id` came from the request. */
+export function createIdTakenError(resourceName: string, id: string | undefined): ApiError {
+  return new ApiError('id_taken', `${resourceName} id ${id} is already in use`, { id: 'is already in use' });
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
