@@ -100,7 +100,7 @@ function getStaffDay({ id, workingHours, busyIntervals, timeBlocks }: StaffSched
   };
 }
 
-function toIntervals(date: LocalDate, ranges: readonly TimeRange[]): Interval[] {
+export function toIntervals(date: LocalDate, ranges: readonly TimeRange[]): Interval[] {
   return mergeIntervals(
     ranges.map(({ start, end }) => ({ startMs: toEpochMs(date, start), endMs: toEpochMs(date, end) })),
   );
