@@ -1,22 +1,30 @@
+import { appointmentSeriesRoutes } from './routes/appointment-series';
 import { appointmentRoutes } from './routes/appointments';
 import { authRoutes } from './routes/auth';
 import { bookingRoutes } from './routes/bookings';
 import { businessRoutes } from './routes/business';
 import { calendarRoutes } from './routes/calendar';
+import { clientRoutes } from './routes/clients';
+import { dateHoursRoutes } from './routes/date-hours';
 import { healthRoutes } from './routes/health';
 import { publicBusinessRoutes } from './routes/public-business';
 import { serviceRoutes } from './routes/services';
+import { staffRoutes } from './routes/staff';
 import { userRoutes } from './routes/users';
 
 export const contract = {
   ...appointmentRoutes,
+  ...appointmentSeriesRoutes,
   ...authRoutes,
   ...bookingRoutes,
   ...businessRoutes,
   ...calendarRoutes,
+  ...clientRoutes,
+  ...dateHoursRoutes,
   ...healthRoutes,
   ...publicBusinessRoutes,
   ...serviceRoutes,
+  ...staffRoutes,
   ...userRoutes,
 };
 

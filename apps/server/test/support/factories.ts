@@ -103,6 +103,42 @@ export function createTestAppointment(business, overrides = {}) {
   });
 }
 
+/** Books as the owner: three times, every 4 weeks. */
+export function createTestSeries(business, overrides = {}) {
+  const body = { serviceIds: [business.service.id], start: '2027-06-08T10:00', intervalWeeks: 4, occurrenceCount: 3 };
+  return business.api.request('POST /api/appointment-series', { body: { ...body, ...overrides } });
+}
+
+export async function createTestClient(business, { stampCount = 0, ...overrides } = {}) {
+  const client = await business.api.request('POST /api/clients', {
+    body: { name: 'Sanne de Vries', phone: createUniquePhone(), email: createUniqueEmail(), ...overrides },
+  });
+  if (stampCount === 0) return client;
+
+  return business.api.request('POST /api/clients/:id/adjust-stamps', {
+    params: { id: client.id },
+    body: { stampDelta: stampCount },
+  });
+}
+
+export function getClient(business, clientId) {
+  return business.api.request('GET /api/clients/:id', { params: { id: clientId } });
+}
+
+export function createTestStaffMember(business, overrides = {}) {
+  return business.api.request('POST /api/staff', { body: { name: 'Noor', ...overrides } });
+}
+
+export function createTestTimeBlock(business, overrides = {}) {
+  return business.api.request('POST /api/time-blocks', {
+    body: { start: '2027-06-08T12:00', end: '2027-06-08T13:00', ...overrides },
+  });
+}
+
+export function setTestDateHours(business, date, hours) {
+  return business.api.request('POST /api/date-hours', { body: { date, hours } });
+}
+
 export async function listAppointments(business, date = '2027-06-08') {
   const { appointments } = await business.api.request('GET /api/calendar', { query: { from: date, to: date } });
   return appointments;

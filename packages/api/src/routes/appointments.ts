@@ -42,9 +42,15 @@ export const appointmentSchema = type({
   cancellationDeadline: 'string',
   cancellationReason: type.enumerated(...CANCELLATION_REASONS, null),
   notes: 'string',
+  /** Whether its completion earned a stamp, which an undo takes back. */
+  stampGranted: 'boolean',
+  /** Set for a recurring appointment. */
+  series: type({ id: 'string', intervalWeeks: 'number' }).or('null'),
 });
 
-const newAppointmentSchema = type({
+export const appointmentListSchema = type({ items: appointmentSchema.array() });
+
+export const newAppointmentSchema = type({
   serviceIds: serviceIdsSchema,
   start: dateTimeSchema,
   'clientId?': idSchema.or('null'),
@@ -52,18 +58,32 @@ const newAppointmentSchema = type({
   'notes?': notesSchema,
 });
 
+const appointmentChangesSchema = type({
+  notes: notesSchema,
+  /** The notes that the edit started from. If they have changed since, the response is `notes_conflict`. */
+  'previousNotes?': notesSchema,
+});
+
 const moveRequestSchema = type({ start: dateTimeSchema, 'staffId?': idSchema });
 
 export type ServiceLine = typeof serviceLineSchema.infer;
 export type Appointment = typeof appointmentSchema.infer;
 export type NewAppointment = typeof newAppointmentSchema.infer;
+export type AppointmentChanges = typeof appointmentChangesSchema.infer;
 export type MoveRequest = typeof moveRequestSchema.infer;
 
 const appointmentRoute = { access: 'owner', params: idParamsSchema, response: appointmentSchema } as const;
 
 export const appointmentRoutes = {
   'POST /api/appointments': { access: 'owner', body: newAppointmentSchema, response: appointmentSchema },
+  /** Completes those of `appointmentIds` that are still confirmed and have started, and returns all of them. */
+  'POST /api/appointments/complete': {
+    access: 'owner',
+    body: type({ appointmentIds: idSchema.array().atLeastLength(1).atMostLength(500) }),
+    response: appointmentListSchema,
+  },
   'GET /api/appointments/:id': appointmentRoute,
+  'PATCH /api/appointments/:id': { ...appointmentRoute, body: appointmentChangesSchema },
   'POST /api/appointments/:id/move': { ...appointmentRoute, body: moveRequestSchema },
   'POST /api/appointments/:id/cancel': {
     ...appointmentRoute,

@@ -2,7 +2,7 @@ import { findSlugError } from '@salon/domain/slug';
 import { type } from 'arktype';
 import type { RouteDefinitions } from '../route-definition';
 import { emailSchema, nameSchema, phoneSchema } from '../schemas/contact';
-import { weekdayHoursSchema, weeklyHoursSchema } from '../schemas/hours';
+import { timeRangeSchema, weekdayHoursSchema, weeklyHoursSchema } from '../schemas/hours';
 import { allowBlank, createTextSchema } from '../schemas/text';
 import { reportError } from '../schemas/validation-reason';
 
@@ -50,6 +50,8 @@ export const businessSchema = type({
   kvkNumber: 'string | null',
   timezone: 'string',
   openingHours: weekdayHoursSchema.array(),
+  /** Each entry replaces the weekday's hours on its date. No `hours` means closed. */
+  dateHours: type({ date: 'string', hours: timeRangeSchema.array() }).array(),
   published: 'boolean',
   bookingPageUrl: 'string',
   payoutReady: 'boolean',

@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 import type { RouteDefinitions } from '../route-definition';
-import { timeRangeSchema } from '../schemas/hours';
 import { idSchema } from '../schemas/id';
 import { createTextSchema } from '../schemas/text';
 import { limitDateRange, localDateSchema } from '../schemas/time';
@@ -24,6 +23,7 @@ const publicBusinessSchema = businessSchema
     'contactEmail',
     'kvkNumber',
     'openingHours',
+    'dateHours',
     'bookingPageUrl',
     'payoutReady',
     'cancelCutoffHours',
@@ -33,7 +33,6 @@ const publicBusinessSchema = businessSchema
     formattedPhone: 'string',
     today: 'string',
     lastBookableDate: 'string',
-    dateHours: type({ date: 'string', hours: timeRangeSchema.array() }).array(),
     services: publicServiceSchema.array(),
     /** `serviceIds` is `null` for a staff member who performs every service. */
     staff: type({ id: 'string', name: 'string', serviceIds: 'string[] | null' }).array(),

@@ -69,6 +69,8 @@ create table staff_members (
   id uuid primary key default gen_random_uuid(),
   business_id uuid not null references businesses on delete cascade,
   name text not null,
+  -- The default is the first of STAFF_COLORS.
+  color text not null default '#2f6fde',
   -- Null means every service.
   service_ids uuid[],
   -- [{ weekday, start, end }]; null means the opening hours.

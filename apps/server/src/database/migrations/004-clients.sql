@@ -16,3 +16,10 @@ create table clients (
 create index on clients (business_id, sequence_number);
 create index on clients (phone, business_id);
 create index on clients (email, business_id);
+
+create table reward_redemptions (
+  id uuid primary key default gen_random_uuid(),
+  client_id uuid not null references clients on delete cascade,
+  redeemed_at timestamptz not null
+);
+create index on reward_redemptions (client_id);

@@ -4,11 +4,21 @@ create type appointment_status as enum ('pending_payment', 'confirmed', 'complet
 create type appointment_source as enum ('online', 'manual');
 create type cancellation_reason as enum ('by_salon', 'by_client', 'hold_expired', 'checkout_failed');
 
+create table appointment_series (
+  id uuid primary key default gen_random_uuid(),
+  business_id uuid not null references businesses on delete cascade,
+  interval_weeks integer not null,
+  -- The dates (YYYY-MM-DD) that had a conflict when the series was created.
+  skipped_dates text[] not null,
+  unique (business_id, id)
+);
+
 create table appointments (
   id uuid primary key default gen_random_uuid(),
   business_id uuid not null references businesses on delete cascade,
   staff_id uuid not null,
   client_id uuid,
+  series_id uuid,
   start_at timestamptz not null,
   end_at timestamptz not null,
   -- When the staff member is occupied: without processing time, with buffers.
@@ -37,6 +47,7 @@ create table appointments (
   -- Composite keys make a reference to another business's record impossible.
   foreign key (business_id, staff_id) references staff_members (business_id, id),
   foreign key (business_id, client_id) references clients (business_id, id),
+  foreign key (business_id, series_id) references appointment_series (business_id, id),
   check (start_at < end_at),
   check ((status = 'cancelled') = (cancellation_reason is not null)),
   -- Equals MAX_BUSY_SPAN_MS, from which range queries derive a lower bound for start_at.
@@ -46,6 +57,7 @@ create table appointments (
 );
 create index on appointments (business_id, start_at);
 create index on appointments (client_id, start_at);
+create index on appointments (series_id, start_at) where series_id is not null;
 create index on appointments (contact_email, start_at) where contact_email is not null;
 create index on appointments (contact_phone, start_at) where contact_phone is not null;
 

@@ -1,5 +1,6 @@
+import { getCountsAfterCompletion } from '@salon/domain/loyalty';
 import type { BusinessWriteContext } from '../../context';
-import { adjustLoyaltyCounts } from '../loyalty/adjust-loyalty-counts';
+import { updateLoyaltyCounts } from '../loyalty/update-loyalty-counts';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
 
 export async function completeAppointment(context: BusinessWriteContext, appointmentId: string): Promise<void> {
@@ -9,5 +10,6 @@ export async function completeAppointment(context: BusinessWriteContext, appoint
   const { clientId } = appointment;
   const stampGranted = clientId !== null && context.business.loyaltyEnabled;
   await updateAppointmentRow(context, appointment, { status: 'completed', stampGranted });
-  if (clientId) await adjustLoyaltyCounts(context, clientId, { visitDelta: 1, stampDelta: stampGranted ? 1 : 0 });
+  if (clientId)
+    await updateLoyaltyCounts(context, clientId, (counts) => getCountsAfterCompletion(counts, context.business));
 }

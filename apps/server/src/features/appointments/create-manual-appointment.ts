@@ -1,14 +1,16 @@
 import { createValidationError } from '@salon/api/errors';
 import type { NewAppointment } from '@salon/api/routes/appointments';
+import { listScheduleConflicts } from '@salon/domain/schedule-conflicts';
 import { performsServices } from '@salon/domain/staff-services';
 import type { BusinessWriteContext } from '../../context';
 import { getClientRow } from '../clients/get-client-row';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
 import { getStaffRow, listStaffRows, type StaffRow } from '../staff/list-staff-rows';
+import { loadCalendarSchedule, toAppointmentPeriod } from './calendar-schedule';
 import { insertAppointment } from './insert-appointment';
 import { createOverlapError, hasOverlappingAppointment } from './overlap';
-import { calculateTimeColumns } from './time-columns';
+import { calculateTimeColumns, type TimeColumns } from './time-columns';
 
 /** Books for the owner, who may choose any time that does not overlap another appointment. Returns the id. */
 export async function createManualAppointment(
@@ -20,7 +22,7 @@ export async function createManualAppointment(
   const client = clientId ? await getClientRow(context, clientId) : null;
   const timeColumns = calculateTimeColumns(services, start);
 
-  for (const { id: staffId } of await listCandidateStaff(context, newAppointment)) {
+  for (const { id: staffId } of await listCandidateStaff(context, newAppointment, timeColumns)) {
     if (await hasOverlappingAppointment(context, { staffId, ...timeColumns })) continue;
 
     return insertAppointment(context, {
@@ -36,10 +38,13 @@ export async function createManualAppointment(
   throw createOverlapError(start);
 }
 
+/** Lists the requested staff member, or else everyone who performs the services, with those at work first. */
 async function listCandidateStaff(
-  { transaction, business }: BusinessWriteContext,
+  context: BusinessWriteContext,
   { staffId, serviceIds }: NewAppointment,
+  timeColumns: TimeColumns,
 ): Promise<StaffRow[]> {
+  const { transaction, business } = context;
   if (staffId) return [await getStaffRow(transaction, business.id, staffId)];
 
   const staff = await listStaffRows(transaction, business.id);
@@ -47,5 +52,9 @@ async function listCandidateStaff(
   if (candidates.length === 0) {
     throw createValidationError({ staffId: 'is required, because no staff member performs all of serviceIds' });
   }
-  return candidates;
+
+  const schedule = await loadCalendarSchedule(context, { start: timeColumns.startAt, end: timeColumns.endAt });
+  const countConflicts = ({ id }: StaffRow): number =>
+    listScheduleConflicts(toAppointmentPeriod(id, timeColumns), schedule).length;
+  return candidates.sort((first, second) => countConflicts(first) - countConflicts(second));
 }

@@ -1,12 +1,18 @@
 import { createNotFoundError } from '@salon/api/errors';
 import type { Appointment } from '@salon/api/routes/appointments';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/tables';
 import { serviceLinesJson } from '../services/service-lines';
 
 export type AppointmentFilter = (expression: ExpressionBuilder<DB, 'appointments'>) => Expression<SqlBool>;
+
+const seriesJson = sql<Appointment['series']>`(
+  select json_build_object('id', id, 'intervalWeeks', interval_weeks)
+  from appointment_series
+  where id = appointments.series_id
+)`;
 
 /** Lists the appointments of a business that match `filter`, as the owner sees them, earliest first. */
 export async function listAppointments(
@@ -34,8 +40,10 @@ export async function listAppointments(
       'cancellationDeadline',
       'cancellationReason',
       'notes',
+      'stampGranted',
       expression.selectFrom('clients').select('name').whereRef('clients.id', '=', 'clientId').as('clientName'),
       serviceLinesJson.as('services'),
+      seriesJson.as('series'),
     ])
     .where('businessId', '=', businessId)
     .where(filter)

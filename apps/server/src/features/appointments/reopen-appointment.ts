@@ -1,5 +1,6 @@
+import { getCountsAfterUndo } from '@salon/domain/loyalty';
 import type { BusinessWriteContext } from '../../context';
-import { adjustLoyaltyCounts } from '../loyalty/adjust-loyalty-counts';
+import { updateLoyaltyCounts } from '../loyalty/update-loyalty-counts';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
 import { assertNoOverlap } from './overlap';
 
@@ -8,11 +9,11 @@ export async function reopenAppointment(context: BusinessWriteContext, appointme
   const appointment = await getAppointmentRow(context, appointmentId);
   assertActionAllowed('reopen', appointment);
 
-  const { status, clientId, stampGranted } = appointment;
+  const { status, clientId } = appointment;
   // A no-show releases its slot, so another appointment may have taken it.
   if (status === 'no_show') await assertNoOverlap(context, appointment);
   if (status === 'completed' && clientId) {
-    await adjustLoyaltyCounts(context, clientId, { visitDelta: -1, stampDelta: stampGranted ? -1 : 0 });
+    await updateLoyaltyCounts(context, clientId, (counts) => getCountsAfterUndo(counts, appointment));
   }
 
   await updateAppointmentRow(context, appointment, { status: 'confirmed', stampGranted: false });

@@ -4,11 +4,13 @@ import type { OwnerCaller } from '../../http/authentication';
 import type { Router } from '../../http/router';
 import { cancelAppointment } from './cancel-appointment';
 import { completeAppointment } from './complete-appointment';
+import { completeFinishedAppointments } from './complete-finished-appointments';
 import { createManualAppointment } from './create-manual-appointment';
 import { markNoShow } from './mark-no-show';
 import { moveAppointment } from './move-appointment';
-import { getAppointment } from './read-appointments';
+import { getAppointment, listAppointments } from './read-appointments';
 import { reopenAppointment } from './reopen-appointment';
+import { updateAppointmentNotes } from './update-appointment-notes';
 
 export function registerAppointmentRoutes(router: Router, { database }: ServerContext): void {
   function getRequestedAppointment({
@@ -28,6 +30,11 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
     respond: ({ caller }, appointmentId) => getAppointment(database, caller.businessId, appointmentId),
   });
 
+  router.addWriteRoute('PATCH /api/appointments/:id', {
+    execute: (context, { params, body }) => updateAppointmentNotes(context, params.id, body),
+    respond: getRequestedAppointment,
+  });
+
   router.addWriteRoute('POST /api/appointments/:id/move', {
     execute: (context, { params, body }) => moveAppointment(context, params.id, body),
     respond: getRequestedAppointment,
@@ -41,6 +48,15 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
   router.addWriteRoute('POST /api/appointments/:id/complete', {
     execute: (context, { params }) => completeAppointment(context, params.id),
     respond: getRequestedAppointment,
+  });
+
+  router.addWriteRoute('POST /api/appointments/complete', {
+    execute: (context, { body }) => completeFinishedAppointments(context, body.appointmentIds),
+    respond: async ({ caller, body }) => ({
+      items: await listAppointments(database, caller.businessId, (expression) =>
+        expression('id', 'in', body.appointmentIds),
+      ),
+    }),
   });
 
   router.addWriteRoute('POST /api/appointments/:id/no-show', {

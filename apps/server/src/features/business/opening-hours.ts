@@ -1,4 +1,4 @@
-import type { WeekdayHours } from '@salon/domain/opening-hours';
+import type { DateHours, WeekdayHours } from '@salon/domain/opening-hours';
 import { sql } from 'kysely';
 import type { BusinessWriteContext } from '../../context';
 
@@ -8,6 +8,14 @@ export const openingHoursJson = sql<WeekdayHours[]>`to_json(array(
   from opening_hours
   where business_id = businesses.id
   order by weekday, start_time
+))`;
+
+/** A subquery for the date-specific hours of the enclosing query's `businesses` row. */
+export const dateHoursJson = sql<DateHours[]>`to_json(array(
+  select json_build_object('date', date, 'hours', hours)
+  from date_hours
+  where business_id = businesses.id
+  order by date
 ))`;
 
 export async function replaceOpeningHours(

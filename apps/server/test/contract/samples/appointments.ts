@@ -12,7 +12,15 @@ export const samples: RouteSamples = {
     const [{ clientId, staffId }] = await listAppointments(business);
     return { body: { serviceIds: [business.service.id], start: '2027-06-08T14:00', clientId, staffId, notes: 'Kort' } };
   },
+  'POST /api/appointments/complete': async (business) => {
+    const { params } = await createPastAppointmentRequest(business);
+    return { body: { appointmentIds: [params.id] } };
+  },
   'GET /api/appointments/:id': createPastAppointmentRequest,
+  'PATCH /api/appointments/:id': async (business) => ({
+    ...(await createPastAppointmentRequest(business)),
+    body: { notes: 'Kort', previousNotes: '' },
+  }),
   'POST /api/appointments/:id/move': async (business) => {
     const { id, staffId } = await createTestAppointment(business);
     return { params: { id }, body: { start: '2027-06-08T14:00', staffId } };

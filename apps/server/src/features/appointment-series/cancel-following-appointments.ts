@@ -1,0 +1,22 @@
+import type { CancellationReason } from '@salon/domain/appointment-status';
+import type { BusinessWriteContext } from '../../context';
+import { getAppointmentRow } from '../appointments/appointment-row';
+import { cancelAppointment } from '../appointments/cancel-appointment';
+import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
+
+/** Cancels an appointment and those of its series that start after it. */
+export async function cancelFollowingAppointments(
+  context: BusinessWriteContext,
+  appointmentId: string,
+  cancellation: { reason: CancellationReason },
+): Promise<void> {
+  const { transaction, business } = context;
+  await cancelAppointment(context, appointmentId, cancellation);
+
+  const { seriesId, startAt } = await getAppointmentRow(context, appointmentId);
+  if (!seriesId) return;
+
+  for (const { id } of await listUpcomingAppointments(transaction, business.id, { seriesId, after: startAt })) {
+    await cancelAppointment(context, id, cancellation);
+  }
+}

@@ -1,0 +1,28 @@
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import type { AppointmentPeriod, CalendarSchedule } from '@salon/domain/schedule-conflicts';
+import type { BusinessWriteContext } from '../../context';
+import { dateHoursJson, openingHoursJson } from '../business/opening-hours';
+import { listStaffRows } from '../staff/list-staff-rows';
+import { listTimeBlocks } from '../time-blocks/read-time-blocks';
+import type { TimeColumns } from './time-columns';
+
+/** Loads the input of `listScheduleConflicts` for appointments between `start` and `end`. */
+export async function loadCalendarSchedule(
+  { transaction, business }: BusinessWriteContext,
+  range: { start: Date; end: Date },
+): Promise<CalendarSchedule> {
+  const rules = await transaction
+    .selectFrom('businesses')
+    .select(['minNoticeMinutes', openingHoursJson.as('openingHours'), dateHoursJson.as('dateHours')])
+    .where('id', '=', business.id)
+    .executeTakeFirstOrThrow();
+  return {
+    ...rules,
+    staff: await listStaffRows(transaction, business.id),
+    timeBlocks: await listTimeBlocks(transaction, business.id, range),
+  };
+}
+
+export function toAppointmentPeriod(staffId: string, { startAt, endAt }: TimeColumns): AppointmentPeriod {
+  return { staffId, start: toDateTimeString(startAt), end: toDateTimeString(endAt) };
+}

@@ -1,0 +1,67 @@
+import { createNotFoundError } from '@salon/api/errors';
+import type { Client, ClientPage } from '@salon/api/routes/clients';
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Clients, DB } from '../../database/tables';
+
+// The phone caches every client, so pages are large.
+const PAGE_SIZE = 1000;
+
+interface VisitSummary {
+  lastVisitAt: Date | null;
+  noShowCount: number;
+}
+
+type ClientSummaryRow = Selectable<Clients> & VisitSummary;
+
+const visitSummary = sql<VisitSummary>`(
+  select max(start_at) filter (where status = 'completed') as last_visit_at,
+    count(*) filter (where status = 'no_show') as no_show_count
+  from appointments
+  where client_id = clients.id
+)`;
+
+/** Returns the clients after `cursor` in order of creation, so an edit between two pages skips and repeats none. */
+export async function getClientPage(database: Database, businessId: string, cursor = '0'): Promise<ClientPage> {
+  const rows = await selectClients(database, businessId)
+    .where('sequenceNumber', '>', Number(cursor))
+    .orderBy('sequenceNumber')
+    .limit(PAGE_SIZE)
+    .execute();
+
+  const lastRowOfFullPage = rows[PAGE_SIZE - 1];
+  return { items: rows.map(toClient), nextCursor: lastRowOfFullPage ? String(lastRowOfFullPage.sequenceNumber) : null };
+}
+
+export async function getClient(database: Database, businessId: string, clientId: string): Promise<Client> {
+  const row = await selectClients(database, businessId)
+    .where('id', '=', clientId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Client', clientId));
+  return toClient(row);
+}
+
+function selectClients(database: Database, businessId: string): SelectQueryBuilder<DB, 'clients', ClientSummaryRow> {
+  return database
+    .selectFrom('clients')
+    .crossJoinLateral(visitSummary.as('visitSummary'))
+    .selectAll('clients')
+    .select(['lastVisitAt', 'noShowCount'])
+    .where('businessId', '=', businessId);
+}
+
+function toClient(row: ClientSummaryRow): Client {
+  return {
+    id: row.id,
+    name: row.name,
+    phone: row.phone,
+    email: row.email,
+    notes: row.notes,
+    blocked: row.blocked,
+    visitCount: row.visitCount,
+    stampCount: row.stampCount,
+    noShowCount: row.noShowCount,
+    lastVisitAt: row.lastVisitAt && toDateTimeString(row.lastVisitAt),
+    createdAt: toDateTimeString(row.createdAt),
+  };
+}

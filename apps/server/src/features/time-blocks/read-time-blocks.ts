@@ -1,0 +1,37 @@
+import { createNotFoundError } from '@salon/api/errors';
+import type { TimeBlock } from '@salon/api/routes/calendar';
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { TimeBlocks } from '../../database/tables';
+
+/** Lists the time blocks that overlap the range from `start` to `end`, earliest first. */
+export async function listTimeBlocks(
+  database: Database,
+  businessId: string,
+  { start, end }: { start: Date; end: Date },
+): Promise<TimeBlock[]> {
+  const rows = await database
+    .selectFrom('timeBlocks')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where('endAt', '>', start)
+    .where('startAt', '<', end)
+    .orderBy('startAt')
+    .execute();
+  return rows.map(toTimeBlock);
+}
+
+export async function getTimeBlock(database: Database, businessId: string, timeBlockId: string): Promise<TimeBlock> {
+  const row = await database
+    .selectFrom('timeBlocks')
+    .selectAll()
+    .where('id', '=', timeBlockId)
+    .where('businessId', '=', businessId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Time block', timeBlockId));
+  return toTimeBlock(row);
+}
+
+function toTimeBlock({ id, staffId, startAt, endAt, reason }: Selectable<TimeBlocks>): TimeBlock {
+  return { id, staffId, start: toDateTimeString(startAt), end: toDateTimeString(endAt), reason };
+}

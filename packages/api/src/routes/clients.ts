@@ -1,0 +1,88 @@
+import { type } from 'arktype';
+import type { RouteDefinitions } from '../route-definition';
+import { emailSchema, nameSchema, phoneSchema } from '../schemas/contact';
+import { idParamsSchema, idSchema } from '../schemas/id';
+import { allowBlank, notesSchema } from '../schemas/text';
+import { appointmentSchema } from './appointments';
+
+export const newClientSchema = type({
+  /** Set by a phone that creates the client offline. */
+  'id?': idSchema,
+  name: nameSchema,
+  'phone?': allowBlank(phoneSchema),
+  'email?': allowBlank(emailSchema),
+  'notes?': notesSchema,
+});
+
+const clientChangesSchema = newClientSchema.omit('id').partial().merge({
+  /** The notes that the edit started from. If they have changed since, the response is `notes_conflict`. */
+  'previousNotes?': notesSchema,
+  'blocked?': 'boolean',
+});
+
+const clientSchema = type({
+  id: 'string',
+  name: 'string',
+  phone: 'string | null',
+  email: 'string | null',
+  notes: 'string',
+  /** A blocked client cannot book online. */
+  blocked: 'boolean',
+  visitCount: 'number',
+  stampCount: 'number',
+  noShowCount: 'number',
+  /** The start of the latest completed appointment. */
+  lastVisitAt: 'string | null',
+  createdAt: 'string',
+});
+
+const cursorSchema = type(/^\d{1,15}$/).describe('the nextCursor of the previous page');
+
+const clientPageSchema = type({ items: clientSchema.array(), nextCursor: 'string | null' });
+
+/** Both lists are sorted latest first. */
+const clientHistorySchema = type({
+  appointments: appointmentSchema.array(),
+  redemptions: type({ id: 'string', clientId: 'string', redeemedAt: 'string' }).array(),
+});
+
+/** `client` keeps the record's address, and `booking` replaces it with the one entered at booking. */
+const emailSourceSchema = type("'client' | 'booking'");
+
+export type Client = typeof clientSchema.infer;
+export type NewClient = typeof newClientSchema.infer;
+export type ClientChanges = typeof clientChangesSchema.infer;
+export type ClientPage = typeof clientPageSchema.infer;
+export type ClientHistory = typeof clientHistorySchema.infer;
+export type EmailSource = typeof emailSourceSchema.infer;
+
+const clientRoute = { access: 'owner', params: idParamsSchema, response: clientSchema } as const;
+
+export const clientRoutes = {
+  'GET /api/clients': { access: 'owner', query: type({ 'cursor?': cursorSchema }), response: clientPageSchema },
+  'POST /api/clients': { access: 'owner', body: newClientSchema, response: clientSchema },
+  'GET /api/clients/:id': clientRoute,
+  'PATCH /api/clients/:id': { ...clientRoute, body: clientChangesSchema },
+  'DELETE /api/clients/:id': { access: 'owner', params: idParamsSchema },
+  'GET /api/clients/:id/history': { ...clientRoute, response: clientHistorySchema },
+  /** `id` in the body identifies the redemption. */
+  'POST /api/clients/:id/redeem': { ...clientRoute, body: type({ 'id?': idSchema }) },
+  /** Takes a difference, so that a queued write does not overwrite stamps that were earned in the meantime. */
+  'POST /api/clients/:id/adjust-stamps': {
+    ...clientRoute,
+    body: type({ stampDelta: '-100 <= number.integer <= 100' }),
+  },
+  /** Moves everything of `duplicateId` to the client in the path, and deletes the duplicate. */
+  'POST /api/clients/:id/merge': { ...clientRoute, body: type({ duplicateId: idSchema }) },
+  'POST /api/appointments/:id/copy-contact-details': {
+    access: 'owner',
+    params: idParamsSchema,
+    response: appointmentSchema,
+  },
+  'POST /api/appointments/:id/resolve-email-conflict': {
+    access: 'owner',
+    params: idParamsSchema,
+    body: type({ emailSource: emailSourceSchema }),
+    response: appointmentSchema,
+  },
+} satisfies RouteDefinitions;
