@@ -60,7 +60,10 @@ export function createApiClient({ baseUrl, fetch, createIdempotencyKey }: ApiCli
       if (method !== 'GET') headers['idempotency-key'] = idempotencyKey ?? createIdempotencyKey();
 
       try {
-        return await fetchJson<RouteResponse<Key>>(url, { method, headers, query, body });
+        const response = await fetchJson<RouteResponse<Key>>(url, { method, headers, query, body });
+        // A captive portal or a proxy can answer 200 with its own page, which must not count as a successful write.
+        if (typeof response === 'string') throw new TypeError('The response body is not JSON');
+        return response;
       } catch (error) {
         throw toClientError(routeKey, error);
       }
