@@ -59,23 +59,24 @@ export type Service = typeof serviceSchema.infer;
 export type NewService = typeof newServiceSchema.infer;
 export type ServiceChanges = typeof serviceChangesSchema.infer;
 
-/** A `narrow` predicate for the rules that span several fields, which apply to a whole service and not to a patch. */
-export function checkServiceRules(service: DepositTerms & ServiceTiming, traversal: Traversal): boolean {
-  const depositCents = calculateDepositCents(service);
+// These `narrow` predicates span several fields, so they apply to a whole service and not to a patch.
+
+export function checkDepositRules(terms: DepositTerms, traversal: Traversal): boolean {
+  const depositCents = calculateDepositCents(terms);
   const isDepositTooSmall = depositCents > 0 && depositCents < MIN_PAYMENT_CENTS;
-  const isPercentageTooLarge = service.depositType === 'percent' && service.depositValue > 100;
-
-  const { durationMin, processingOffsetMinutes, processingDurationMinutes } = service;
-  const isProcessingInvalid =
-    processingDurationMinutes > 0
-      ? processingOffsetMinutes === 0 || processingOffsetMinutes + processingDurationMinutes > durationMin
-      : processingOffsetMinutes > durationMin;
-
+  const isPercentageTooLarge = terms.depositType === 'percent' && terms.depositValue > 100;
   return (
-    acceptUnless(traversal, isPercentageTooLarge ? 'percentage_too_large' : null, 'depositValue') &&
-    acceptUnless(traversal, isDepositTooSmall ? 'deposit_too_small' : null, 'depositValue') &&
-    acceptUnless(traversal, isProcessingInvalid ? 'processing_outside_service' : null, 'processingDurationMinutes')
+    acceptUnless(traversal, isPercentageTooLarge ? 'invalid_percentage' : null, 'depositValue') &&
+    acceptUnless(traversal, isDepositTooSmall ? 'deposit_too_small' : null, 'depositValue')
   );
+}
+
+export function checkProcessingRules(timing: ServiceTiming, traversal: Traversal): boolean {
+  const { durationMin, processingOffsetMinutes, processingDurationMinutes } = timing;
+  const startsTooEarly = processingDurationMinutes > 0 && processingOffsetMinutes === 0;
+  const endsTooLate = processingOffsetMinutes + processingDurationMinutes > durationMin;
+  const reason = startsTooEarly || endsTooLate ? 'processing_outside_service' : null;
+  return acceptUnless(traversal, reason, 'processingDurationMinutes');
 }
 
 const serviceListSchema = type({ items: serviceSchema.array() });

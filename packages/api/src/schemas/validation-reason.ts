@@ -11,7 +11,7 @@ const EXPECTED_BY_REASON = {
   reversed_range: 'a range that ends after its start',
   overlapping_ranges: 'ranges that do not overlap',
   deposit_too_small: 'a deposit of 0 or at least 50 cents',
-  percentage_too_large: 'a percentage of at most 100',
+  invalid_percentage: 'a whole percentage of at most 100',
   processing_outside_service: 'a processing time that starts after the start of the service and ends within it',
 };
 
