@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 // Separators, including the dashes and direction marks that a number copied from a contacts app contains.
 const SEPARATORS = /[\s()./\-\u200e-\u2015\u202a-\u202e]/g;
@@ -9,20 +9,15 @@ export function parsePhone(text: string): string | null {
   const digits = text.replace(SEPARATORS, '');
   if (!VALID_DIGITS.test(digits)) return null;
 
-  // A stored number is parsed again when its form is saved, so the result must satisfy the digit rule too.
-  const parsedNumber = parseDigits(digits);
-  if (parsedNumber && VALID_DIGITS.test(parsedNumber.number)) return parsedNumber.number;
-  return digits.startsWith('+') ? digits : `+${digits}`;
-}
+  const dutchNumber = parsePhoneNumberFromString(digits, 'NL');
+  const digitsWithPlus = digits.startsWith('+') ? digits : `+${digits}`;
+  const internationalNumber = dutchNumber?.isValid() ? undefined : parsePhoneNumberFromString(digitsWithPlus);
+  const parsedNumber = internationalNumber?.isValid() ? internationalNumber : dutchNumber;
 
-function parseDigits(digits: string): PhoneNumber | undefined {
-  const typedNumber = parsePhoneNumberFromString(digits, 'NL');
-  if (typedNumber?.isValid()) return typedNumber;
-  // An invalid number with a country code stays as typed: each parse would remove another leading 0.
-  if (digits.startsWith('+')) return undefined;
-
-  const internationalNumber = parsePhoneNumberFromString(`+${digits}`);
-  return internationalNumber?.isValid() ? internationalNumber : typedNumber;
+  // A stored number is parsed again when its form is saved, so the result must satisfy the digit rule and parse to
+  // itself. Each parse removes only one leading 0 from an invalid number.
+  const phone = parsedNumber && VALID_DIGITS.test(parsedNumber.number) ? parsedNumber.number : digitsWithPlus;
+  return phone === digits ? phone : parsePhone(phone);
 }
 
 /** Formats an E.164 number for display: national notation for a Dutch number, international for others. */
