@@ -96,7 +96,7 @@ function getStaffDay({ id, workingHours, busyIntervals, timeBlocks }: StaffSched
     workingIntervals: workingHours ? toIntervals(date, getWeekdayHours(workingHours, date)) : [day],
     busyIntervals: relevantIntervals,
     timeBlocks: timeBlocks.filter((timeBlock) => hasOverlap(timeBlock, day)),
-    bookedMs: sumBy(sameDayIntervals, ({ startMs, endMs }) => endMs - startMs),
+    bookedMs: sumBy(sameDayIntervals, (busy) => Math.min(busy.endMs, day.endMs) - Math.max(busy.startMs, day.startMs)),
   };
 }
 
