@@ -18,6 +18,8 @@ export interface DevServerOptions {
   port: number;
   logger: Logger;
   configOverrides?: Partial<ServerConfig>;
+  /** Runs after the migrations and before the server accepts requests. */
+  seedDatabase?: (context: DevContext) => Promise<void>;
 }
 
 export interface DevServer {
@@ -34,6 +36,7 @@ export async function startDevServer({
   port,
   logger,
   configOverrides,
+  seedDatabase,
 }: DevServerOptions): Promise<DevServer> {
   const url = `http://localhost:${port}`;
   const config: ServerConfig = {
@@ -56,6 +59,7 @@ export async function startDevServer({
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await registerDevConsole(app, context);
+  await seedDatabase?.(context);
   await app.listen({ host, port });
 
   async function close(): Promise<void> {
