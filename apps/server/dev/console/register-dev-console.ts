@@ -1,6 +1,7 @@
 import { ApiError } from '@salon/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { DevContext } from '../dev-context';
+import { registerPageRoutes } from './page-routes';
 import { registerScriptRoutes } from './script-routes';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -12,6 +13,7 @@ export async function registerDevConsole(app: FastifyInstance, context: DevConte
     scope.addHook('onRequest', (request, _reply, next) => {
       next(isLoopbackRequest(request) ? undefined : new ApiError('not_found', '/dev answers only loopback requests'));
     });
+    registerPageRoutes(scope, context);
     registerScriptRoutes(scope, context);
     done();
   });

@@ -1,0 +1,29 @@
+import { html, type Html } from '../../src/html';
+import type { DevContext } from '../dev-context';
+import type { ReceivedEmail } from '../fakes/smtp-inbox';
+
+const MAX_EMAIL_COUNT = 100;
+// The capture group makes `split` keep the URLs.
+const URL_PATTERN = /(https?:\/\/\S+)/;
+
+export function renderEmailSection({ inbox }: DevContext): Html {
+  const emails = inbox.listEmails().slice(-MAX_EMAIL_COUNT).reverse();
+  return html`<section>
+    <h2>E-mails</h2>
+    ${emails.length === 0 && html`<p>Nothing has been sent yet. Sign in or book an appointment, then refresh.</p>`}
+    ${emails.map(renderEmail)}
+  </section>`;
+}
+
+function renderEmail({ to, subject, text }: ReceivedEmail, index: number): Html {
+  return html`<details ${index === 0 && 'open'}>
+    <summary><strong>${subject}</strong><small>To ${to}</small></summary>
+    <pre>${renderTextWithLinks(text.trim())}</pre>
+  </details>`;
+}
+
+function renderTextWithLinks(text: string): (Html | string)[] {
+  return text
+    .split(URL_PATTERN)
+    .map((part) => (URL_PATTERN.test(part) ? html`<a href="${part}" target="_blank">${part}</a>` : part));
+}

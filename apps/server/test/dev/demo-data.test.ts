@@ -1,0 +1,60 @@
+import { beforeAll, expect, test } from 'vitest';
+import { seedDemoData } from '../../dev/demo/seed-demo-data';
+import { createTestApi, DEFAULT_TEST_TIME, signInUser } from '../support/factories';
+import { listDatabaseRows } from '../support/list-database-rows';
+import { startTestServer } from '../support/test-server';
+
+const NEXT_THREE_WEEKS = { from: '2027-06-01', to: '2027-06-22' };
+const OPEN_DAY_COUNT = 16;
+
+const server = await startTestServer();
+
+beforeAll(async () => {
+  server.clock.setTime(DEFAULT_TEST_TIME);
+  await seedDemoData(server);
+});
+
+async function listDemoAppointments(dateRange) {
+  const { api } = await signInUser(server, 'demo@example.com');
+  return (await api.request('GET /api/calendar', { query: dateRange })).appointments;
+}
+
+test('publishes five services that each have free slots', async () => {
+  const api = createTestApi(server);
+  const params = { slug: 'demo' };
+
+  const { services } = await api.request('GET /api/public/businesses/:slug', { params });
+
+  expect(services.filter(({ bookableOnline }) => bookableOnline)).toHaveLength(5);
+  for (const { id } of services) {
+    const query = { ...NEXT_THREE_WEEKS, serviceIds: id };
+    const { days } = await api.request('GET /api/public/businesses/:slug/availability', { params, query });
+    expect(days.flatMap(({ slots }) => slots)).not.toEqual([]);
+  }
+});
+
+test('gives every past appointment an outcome', async () => {
+  const appointments = await listDemoAppointments({ from: '2027-01-01', to: '2027-05-31' });
+
+  expect(new Set(appointments.map(({ status }) => status))).toEqual(new Set(['completed', 'cancelled', 'no_show']));
+});
+
+test('has appointments on every open day of the next three weeks', async () => {
+  const appointments = await listDemoAppointments(NEXT_THREE_WEEKS);
+
+  expect(new Set(appointments.map(({ start }) => start.slice(0, 10))).size).toBe(OPEN_DAY_COUNT);
+});
+
+test('gives the client account an upcoming booking', async () => {
+  expect(await listDemoAppointments(NEXT_THREE_WEEKS)).toContainEqual(
+    expect.objectContaining({ contactEmail: 'klant@example.com', status: 'confirmed' }),
+  );
+});
+
+test('changes nothing when it runs again', async () => {
+  const initialRows = await listDatabaseRows(server);
+
+  await seedDemoData(server);
+
+  expect(await listDatabaseRows(server)).toEqual(initialRows);
+});
