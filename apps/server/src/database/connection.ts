@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
+import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -15,6 +16,8 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
   // pg would convert a `date` to midnight in the host's time zone.
   types.setTypeParser(pg.types.builtins.DATE, String);
   types.setTypeParser(pg.types.builtins.INT8, Number);
+  // V8 parses PostgreSQL's ISO output faster than pg does, which matters in a calendar of many rows.
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
   const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, types });
   // Without these listeners, a lost connection would be an uncaught exception.
@@ -36,7 +39,7 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
