@@ -12,6 +12,13 @@ const getOffsetMs = memoize((epochHour: number): number => {
   return instant.toZonedDateTimeISO(TIME_ZONE).offsetNanoseconds / 1e6;
 });
 
+// Slots and appointments start on the same few times of day in every salon, so most instants recur.
+const formatEpochMs = memoize((epochMs: number): DateTimeString => {
+  const offsetMs = getOffsetMs(Math.floor(epochMs / HOUR_MS));
+  const wallClock = new Date(epochMs + offsetMs).toISOString().slice(0, 19);
+  return `${wallClock}+${toTimeOfDay(offsetMs / MINUTE_MS)}`;
+});
+
 const convertWallClockToEpochMs = memoize(
   (wallClock: string): number => Temporal.PlainDateTime.from(wallClock).toZonedDateTime(TIME_ZONE).epochMilliseconds,
 );
@@ -28,10 +35,7 @@ export function parseDateTime(text: string): Date {
 }
 
 export function toDateTimeString(instant: Date | number): DateTimeString {
-  const epochMs = instant.valueOf();
-  const offsetMs = getOffsetMs(Math.floor(epochMs / HOUR_MS));
-  const wallClock = new Date(epochMs + offsetMs).toISOString().slice(0, 19);
-  return `${wallClock}+${toTimeOfDay(offsetMs / MINUTE_MS)}`;
+  return formatEpochMs(instant.valueOf());
 }
 
 export function toLocalDate(instant: Date | number): LocalDate {

@@ -59,6 +59,7 @@ export function listAvailableSlots({ schedule, services, date, now }: SlotQuery)
   const earliestStartMs = now.getTime() + schedule.minNoticeMinutes * MINUTE_MS;
   const durationMs = calculateDurationMinutes(services) * MINUTE_MS;
   const stepMs = schedule.slotStepMinutes * MINUTE_MS;
+  const busyOffsets = listBusyIntervals(services, 0);
   const staffDays = schedule.staff
     .map((staffSchedule) => getStaffDay(staffSchedule, date))
     .sort((first, second) => first.bookedMs - second.bookedMs);
@@ -69,7 +70,7 @@ export function listAvailableSlots({ schedule, services, date, now }: SlotQuery)
       if (startMs < earliestStartMs) continue;
 
       const appointment = { startMs, endMs: startMs + durationMs };
-      const requiredIntervals = listBusyIntervals(services, startMs);
+      const requiredIntervals = busyOffsets.map((offsets) => shiftInterval(offsets, startMs));
       const freeStaffDay = staffDays.find((staffDay) => isStaffFree(staffDay, appointment, requiredIntervals));
       if (freeStaffDay) slots.push({ startMs, staffId: freeStaffDay.id });
     }
@@ -98,6 +99,10 @@ function getStaffDay({ id, workingHours, busyIntervals, timeBlocks }: StaffSched
     timeBlocks: timeBlocks.filter((timeBlock) => hasOverlap(timeBlock, day)),
     bookedMs: sumBy(sameDayIntervals, (busy) => Math.min(busy.endMs, day.endMs) - Math.max(busy.startMs, day.startMs)),
   };
+}
+
+function shiftInterval({ startMs, endMs }: Interval, offsetMs: number): Interval {
+  return { startMs: startMs + offsetMs, endMs: endMs + offsetMs };
 }
 
 export function toIntervals(date: LocalDate, ranges: readonly TimeRange[]): Interval[] {

@@ -53,13 +53,17 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
           'workingHours', working_hours,
           'busyIntervals', array(
             select interval_to_json(lower(busy_range), upper(busy_range))
-            from appointments, unnest(busy_ranges) as busy_range
-            where business_id = businesses.id
-              and start_at > ${addMilliseconds(start, -MAX_BUSY_SPAN_MS)}
-              and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
-              and staff_id = staff_members.id
-              and status = any(${SLOT_HOLDING_STATUSES})
-              and id is distinct from ${ignoredAppointmentId}
+            from unnest((
+              -- Merging consecutive appointments leaves far fewer intervals to serialize and compare.
+              select range_agg(busy_ranges)
+              from appointments
+              where business_id = businesses.id
+                and start_at > ${addMilliseconds(start, -MAX_BUSY_SPAN_MS)}
+                and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
+                and staff_id = staff_members.id
+                and status = any(${SLOT_HOLDING_STATUSES})
+                and id is distinct from ${ignoredAppointmentId}
+            )) as busy_range
           ),
           'timeBlocks', array(
             select interval_to_json(start_at, end_at)
