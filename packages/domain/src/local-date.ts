@@ -1,8 +1,11 @@
 // Calendar arithmetic needs no time zone, so it uses UTC dates and keeps Temporal out of the booking page's bundle.
 import { DAY_MS } from './duration';
+import { memoize } from './memoize';
 
 /** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
+
+const formatUtcDate = memoize((epochMs: number): LocalDate => new Date(epochMs).toISOString().slice(0, 10));
 
 export function isLocalDate(text: string): boolean {
   // Date.parse accepts 30 February; the round trip does not.
@@ -10,7 +13,7 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Returns `to` minus `from` in days. */
