@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { runDueJobs } from '../../dev/run-due-jobs';
+import { createCompletedAppointment, createPastAppointment, getAppointment } from '../support/appointment-actions';
+import {
+  createTestAppointment,
+  createTestBooking,
+  createTestBusiness,
+  createTestClient,
+  listAppointments,
+} from '../support/factories';
+import { listDatabaseRows } from '../support/list-database-rows';
+import { startTestServer } from '../support/test-server';
+
+const server = await startTestServer();
+
+function deleteClient(business, clientId) {
+  return business.api.request('DELETE /api/clients/:id', { params: { id: clientId } });
+}
+
+test("cancels only that client's upcoming appointments", async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  const past = await createPastAppointment(business, { clientId });
+  await createTestAppointment(business, { clientId, start: '2027-06-08T10:00' });
+  await createTestBooking(business, { name: 'Eva Jansen', start: '2027-06-08T11:00' });
+
+  await deleteClient(business, clientId);
+
+  expect(await getAppointment(business, past)).toMatchObject({ status: 'confirmed' });
+  expect(await listAppointments(business, '2027-06-08')).toMatchObject([
+    { status: 'cancelled', cancellationReason: 'by_salon' },
+    { status: 'confirmed', contactName: 'Eva Jansen' },
+  ]);
+});
+
+test("leaves none of the client's personal data in the database", async () => {
+  const business = await createTestBusiness(server);
+  const contact = {
+    name: 'Marit Erased',
+    attendeeName: 'Finn Erased',
+    phone: '0687654321',
+    email: 'erased@example.com',
+  };
+  const { appointment } = await createTestBooking(business, contact);
+  const { clientId } = await business.api.request('PATCH /api/appointments/:id', {
+    params: { id: appointment.id },
+    body: { notes: 'Erased notes' },
+  });
+
+  await deleteClient(business, clientId);
+  await runDueJobs(server);
+
+  expect((await listDatabaseRows(server)).filter((row) => /erased|687654321/i.test(row))).toEqual([]);
+});
+
+test('keeps the service name and price in the calendar after the service and the client are deleted', async () => {
+  const business = await createTestBusiness(server, { service: { name: 'Knippen', priceCents: 2500 } });
+  const { id: clientId } = await createTestClient(business);
+  await createCompletedAppointment(business, { clientId, start: '2027-05-31T10:00' });
+
+  await business.api.request('DELETE /api/services/:id', { params: { id: business.service.id } });
+  await deleteClient(business, clientId);
+
+  expect(await listAppointments(business, '2027-05-31')).toMatchObject([
+    { status: 'completed', clientId: null, clientName: null, services: [{ name: 'Knippen', priceCents: 2500 }] },
+  ]);
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { applyAction, createCompletedAppointment, createPastAppointment } from '../support/appointment-actions';
+import {
+  createTestAppointment,
+  createTestBooking,
+  createTestBusiness,
+  createTestClient,
+  getClient,
+} from '../support/factories';
+import { startTestServer } from '../support/test-server';
+
+const server = await startTestServer();
+
+function updateClient(business, { id }, body) {
+  return business.api.request('PATCH /api/clients/:id', { params: { id }, body });
+}
+
+test('normalizes contact details as they are typed', async () => {
+  const business = await createTestBusiness(server);
+
+  const client = await createTestClient(business, { name: ' Eva ', phone: '06-1234 5678', email: 'Eva@Example.com ' });
+
+  expect(client).toMatchObject({ name: 'Eva', phone: '+31612345678', email: 'eva@example.com' });
+});
+
+test('creates a client with only a name, under the id that the phone chose', async () => {
+  const business = await createTestBusiness(server);
+  const id = randomUUID();
+
+  await business.api.request('POST /api/clients', { body: { id, name: 'Eva' } });
+
+  expect(await getClient(business, id)).toMatchObject({ name: 'Eva', phone: null, email: null, notes: '' });
+});
+
+test('refuses an id that the same or another business already uses', async () => {
+  const business = await createTestBusiness(server);
+  const otherBusiness = await createTestBusiness(server);
+  const client = await createTestClient(business);
+
+  await expect(createTestClient(business, { id: client.id })).rejects.toMatchObject({ code: 'id_taken' });
+  await expect(createTestClient(otherBusiness, { id: client.id })).rejects.toMatchObject({ code: 'id_taken' });
+  expect(await getClient(business, client.id)).toEqual(client);
+});
+
+test('clears a blank field and keeps the fields that an edit leaves out', async () => {
+  const business = await createTestBusiness(server);
+  const client = await createTestClient(business, { notes: 'Colour 6.1' });
+
+  expect(await updateClient(business, client, { phone: '' })).toEqual({ ...client, phone: null });
+});
+
+test('refuses online bookings only while a client is blocked', async () => {
+  const business = await createTestBusiness(server);
+  const client = await createTestClient(business);
+  const contact = { phone: client.phone };
+
+  await updateClient(business, client, { blocked: true });
+  await expect(createTestBooking(business, contact)).rejects.toMatchObject({ code: 'booking_unavailable' });
+
+  await updateClient(business, client, { blocked: false });
+  expect(await createTestBooking(business, contact)).toMatchObject({ appointment: { status: 'confirmed' } });
+});
+
+test('lists each client with notes, last visit and counts', async () => {
+  const business = await createTestBusiness(server, { loyaltyEnabled: true });
+  const { id: clientId } = await createTestClient(business, { notes: 'Colour 6.1' });
+  await createCompletedAppointment(business, { clientId, start: '2027-05-04T10:00' });
+  await createCompletedAppointment(business, { clientId, start: '2027-04-06T10:00' });
+  await applyAction(business, 'no-show', await createPastAppointment(business, { clientId }));
+
+  const page = await business.api.request('GET /api/clients', { query: {} });
+
+  expect(page.items).toMatchObject([
+    { notes: 'Colour 6.1', lastVisitAt: '2027-05-04T10:00:00+02:00', visitCount: 2, stampCount: 2, noShowCount: 1 },
+  ]);
+});
+
+test('returns each of 1,500 clients once, also when one is deleted between two pages', async () => {
+  const business = await createTestBusiness(server);
+  const names = Array.from({ length: 1500 }, (_, index) => `Client ${index}`);
+  const rows = names.map((name) => ({ name, businessId: business.id, createdAt: server.clock.getCurrentTime() }));
+  await server.database.insertInto('clients').values(rows).execute();
+
+  const firstPage = await business.api.request('GET /api/clients', { query: {} });
+  await business.api.request('DELETE /api/clients/:id', { params: { id: firstPage.items.at(-1).id } });
+  const lastPage = await business.api.request('GET /api/clients', { query: { cursor: firstPage.nextCursor } });
+
+  expect([...firstPage.items, ...lastPage.items].map(({ name }) => name)).toEqual(names);
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+test("lists only the client's appointments in the history, latest first", async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  const past = await createPastAppointment(business, { clientId });
+  const upcoming = await createTestAppointment(business, { clientId, start: '2027-06-08T10:00' });
+  await createTestAppointment(business, { clientId: null, start: '2027-06-08T11:00' });
+
+  const history = await business.api.request('GET /api/clients/:id/history', { params: { id: clientId } });
+
+  expect(history.appointments).toEqual([upcoming, past]);
+});
