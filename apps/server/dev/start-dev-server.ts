@@ -8,7 +8,13 @@ import { connectPool } from '../src/database/connection';
 import { registerDevConsole } from './console/register-dev-console';
 import type { DevContext } from './dev-context';
 import { AdjustableClock } from './fakes/adjustable-clock';
+import { FakeBillingProvider } from './fakes/fake-billing-provider';
+import { FakePaymentProvider } from './fakes/fake-payment-provider';
+import { registerHostedPages } from './fakes/hosted-pages/register-hosted-pages';
+import { openProviderDatabase } from './fakes/provider-database';
+import { ProviderNetwork } from './fakes/provider-network';
 import { SmtpInbox } from './fakes/smtp-inbox';
+import { rewriteLanUrls } from './rewrite-lan-urls';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -49,16 +55,25 @@ export async function startDevServer({
   const clock = new AdjustableClock();
   const inbox = new SmtpInbox();
   const emailSender = createSmtpEmailSender({ smtpUrl: await inbox.listen(), senderAddress: 'noreply@example.com' });
+  const providerDatabase = await openProviderDatabase(pool);
+  const providerNetwork = new ProviderNetwork(providerDatabase, url);
+  const fakes = {
+    clock,
+    paymentProvider: new FakePaymentProvider(providerDatabase, providerNetwork),
+    billingProvider: new FakeBillingProvider(providerDatabase, providerNetwork, clock),
+  };
 
-  const { app, context: serverContext } = await createServer({ config, pool, logger, clock, emailSender });
-  const context: DevContext = { ...serverContext, clock, inbox };
+  const { app, context: serverContext } = await createServer({ config, pool, logger, emailSender, ...fakes });
+  const context: DevContext = { ...serverContext, ...fakes, inbox, providerNetwork };
 
   // The browser preview of the phone app has its own port. Production serves no other origin.
   await app.register(fastifyCors, {
     origin: PREVIEW_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
+  rewriteLanUrls(app, url);
   await registerDevConsole(app, context);
+  await registerHostedPages(app, context);
   await seedDatabase?.(context);
   await app.listen({ host, port });
 

@@ -5,8 +5,10 @@ import type { ServerConfig } from './config';
 import type { Database } from './database/connection';
 import { lockBusiness, type BusinessRow } from './database/locks';
 import type { DB } from './database/tables';
+import type { BillingProvider } from './providers/billing-provider';
 import type { Clock } from './providers/clock';
 import type { EmailSender } from './providers/email-sender';
+import type { PaymentProvider } from './providers/payment-provider';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
@@ -15,6 +17,8 @@ export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
   emailSender: EmailSender;
+  paymentProvider: PaymentProvider;
+  billingProvider: BillingProvider;
 }
 
 export interface ServerContext extends ServerDependencies {

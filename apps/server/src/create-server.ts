@@ -5,6 +5,9 @@ import { registerChangeEventsRoute } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { registerCalendarFileRoute } from './features/calendar-files/routes';
+import { registerReturnPages } from './features/return-pages/return-pages';
+import { registerWebhookRoutes } from './features/webhooks/routes';
 import { sendErrorResponse } from './http/error-handler';
 import { createOpenApiDocument } from './http/openapi';
 import { Router } from './http/router';
@@ -45,6 +48,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   registerRoutes(new Router(app, context), context);
   registerChangeEventsRoute(app, context);
+  registerCalendarFileRoute(app, context);
+  registerReturnPages(app);
+  await registerWebhookRoutes(app, context);
   let openApiDocument: object | undefined;
   app.get('/api/openapi.json', () => (openApiDocument ??= createOpenApiDocument()));
 

@@ -1,7 +1,19 @@
+import { expireOverdueHoldsJob } from './features/appointments/expire-overdue-holds';
+import { reconcileSubscriptionsJob } from './features/billing/sync-subscription';
+import { reconcilePaymentsJob } from './features/checkouts/reconcile-payments';
+import { expireCheckoutJob } from './features/payments/expire-checkout';
+import { syncRefundsJob } from './features/payments/sync-refunds';
+import { reconcilePayoutAccountsJob } from './features/payouts/sync-payout-account';
 import { deleteExpiredRecordsJob } from './jobs/delete-expired-records';
 import type { JobRegistry } from './jobs/worker';
 
 export const jobRegistry: JobRegistry = {
-  queuedJobs: [],
-  scheduledJobs: [deleteExpiredRecordsJob],
+  queuedJobs: [expireCheckoutJob, syncRefundsJob],
+  scheduledJobs: [
+    deleteExpiredRecordsJob,
+    reconcilePaymentsJob,
+    expireOverdueHoldsJob,
+    reconcilePayoutAccountsJob,
+    reconcileSubscriptionsJob,
+  ],
 };

@@ -1,4 +1,7 @@
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
+import { createStripeBillingProvider } from './adapters/stripe-billing-provider';
+import { createStripeClient } from './adapters/stripe-client';
+import { createStripePaymentProvider } from './adapters/stripe-payment-provider';
 import { systemClock } from './adapters/system-clock';
 import { parseEnvironment } from './config';
 import { createServer } from './create-server';
@@ -11,6 +14,8 @@ import { exitWithError } from './startup-error';
 async function startProductionServer(): Promise<void> {
   const settings = parseEnvironment(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
+  const stripe = createStripeClient(settings.STRIPE_SECRET_KEY);
+  const isLiveMode = settings.STRIPE_SECRET_KEY.includes('_live_');
 
   const { app, context } = await createServer({
     config: {
@@ -22,6 +27,17 @@ async function startProductionServer(): Promise<void> {
     logger,
     clock: systemClock,
     emailSender: createSmtpEmailSender({ smtpUrl: settings.SMTP_URL, senderAddress: settings.EMAIL_SENDER_ADDRESS }),
+    paymentProvider: createStripePaymentProvider({
+      stripe,
+      isLiveMode,
+      webhookSecret: settings.STRIPE_CONNECT_WEBHOOK_SECRET,
+    }),
+    billingProvider: createStripeBillingProvider({
+      stripe,
+      isLiveMode,
+      webhookSecret: settings.STRIPE_BILLING_WEBHOOK_SECRET,
+      proPriceId: settings.STRIPE_PRO_PRICE_ID,
+    }),
   });
 
   await startWorker(context, jobRegistry);

@@ -8,3 +8,7 @@ export function getBookingPageUrl({ publicUrl }: ServerConfig, slug: string): st
 export function getManagementUrl({ publicUrl }: ServerConfig, managementToken: string): string {
   return `${publicUrl}/appointment/${managementToken}`;
 }
+
+export function getCalendarFileUrl({ publicUrl }: ServerConfig, managementToken: string): string {
+  return `${publicUrl}/api/public/bookings/${managementToken}/calendar.ics`;
+}

@@ -3,6 +3,7 @@ import { registerAppointmentSeriesRoutes } from './features/appointment-series/r
 import { registerAppointmentRoutes } from './features/appointments/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerAvailabilityRoutes } from './features/availability/routes';
+import { registerBillingRoutes } from './features/billing/routes';
 import { registerBookingRoutes } from './features/bookings/routes';
 import { registerBusinessRoutes } from './features/business/routes';
 import { registerCalendarRoutes } from './features/calendar/routes';
@@ -11,6 +12,8 @@ import { registerClientRoutes } from './features/clients/routes';
 import { registerDateHoursRoutes } from './features/date-hours/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerLoyaltyRoutes } from './features/loyalty/routes';
+import { registerPaymentRoutes } from './features/payments/routes';
+import { registerPayoutRoutes } from './features/payouts/routes';
 import { registerPublicBusinessRoutes } from './features/public-business/routes';
 import { registerServiceRoutes } from './features/services/routes';
 import { registerStaffRoutes } from './features/staff/routes';
@@ -23,6 +26,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerAppointmentSeriesRoutes(router, context);
   registerAuthRoutes(router, context);
   registerAvailabilityRoutes(router, context);
+  registerBillingRoutes(router, context);
   registerBookingRoutes(router, context);
   registerBusinessRoutes(router, context);
   registerCalendarRoutes(router, context);
@@ -31,6 +35,8 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerDateHoursRoutes(router, context);
   registerHealthRoutes(router, context);
   registerLoyaltyRoutes(router, context);
+  registerPaymentRoutes(router, context);
+  registerPayoutRoutes(router, context);
   registerPublicBusinessRoutes(router, context);
   registerServiceRoutes(router, context);
   registerStaffRoutes(router, context);

@@ -1,12 +1,15 @@
 import { appointmentSeriesRoutes } from './routes/appointment-series';
 import { appointmentRoutes } from './routes/appointments';
 import { authRoutes } from './routes/auth';
+import { billingRoutes } from './routes/billing';
 import { bookingRoutes } from './routes/bookings';
 import { businessRoutes } from './routes/business';
 import { calendarRoutes } from './routes/calendar';
 import { clientRoutes } from './routes/clients';
 import { dateHoursRoutes } from './routes/date-hours';
 import { healthRoutes } from './routes/health';
+import { paymentRoutes } from './routes/payments';
+import { payoutRoutes } from './routes/payouts';
 import { publicBusinessRoutes } from './routes/public-business';
 import { serviceRoutes } from './routes/services';
 import { staffRoutes } from './routes/staff';
@@ -16,12 +19,15 @@ export const contract = {
   ...appointmentRoutes,
   ...appointmentSeriesRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...bookingRoutes,
   ...businessRoutes,
   ...calendarRoutes,
   ...clientRoutes,
   ...dateHoursRoutes,
   ...healthRoutes,
+  ...paymentRoutes,
+  ...payoutRoutes,
   ...publicBusinessRoutes,
   ...serviceRoutes,
   ...staffRoutes,

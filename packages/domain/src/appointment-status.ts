@@ -4,6 +4,9 @@ export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 export const CANCELLATION_REASONS = ['by_salon', 'by_client', 'hold_expired', 'checkout_failed'] as const;
 export type CancellationReason = (typeof CANCELLATION_REASONS)[number];
 
+/** Who made a change. The owner can cancel on a client's behalf, so a `CancellationReason` does not tell. */
+export type Actor = 'owner' | 'client' | 'system';
+
 /** An appointment with one of these statuses occupies its staff member. */
 export const SLOT_HOLDING_STATUSES: readonly AppointmentStatus[] = ['pending_payment', 'confirmed', 'completed'];
 

@@ -1,4 +1,12 @@
+import { isActionAllowed, type AppointmentStatus } from './appointment-status';
 import { addMilliseconds, HOUR_MS } from './duration';
+import type { DateTimeString } from './wall-clock';
+
+interface AppointmentTerms {
+  status: AppointmentStatus;
+  startAt: Date;
+  cancellationDeadline: Date;
+}
 
 export function calculateCancellationDeadline(start: Date, cancelCutoffHours: number): Date {
   return addMilliseconds(start, -cancelCutoffHours * HOUR_MS);
@@ -8,4 +16,18 @@ export function calculateCancellationDeadline(start: Date, cancelCutoffHours: nu
 export function calculateDeadlineAfterOwnerMove(start: Date, cancelCutoffHours: number, now: Date): Date {
   const deadline = calculateCancellationDeadline(start, cancelCutoffHours);
   return now > deadline ? start : deadline;
+}
+
+/** Cancelling exactly at the deadline is in time. */
+export function isPastDeadline(cancellationDeadline: Date | DateTimeString, now: Date): boolean {
+  return now > new Date(cancellationDeadline);
+}
+
+/** A client can release a hold at any time, and cancel a confirmed appointment until it starts. */
+export function canClientCancel({ status, startAt }: AppointmentTerms, now: Date): boolean {
+  return status === 'pending_payment' || (isActionAllowed('cancel', status) && now < startAt);
+}
+
+export function canClientMove({ status, startAt, cancellationDeadline }: AppointmentTerms, now: Date): boolean {
+  return isActionAllowed('move', status) && now < startAt && !isPastDeadline(cancellationDeadline, now);
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@salon/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { DevContext } from '../dev-context';
 import { registerPageRoutes } from './page-routes';
+import { registerProviderScriptRoutes } from './provider-script-routes';
 import { registerScriptRoutes } from './script-routes';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -15,6 +16,7 @@ export async function registerDevConsole(app: FastifyInstance, context: DevConte
     });
     registerPageRoutes(scope, context);
     registerScriptRoutes(scope, context);
+    registerProviderScriptRoutes(scope, context);
     done();
   });
 }

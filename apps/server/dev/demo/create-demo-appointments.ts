@@ -27,7 +27,7 @@ export async function createDemoAppointments(context: BusinessWriteContext, visi
     if (end > context.now) continue;
 
     if (visitIndex % CANCELLATION_PERIOD === 0) {
-      await cancelAppointment({ ...context, now: bookedAt }, appointmentId, { reason: 'by_client' });
+      await cancelAppointment({ ...context, now: bookedAt }, appointmentId, { reason: 'by_client', actor: 'client' });
     } else if (visitIndex % NO_SHOW_PERIOD === 0) {
       await markNoShow({ ...context, now: end }, appointmentId);
     } else {

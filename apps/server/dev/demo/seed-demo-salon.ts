@@ -26,7 +26,7 @@ export async function seedDemoSalon(writeContext: WriteContext, ownerId: string,
   const clients = await createDemoServicesAndClients({ ...context, now: openedAt }, salon.services);
   await createLunchBreaks(context, salon, dateRange);
 
-  const schedule = await loadSchedule(transaction, { ...dateRange, slug: salon.business.slug, serviceIds: [] });
+  const schedule = await loadSchedule(transaction, { ...dateRange, slug: salon.business.slug, serviceIds: [], now });
   await createDemoAppointments(context, planDemoVisits({ ...dateRange, schedule, clients, today }));
 }
 

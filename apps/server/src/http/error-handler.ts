@@ -1,5 +1,6 @@
 import { ApiError, createValidationError, type ErrorResponse } from '@salon/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ProviderError } from '../providers/provider-error';
 
 export function sendErrorResponse(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, fields } = toApiError(error, request);
@@ -11,6 +12,9 @@ export function sendErrorResponse(error: FastifyError | ApiError, request: Fasti
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof ProviderError) {
+    return new ApiError('provider_unavailable', `The payment provider failed in request ${request.id}`);
+  }
 
   const { statusCode = 500 } = error;
   if (statusCode === 413) {

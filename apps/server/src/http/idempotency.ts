@@ -1,14 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@salon/domain/duration';
 import type { FastifyRequest } from 'fastify';
-import type { WriteContext } from '../context';
+import type { ServerConfig } from '../config';
+import type { ServerContext, WriteContext } from '../context';
 import { createKeyedHash } from '../secrets';
 
 // A phone can replay a queued write for as long as its refresh token lasts.
 const IDEMPOTENCY_KEY_LIFETIME_MS = 90 * DAY_MS;
 
-interface IdempotentWrite {
+interface IdempotentRequest {
   request: FastifyRequest;
-  userId: string | undefined;
+  userId?: string;
+}
+
+interface IdempotentWrite extends IdempotentRequest {
   /** Applies the write and returns the id of the resource, if the response needs one. */
   execute: () => Promise<unknown>;
 }
@@ -18,10 +23,9 @@ export async function executeOnce(
   { transaction, now, config }: WriteContext,
   { request, userId, execute }: IdempotentWrite,
 ): Promise<unknown> {
-  const idempotencyKey = request.headers['idempotency-key'];
-  if (!idempotencyKey) return execute();
+  if (!request.headers['idempotency-key']) return execute();
 
-  const requestHash = createKeyedHash(config, [idempotencyKey, userId, request.method, request.url, request.body]);
+  const requestHash = hashRequest(config, { request, userId });
   // A concurrent duplicate waits on this insert until the first transaction has committed or rolled back.
   const insertedRow = await transaction
     .insertInto('idempotencyKeys')
@@ -48,4 +52,22 @@ export async function executeOnce(
       .execute();
   }
   return resourceId;
+}
+
+/** Lets a replay execute the write again, after a step that follows the commit has undone it. */
+export async function deleteIdempotencyKey(
+  { database, config }: ServerContext,
+  write: IdempotentRequest,
+): Promise<void> {
+  await database.deleteFrom('idempotencyKeys').where('requestHash', '=', hashRequest(config, write)).execute();
+}
+
+/** Returns the key for a provider call, which a replay of the request shares. */
+export function createProviderIdempotencyKey(config: ServerConfig, write: IdempotentRequest): string {
+  return write.request.headers['idempotency-key'] ? hashRequest(config, write).toString('hex') : randomUUID();
+}
+
+function hashRequest(config: ServerConfig, { request, userId }: IdempotentRequest): Buffer {
+  const { headers, method, url, body } = request;
+  return createKeyedHash(config, [headers['idempotency-key'], userId, method, url, body]);
 }

@@ -4,6 +4,7 @@ import type { RouteDefinitions } from '../route-definition';
 import { idParamsSchema, idSchema } from '../schemas/id';
 import { notesSchema } from '../schemas/text';
 import { dateTimeSchema } from '../schemas/time';
+import { paymentSummarySchema, refundConfirmationSchema } from './payments';
 import { serviceIdsSchema, serviceSchema } from './services';
 
 /** A service as it was when the appointment was booked. */
@@ -19,7 +20,7 @@ export const serviceLineSchema = serviceSchema
   )
   .merge({ serviceId: 'string' });
 
-export const appointmentSchema = type({
+export const appointmentSchema = paymentSummarySchema.merge({
   id: 'string',
   staffId: 'string',
   /** `null` for a walk-in and after the client was deleted. */
@@ -37,6 +38,10 @@ export const appointmentSchema = type({
   end: 'string',
   priceCents: 'number',
   depositCents: 'number',
+  /** What the client pays at the salon. */
+  dueCents: 'number',
+  /** When a `pending_payment` appointment releases its slot. */
+  holdExpiresAt: 'string | null',
   status: type.enumerated(...APPOINTMENT_STATUSES),
   source: "'online' | 'manual'",
   cancellationDeadline: 'string',
@@ -87,9 +92,11 @@ export const appointmentRoutes = {
   'POST /api/appointments/:id/move': { ...appointmentRoute, body: moveRequestSchema },
   'POST /api/appointments/:id/cancel': {
     ...appointmentRoute,
-    body: type({ reason: "'by_salon' | 'by_client' = 'by_salon'" }),
+    body: refundConfirmationSchema.merge({ reason: "'by_salon' | 'by_client' = 'by_salon'" }),
   },
   'POST /api/appointments/:id/complete': appointmentRoute,
   'POST /api/appointments/:id/no-show': appointmentRoute,
   'POST /api/appointments/:id/reopen': appointmentRoute,
+  /** Sends the amount of `calculateOwnerRefundCents`. */
+  'POST /api/appointments/:id/refund': { ...appointmentRoute, body: refundConfirmationSchema },
 } satisfies RouteDefinitions;

@@ -1,12 +1,14 @@
+import { PAYMENT_OPTIONS } from '@salon/domain/payment-option';
 import { type } from 'arktype';
 import type { RouteDefinitions } from '../route-definition';
 import { contactDetailsSchema, nameSchema } from '../schemas/contact';
 import { idSchema } from '../schemas/id';
 import { allowBlank, tokenSchema } from '../schemas/text';
-import { dateTimeSchema } from '../schemas/time';
+import { dateTimeSchema, limitDateRange, localDateSchema } from '../schemas/time';
 import { appointmentSchema, serviceLineSchema } from './appointments';
 import { businessSchema } from './business';
-import { slugParamsSchema } from './public-business';
+import { paymentSummarySchema, refundConfirmationSchema } from './payments';
+import { availabilitySchema, MAX_AVAILABILITY_DAY_COUNT, slugParamsSchema } from './public-business';
 import { serviceIdsSchema } from './services';
 import { localeSchema } from './users';
 
@@ -18,6 +20,10 @@ const newBookingSchema = contactDetailsSchema.merge({
   'attendeeName?': allowBlank(nameSchema),
   /** The language of the messages to a client who has no account. */
   locale: localeSchema.default('nl'),
+  /** `deposit` by default. */
+  'paymentOption?': type.enumerated(...PAYMENT_OPTIONS),
+  /** The phone app sets this, so that the page on which the payment ends can link back to it. */
+  'bookedInApp?': 'boolean',
 });
 
 /** An appointment as its client sees it: no notes, no buffers and nothing from the stored client record. */
@@ -34,23 +40,40 @@ const bookingSchema = type({
       'status',
       'cancellationDeadline',
       'cancellationReason',
+      'dueCents',
+      'holdExpiresAt',
     )
+    .merge(paymentSummarySchema)
     .merge({
       /** `null` when the business has one staff member. */
       staffName: 'string | null',
       services: serviceLineSchema.pick('serviceId', 'name', 'durationMin', 'priceCents', 'isFromPrice').array(),
+      /** The amount of the online payment, whether or not it was paid. */
+      checkoutCents: 'number',
+      canMove: 'boolean',
+      /** For a hold, cancelling releases the slot. */
+      canCancel: 'boolean',
+      /** What cancelling now would refund and keep, or `null` if the client cannot cancel. */
+      cancellationEffect: type({ refundCents: 'number', keptCents: 'number' }).or('null'),
     }),
   business: businessSchema
     .pick('name', 'slug', 'addressText', 'phone', 'bookingPageUrl')
-    .merge({ formattedPhone: 'string' }),
+    .merge({ formattedPhone: 'string', today: 'string', lastBookableDate: 'string' }),
   managementToken: 'string',
   managementUrl: 'string',
+  calendarFileUrl: 'string',
+  /** Where to pay, or to resume paying. `null` when nothing is due or the hold has ended. */
+  checkoutUrl: 'string | null',
+  /** Opens the booking in the phone app. `null` unless it was made there. */
+  appUrl: 'string | null',
 });
 
-const managementParamsSchema = type({ managementToken: tokenSchema });
+export const managementParamsSchema = type({ managementToken: tokenSchema });
 
 export type NewBooking = typeof newBookingSchema.infer;
 export type Booking = typeof bookingSchema.infer;
+
+const managementRoute = { access: 'public', params: managementParamsSchema, response: bookingSchema } as const;
 
 export const bookingRoutes = {
   'POST /api/public/businesses/:slug/bookings': {
@@ -59,9 +82,13 @@ export const bookingRoutes = {
     body: newBookingSchema,
     response: bookingSchema,
   },
-  'GET /api/public/bookings/:managementToken': {
-    access: 'public',
-    params: managementParamsSchema,
-    response: bookingSchema,
+  'GET /api/public/bookings/:managementToken': managementRoute,
+  /** The start times to which the appointment can move, with the same staff member. */
+  'GET /api/public/bookings/:managementToken/availability': {
+    ...managementRoute,
+    query: type({ from: localDateSchema, to: localDateSchema }).narrow(limitDateRange(MAX_AVAILABILITY_DAY_COUNT)),
+    response: availabilitySchema,
   },
+  'POST /api/public/bookings/:managementToken/move': { ...managementRoute, body: type({ start: dateTimeSchema }) },
+  'POST /api/public/bookings/:managementToken/cancel': { ...managementRoute, body: refundConfirmationSchema },
 } satisfies RouteDefinitions;

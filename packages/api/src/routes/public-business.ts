@@ -31,12 +31,16 @@ const publicBusinessSchema = businessSchema
   .merge({
     /** `phone` in display notation, which saves the booking page from loading phone number metadata. */
     formattedPhone: 'string',
+    /** `false` while the salon's plan pauses online booking. Only the owner sees the reason. */
+    onlineBookingAvailable: 'boolean',
     today: 'string',
     lastBookableDate: 'string',
     services: publicServiceSchema.array(),
     /** `serviceIds` is `null` for a staff member who performs every service. */
     staff: type({ id: 'string', name: 'string', serviceIds: 'string[] | null' }).array(),
   });
+
+export const MAX_AVAILABILITY_DAY_COUNT = 62;
 
 const availabilityQuerySchema = type({
   serviceIds: type('string')
@@ -45,7 +49,7 @@ const availabilityQuerySchema = type({
   from: localDateSchema,
   to: localDateSchema,
   'staffId?': idSchema,
-}).narrow(limitDateRange(62));
+}).narrow(limitDateRange(MAX_AVAILABILITY_DAY_COUNT));
 
 export const availabilitySchema = type({ days: type({ date: 'string', slots: 'string[]' }).array() });
 

@@ -1,16 +1,17 @@
 import type { CancellationReason } from '@salon/domain/appointment-status';
 import type { BusinessWriteContext } from '../../context';
 import { getAppointmentRow } from '../appointments/appointment-row';
-import { cancelAppointment } from '../appointments/cancel-appointment';
+import { cancelAppointment, type Cancellation } from '../appointments/cancel-appointment';
 import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
 
 /** Cancels an appointment and those of its series that start after it. */
 export async function cancelFollowingAppointments(
   context: BusinessWriteContext,
   appointmentId: string,
-  cancellation: { reason: CancellationReason },
+  { reason }: { reason: CancellationReason },
 ): Promise<void> {
   const { transaction, business } = context;
+  const cancellation: Cancellation = { reason, actor: 'owner' };
   await cancelAppointment(context, appointmentId, cancellation);
 
   const { seriesId, startAt } = await getAppointmentRow(context, appointmentId);

@@ -8,6 +8,7 @@ import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
 import { getStaffRow, listStaffRows, type StaffRow } from '../staff/list-staff-rows';
 import { loadCalendarSchedule, toAppointmentPeriod } from './calendar-schedule';
+import { expireOverdueHolds } from './expire-overdue-holds';
 import { insertAppointment } from './insert-appointment';
 import { createOverlapError, hasOverlappingAppointment } from './overlap';
 import { calculateTimeColumns, type TimeColumns } from './time-columns';
@@ -22,6 +23,7 @@ export async function createManualAppointment(
   const client = clientId ? await getClientRow(context, clientId) : null;
   const timeColumns = calculateTimeColumns(services, start);
 
+  await expireOverdueHolds(context);
   for (const { id: staffId } of await listCandidateStaff(context, newAppointment, timeColumns)) {
     if (await hasOverlappingAppointment(context, { staffId, ...timeColumns })) continue;
 

@@ -7,6 +7,7 @@ import type { Appointments } from '../../database/tables';
 import { createRandomToken } from '../../secrets';
 import { toServiceLine } from '../services/service-lines';
 import { publishAppointmentChange } from './publish-appointment-change';
+import { publishConfirmation } from './publish-confirmation';
 import { calculateTimeColumns } from './time-columns';
 
 type AppointmentColumns = Insertable<Appointments>;
@@ -37,7 +38,7 @@ export async function insertAppointment(
       createdAt: now,
       updatedAt: now,
     })
-    .returning(['id', 'clientId'])
+    .returning(['id', 'clientId', 'source'])
     .executeTakeFirstOrThrow();
 
   const serviceLines = services.map((service, lineIndex) => ({
@@ -47,6 +48,7 @@ export async function insertAppointment(
   }));
   await transaction.insertInto('appointmentServices').values(serviceLines).execute();
 
-  await publishAppointmentChange(context, appointment);
+  if (columns.status === 'confirmed') await publishConfirmation(context, appointment);
+  else await publishAppointmentChange(context, appointment);
   return appointment.id;
 }

@@ -1,9 +1,10 @@
 import type { MoveRequest } from '@salon/api/routes/appointments';
-import { calculateDeadlineAfterOwnerMove } from '@salon/domain/cancellation';
 import type { BusinessWriteContext } from '../../context';
 import { getStaffRow } from '../staff/list-staff-rows';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
+import { expireOverdueHolds } from './expire-overdue-holds';
 import { assertNoOverlap } from './overlap';
+import { rescheduleAppointment } from './reschedule-appointment';
 import { calculateTimeColumns } from './time-columns';
 
 /** Moves an appointment for the owner, to another time, another staff member or both. */
@@ -12,21 +13,17 @@ export async function moveAppointment(
   appointmentId: string,
   move: MoveRequest,
 ): Promise<void> {
-  const { transaction, business, now } = context;
+  const { transaction, business } = context;
   const appointment = await getAppointmentRow(context, appointmentId);
   assertActionAllowed('move', appointment);
 
   const staffId = move.staffId ? (await getStaffRow(transaction, business.id, move.staffId)).id : appointment.staffId;
   const timeColumns = calculateTimeColumns(appointment.services, move.start);
+  await expireOverdueHolds(context);
   await assertNoOverlap(context, { id: appointmentId, staffId, ...timeColumns });
 
   const isSameTime = move.start.getTime() === appointment.startAt.getTime();
   if (isSameTime) return updateAppointmentRow(context, appointment, { staffId });
 
-  await updateAppointmentRow(context, appointment, {
-    ...timeColumns,
-    staffId,
-    cancellationDeadline: calculateDeadlineAfterOwnerMove(move.start, appointment.cancelCutoffHours, now),
-    reminderSent: false,
-  });
+  await rescheduleAppointment(context, appointment, { start: move.start, staffId, actor: 'owner' });
 }

@@ -4,6 +4,7 @@ import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/tables';
+import { appointmentPaymentJson, toPaymentFields } from '../payments/payment-record';
 import { serviceLinesJson } from '../services/service-lines';
 
 export type AppointmentFilter = (expression: ExpressionBuilder<DB, 'appointments'>) => Expression<SqlBool>;
@@ -39,10 +40,12 @@ export async function listAppointments(
       'source',
       'cancellationDeadline',
       'cancellationReason',
+      'holdExpiresAt',
       'notes',
       'stampGranted',
       expression.selectFrom('clients').select('name').whereRef('clients.id', '=', 'clientId').as('clientName'),
       serviceLinesJson.as('services'),
+      appointmentPaymentJson.as('payment'),
       seriesJson.as('series'),
     ])
     .where('businessId', '=', businessId)
@@ -50,8 +53,9 @@ export async function listAppointments(
     .orderBy('startAt')
     .execute();
 
-  return rows.map((row) => ({
+  return rows.map(({ payment, ...row }) => ({
     ...row,
+    ...toPaymentFields(row, payment),
     start: toDateTimeString(row.start),
     end: toDateTimeString(row.end),
     cancellationDeadline: toDateTimeString(row.cancellationDeadline),

@@ -1,7 +1,9 @@
 import { getCountsAfterUndo } from '@salon/domain/loyalty';
 import type { BusinessWriteContext } from '../../context';
 import { updateLoyaltyCounts } from '../loyalty/update-loyalty-counts';
+import { undoSettlement } from '../payments/settle-payment';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
+import { expireOverdueHolds } from './expire-overdue-holds';
 import { assertNoOverlap } from './overlap';
 
 /** Undoes a completion or a no-show. */
@@ -10,8 +12,12 @@ export async function reopenAppointment(context: BusinessWriteContext, appointme
   assertActionAllowed('reopen', appointment);
 
   const { status, clientId } = appointment;
-  // A no-show releases its slot, so another appointment may have taken it.
-  if (status === 'no_show') await assertNoOverlap(context, appointment);
+  if (status === 'no_show') {
+    // A no-show releases its slot, so another appointment may have taken it.
+    await expireOverdueHolds(context);
+    await assertNoOverlap(context, appointment);
+    await undoSettlement(context, appointmentId);
+  }
   if (status === 'completed' && clientId) {
     await updateLoyaltyCounts(context, clientId, (counts) => getCountsAfterUndo(counts, appointment));
   }

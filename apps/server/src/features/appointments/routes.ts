@@ -9,6 +9,7 @@ import { createManualAppointment } from './create-manual-appointment';
 import { markNoShow } from './mark-no-show';
 import { moveAppointment } from './move-appointment';
 import { getAppointment, listAppointments } from './read-appointments';
+import { refundAppointment } from './refund-appointment';
 import { reopenAppointment } from './reopen-appointment';
 import { updateAppointmentNotes } from './update-appointment-notes';
 
@@ -41,7 +42,7 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
   });
 
   router.addWriteRoute('POST /api/appointments/:id/cancel', {
-    execute: (context, { params, body }) => cancelAppointment(context, params.id, body),
+    execute: (context, { params, body }) => cancelAppointment(context, params.id, { ...body, actor: 'owner' }),
     respond: getRequestedAppointment,
   });
 
@@ -61,6 +62,11 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
 
   router.addWriteRoute('POST /api/appointments/:id/no-show', {
     execute: (context, { params }) => markNoShow(context, params.id),
+    respond: getRequestedAppointment,
+  });
+
+  router.addWriteRoute('POST /api/appointments/:id/refund', {
+    execute: (context, { params, body }) => refundAppointment(context, params.id, body),
     respond: getRequestedAppointment,
   });
 

@@ -1,8 +1,10 @@
 import { createNotFoundError } from '@salon/api/errors';
 import type { Availability, AvailabilityQuery } from '@salon/api/routes/public-business';
+import type { DateRange } from '@salon/api/schemas/time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
-import { listAvailableSlots } from '@salon/domain/availability';
+import { listAvailableSlots, type Schedule } from '@salon/domain/availability';
 import { listDates } from '@salon/domain/local-date';
+import type { ServiceTiming } from '@salon/domain/service-timing';
 import type { ServerContext } from '../../context';
 import { selectAppointmentServices } from '../services/select-appointment-services';
 import { loadSchedule } from './load-schedule';
@@ -12,12 +14,19 @@ export async function getAvailability(
   slug: string,
   query: AvailabilityQuery,
 ): Promise<Availability> {
-  const schedule = await loadSchedule(database, { ...query, slug });
+  const now = clock.getCurrentTime();
+  const schedule = await loadSchedule(database, { ...query, slug, now });
   if (!schedule.published) throw createNotFoundError('Business', slug);
 
   const services = selectAppointmentServices(schedule.services, query.serviceIds);
-  const now = clock.getCurrentTime();
-  const days = listDates(query.from, query.to).map((date) => ({
+  return calculateAvailability({ schedule, services, now }, query);
+}
+
+export function calculateAvailability(
+  { schedule, services, now }: { schedule: Schedule; services: readonly ServiceTiming[]; now: Date },
+  { from, to }: DateRange,
+): Availability {
+  const days = listDates(from, to).map((date) => ({
     date,
     slots: listAvailableSlots({ schedule, services, date, now }).map((slot) => toDateTimeString(slot.startMs)),
   }));

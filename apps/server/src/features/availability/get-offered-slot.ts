@@ -11,10 +11,16 @@ interface SlotRequest extends Pick<ScheduleQuery, 'staffId' | 'ignoredAppointmen
 }
 
 /** Returns the slot at `start` if a client would be offered it now, and otherwise throws `slot_taken`. */
-export async function getOfferedSlot(
+export async function getOfferedSlot(context: BusinessWriteContext, request: SlotRequest): Promise<Slot> {
+  const slot = await findOfferedSlot(context, request);
+  if (!slot) throw new ApiError('slot_taken', `start ${toDateTimeString(request.start)} is not available`);
+  return slot;
+}
+
+export async function findOfferedSlot(
   { transaction, business, now }: BusinessWriteContext,
   { services, start, ...filters }: SlotRequest,
-): Promise<Slot> {
+): Promise<Slot | undefined> {
   const date = toLocalDate(start);
   const serviceIds = services.map((service) => service.serviceId);
   const schedule = await loadSchedule(transaction, {
@@ -23,9 +29,8 @@ export async function getOfferedSlot(
     serviceIds,
     from: date,
     to: date,
+    now,
   });
 
-  const slot = listAvailableSlots({ schedule, services, date, now }).find(({ startMs }) => startMs === start.getTime());
-  if (!slot) throw new ApiError('slot_taken', `start ${toDateTimeString(start)} is not available`);
-  return slot;
+  return listAvailableSlots({ schedule, services, date, now }).find(({ startMs }) => startMs === start.getTime());
 }

@@ -62,6 +62,7 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
                 and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
                 and staff_id = staff_members.id
                 and status = any(${SLOT_HOLDING_STATUSES})
+                and (hold_expires_at is null or hold_expires_at > ${query.now})
                 and id is distinct from ${ignoredAppointmentId}
             )) as busy_range
           ),

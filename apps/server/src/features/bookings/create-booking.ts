@@ -1,12 +1,17 @@
-import { ApiError, createNotFoundError } from '@salon/api/errors';
+import { ApiError, createNotFoundError, createValidationError } from '@salon/api/errors';
 import type { NewBooking } from '@salon/api/routes/bookings';
 import type { Service } from '@salon/api/routes/services';
+import { addMilliseconds, MINUTE_MS } from '@salon/domain/duration';
+import { calculateCheckoutCents, canPayOnline, PAYMENT_HOLD_MINUTES } from '@salon/domain/payment-option';
 import { sumBy } from '@salon/domain/sum-by';
 import type { BusinessWriteContext, WriteContext } from '../../context';
 import { lockBusiness } from '../../database/locks';
+import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
 import { insertAppointment } from '../appointments/insert-appointment';
 import { getOfferedSlot } from '../availability/get-offered-slot';
+import { isOnlineBookingAvailable } from '../billing/booking-usage';
 import { matchBookingClient } from '../clients/match-booking-client';
+import { insertPayment } from '../payments/insert-payment';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
 import { toServiceLine } from '../services/service-lines';
@@ -17,10 +22,22 @@ interface BookingRequest extends NewBooking {
   ipAddress: string;
 }
 
-/** Books an appointment for a client, and returns its id. */
+/** Books an appointment for a client, or holds its slot if a payment is due. Returns its id. */
 export async function createBooking(writeContext: WriteContext, booking: BookingRequest): Promise<string> {
   const context = await lockPublishedBusiness(writeContext, booking.slug);
+  const { transaction, business, now } = context;
+  await expireOverdueHolds(context);
+  if (!(await isOnlineBookingAvailable(transaction, business, now))) throw createUnavailableError(booking.slug);
+
   const services = await getBookableServices(context, booking.serviceIds);
+  const priceCents = sumBy(services, (service) => service.priceCents);
+  const depositCents = sumBy(services, (service) => service.depositCents);
+  const checkoutCents = calculateCheckoutCents({ priceCents, depositCents }, booking.paymentOption ?? 'deposit');
+  const isPaymentDue = checkoutCents > 0;
+  if (isPaymentDue && !canPayOnline(checkoutCents, business.payoutReady)) {
+    throw createValidationError({ paymentOption: `must be "deposit": ${checkoutCents} cents cannot be paid online` });
+  }
+
   const slot = await getOfferedSlot(context, {
     services: services.map(toServiceLine),
     start: booking.start,
@@ -29,23 +46,32 @@ export async function createBooking(writeContext: WriteContext, booking: Booking
   await enforceBookingLimits(context, booking, booking.ipAddress);
 
   const { clientId, isBlocked, hasEmailConflict } = await matchBookingClient(context, booking);
-  if (isBlocked) throw new ApiError('booking_unavailable', `Online booking is unavailable at ${booking.slug}`);
+  if (isBlocked) throw createUnavailableError(booking.slug);
 
-  return insertAppointment(context, {
+  const appointmentId = await insertAppointment(context, {
     services,
     start: booking.start,
     staffId: slot.staffId,
     clientId,
     hasEmailConflict,
-    depositCents: sumBy(services, (service) => service.depositCents),
-    status: 'confirmed',
+    depositCents,
+    status: isPaymentDue ? 'pending_payment' : 'confirmed',
+    holdExpiresAt: isPaymentDue ? addMilliseconds(now, PAYMENT_HOLD_MINUTES * MINUTE_MS) : null,
     source: 'online',
     contactName: booking.name,
     contactPhone: booking.phone,
     contactEmail: booking.email,
     contactLocale: booking.locale,
     attendeeName: booking.attendeeName,
+    bookedInApp: booking.bookedInApp,
   });
+  if (isPaymentDue) await insertPayment(context, { appointmentId, amountCents: checkoutCents });
+  return appointmentId;
+}
+
+/** The error is the same for a paused plan and a blocked client, so it reveals neither. */
+function createUnavailableError(slug: string): ApiError {
+  return new ApiError('booking_unavailable', `Online booking is unavailable at ${slug}`);
 }
 
 async function lockPublishedBusiness(context: WriteContext, slug: string): Promise<BusinessWriteContext> {

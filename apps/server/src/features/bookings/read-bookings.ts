@@ -1,45 +1,74 @@
 import { ApiError } from '@salon/api/errors';
 import type { Booking } from '@salon/api/routes/bookings';
-import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { toDateTimeString, toLocalDate } from '@salon/domain/amsterdam-time';
+import { getBookingAppUrl } from '@salon/domain/app-links';
+import { getLastBookableDate } from '@salon/domain/availability';
+import { canClientCancel, canClientMove } from '@salon/domain/cancellation';
 import { formatPhone } from '@salon/domain/phone';
+import { calculateCancellationSettlement } from '@salon/domain/settlement';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import { getBookingPageUrl, getManagementUrl } from '../../public-urls';
+import type { BusinessRow } from '../../database/locks';
+import { getBookingPageUrl, getCalendarFileUrl, getManagementUrl } from '../../public-urls';
 import type { AppointmentFilter } from '../appointments/read-appointments';
+import { appointmentPaymentJson, toPaymentFields } from '../payments/payment-record';
 import { serviceLinesJson } from '../services/service-lines';
 import { visibleStaffName } from '../staff/visible-staff-name';
 
-const businessJson = sql<Pick<Booking['business'], 'name' | 'slug' | 'addressText' | 'phone'>>`(
-  select json_build_object('name', name, 'slug', slug, 'addressText', address_text, 'phone', phone)
+const businessJson = sql<Pick<BusinessRow, 'name' | 'slug' | 'addressText' | 'phone' | 'bookingHorizonDays'>>`(
+  select json_build_object(
+    'name', name, 'slug', slug, 'addressText', address_text, 'phone', phone, 'bookingHorizonDays', booking_horizon_days
+  )
   from businesses
   where id = appointments.business_id
 )`;
 
+const checkoutUrl = sql<string | null>`(select checkout_url from payments where appointment_id = appointments.id)`;
+
 /** Lists the appointments that match `filter`, as their client sees them, earliest first. */
-export async function listBookings({ database, config }: ServerContext, filter: AppointmentFilter): Promise<Booking[]> {
+export async function listBookings(
+  { database, config, clock }: ServerContext,
+  filter: AppointmentFilter,
+): Promise<Booking[]> {
   const rows = await database
     .selectFrom('appointments')
     .selectAll()
     .select([serviceLinesJson.as('services'), visibleStaffName.as('staffName'), businessJson.as('business')])
+    .select([appointmentPaymentJson.as('payment'), checkoutUrl.as('checkoutUrl')])
     .where(filter)
     .orderBy('startAt')
     .execute();
+  const now = clock.getCurrentTime();
 
-  return rows.map(({ business, managementToken, ...row }) => ({
-    appointment: {
-      ...row,
-      start: toDateTimeString(row.startAt),
-      end: toDateTimeString(row.endAt),
-      cancellationDeadline: toDateTimeString(row.cancellationDeadline),
-    },
-    business: {
-      ...business,
-      formattedPhone: formatPhone(business.phone),
-      bookingPageUrl: getBookingPageUrl(config, business.slug),
-    },
-    managementToken,
-    managementUrl: getManagementUrl(config, managementToken),
-  }));
+  return rows.map(({ business, managementToken, payment, ...row }) => {
+    const appointment = { ...row, ...toPaymentFields(row, payment) };
+    const canCancel = canClientCancel(row, now);
+    const isHoldActive = row.holdExpiresAt !== null && now < row.holdExpiresAt;
+    return {
+      appointment: {
+        ...appointment,
+        start: toDateTimeString(row.startAt),
+        end: toDateTimeString(row.endAt),
+        cancellationDeadline: toDateTimeString(row.cancellationDeadline),
+        checkoutCents: payment?.amountCents ?? 0,
+        canMove: canClientMove(row, now),
+        canCancel,
+        cancellationEffect: canCancel ? calculateCancellationSettlement(appointment, 'by_client', now) : null,
+      },
+      business: {
+        ...business,
+        formattedPhone: formatPhone(business.phone),
+        bookingPageUrl: getBookingPageUrl(config, business.slug),
+        today: toLocalDate(now),
+        lastBookableDate: getLastBookableDate(business.bookingHorizonDays, now),
+      },
+      managementToken,
+      managementUrl: getManagementUrl(config, managementToken),
+      calendarFileUrl: getCalendarFileUrl(config, managementToken),
+      checkoutUrl: isHoldActive ? row.checkoutUrl : null,
+      appUrl: row.bookedInApp ? getBookingAppUrl(managementToken) : null,
+    };
+  });
 }
 
 export async function getBooking(
@@ -47,6 +76,11 @@ export async function getBooking(
   key: { id: string } | { managementToken: string },
 ): Promise<Booking> {
   const [booking] = await listBookings(context, (expression) => expression.and(key));
-  if (!booking) throw new ApiError('not_found', 'The booking does not exist');
+  if (!booking) throw createBookingNotFoundError();
   return booking;
+}
+
+/** The message leaves out the management token, which is a secret. */
+export function createBookingNotFoundError(): ApiError {
+  return new ApiError('not_found', 'The booking does not exist');
 }

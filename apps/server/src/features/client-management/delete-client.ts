@@ -10,7 +10,7 @@ export async function deleteClient(context: BusinessWriteContext, clientId: stri
   const client = await getClientRow(context, clientId);
 
   for (const { id } of await listUpcomingAppointments(transaction, business.id, { clientId, after: now })) {
-    await cancelAppointment(context, id, { reason: 'by_salon' });
+    await cancelAppointment(context, id, { reason: 'by_salon', actor: 'owner' });
   }
 
   await transaction

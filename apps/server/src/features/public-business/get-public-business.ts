@@ -5,6 +5,7 @@ import { getLastBookableDate } from '@salon/domain/availability';
 import { formatPhone } from '@salon/domain/phone';
 import type { ServerContext } from '../../context';
 import { getBookingPageUrl } from '../../public-urls';
+import { isOnlineBookingAvailable } from '../billing/booking-usage';
 import { openingHoursJson } from '../business/opening-hours';
 import { listServices } from '../services/list-services';
 import { listStaffRows } from '../staff/list-staff-rows';
@@ -23,7 +24,8 @@ export async function getPublicBusiness(
 
   const now = clock.getCurrentTime();
   const today = toLocalDate(now);
-  const [services, staff, dateHours] = await Promise.all([
+  const [onlineBookingAvailable, services, staff, dateHours] = await Promise.all([
+    isOnlineBookingAvailable(database, business, now),
     listServices(database, business.id),
     listStaffRows(database, business.id),
     database
@@ -39,6 +41,7 @@ export async function getPublicBusiness(
     ...business,
     formattedPhone: formatPhone(business.phone),
     bookingPageUrl: getBookingPageUrl(config, slug),
+    onlineBookingAvailable,
     today,
     lastBookableDate: getLastBookableDate(business.bookingHorizonDays, now),
     dateHours,

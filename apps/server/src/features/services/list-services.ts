@@ -2,6 +2,7 @@ import { createNotFoundError } from '@salon/api/errors';
 import type { Service } from '@salon/api/routes/services';
 import { findBookingRestriction } from '@salon/domain/booking-restriction';
 import { calculateDepositCents } from '@salon/domain/deposit';
+import { exceedsServiceLimit } from '@salon/domain/plans';
 import type { Database } from '../../database/connection';
 
 /** Lists the services that are not archived, in the owner's order. */
@@ -10,15 +11,17 @@ export async function listServices(database: Database, businessId: string): Prom
     .selectFrom('services')
     .innerJoin('businesses', 'businesses.id', 'services.businessId')
     .selectAll('services')
-    .select('businesses.payoutReady')
+    .select(['businesses.payoutReady', 'businesses.plan'])
     .where('services.businessId', '=', businessId)
     .where('services.active', '=', true)
     .orderBy('services.sortOrder')
     .execute();
 
-  return rows.map(({ payoutReady, ...service }) => {
+  return rows.map(({ payoutReady, plan, ...service }, index) => {
     const depositCents = calculateDepositCents(service);
-    return { ...service, depositCents, bookingRestriction: findBookingRestriction({ depositCents, payoutReady }) };
+    const isBeyondPlanLimit = exceedsServiceLimit(plan, index + 1);
+    const bookingRestriction = findBookingRestriction({ depositCents, payoutReady, isBeyondPlanLimit });
+    return { ...service, depositCents, bookingRestriction };
   });
 }
 

@@ -1,4 +1,5 @@
 import { createTestAppointment, createTestBooking, listAppointments } from '../../support/factories';
+import { connectPayouts, createPaidBooking } from '../../support/payment-factories';
 import type { RouteSamples } from '../route-samples';
 
 async function createPastAppointmentRequest(business) {
@@ -27,10 +28,15 @@ export const samples: RouteSamples = {
   },
   'POST /api/appointments/:id/cancel': async (business) => {
     const { id } = await createTestAppointment(business);
-    return { params: { id }, body: { reason: 'by_client' } };
+    return { params: { id }, body: { reason: 'by_client', expectedRefundCents: 0 } };
   },
   'POST /api/appointments/:id/complete': createPastAppointmentRequest,
   'POST /api/appointments/:id/no-show': createPastAppointmentRequest,
+  'POST /api/appointments/:id/refund': async (business) => {
+    await connectPayouts(business);
+    const { appointment } = await createPaidBooking(business, { paymentOption: 'full' });
+    return { params: { id: appointment.id }, body: { expectedRefundCents: 2500 } };
+  },
   'POST /api/appointments/:id/reopen': async (business) => {
     const request = await createPastAppointmentRequest(business);
     await business.api.request('POST /api/appointments/:id/complete', request);

@@ -1,16 +1,32 @@
 import { createBookingFields, createTestAppointment, createTestBooking } from '../../support/factories';
+import { connectPayouts } from '../../support/payment-factories';
 import type { RouteSamples } from '../route-samples';
+
+async function createManagementRequest(business, request = {}) {
+  const { managementToken } = await createTestBooking(business);
+  return { ...request, params: { managementToken } };
+}
 
 export const samples: RouteSamples = {
   'POST /api/public/businesses/:slug/bookings': async (business) => {
+    await connectPayouts(business);
     const { staffId } = await createTestAppointment(business, { start: '2027-06-08T14:00' });
     return {
       params: { slug: business.slug },
-      body: createBookingFields(business, { staffId, attendeeName: 'Noor de Vries', locale: 'en' }),
+      body: createBookingFields(business, {
+        staffId,
+        attendeeName: 'Noor de Vries',
+        locale: 'en',
+        paymentOption: 'full',
+        bookedInApp: true,
+      }),
     };
   },
-  'GET /api/public/bookings/:managementToken': async (business) => {
-    const { managementToken } = await createTestBooking(business);
-    return { params: { managementToken } };
-  },
+  'GET /api/public/bookings/:managementToken': (business) => createManagementRequest(business),
+  'GET /api/public/bookings/:managementToken/availability': (business) =>
+    createManagementRequest(business, { query: { from: '2027-06-08', to: '2027-06-09' } }),
+  'POST /api/public/bookings/:managementToken/move': (business) =>
+    createManagementRequest(business, { body: { start: '2027-06-09T10:00' } }),
+  'POST /api/public/bookings/:managementToken/cancel': (business) =>
+    createManagementRequest(business, { body: { expectedRefundCents: 0 } }),
 };

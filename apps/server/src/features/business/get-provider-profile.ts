@@ -1,0 +1,19 @@
+import { createNotFoundError } from '@salon/api/errors';
+import type { Database } from '../../database/connection';
+import type { BusinessRegistration } from '../../providers/business-registration';
+
+interface ProviderProfile extends Omit<BusinessRegistration, 'idempotencyKey'> {
+  payoutAccountId: string | null;
+  billingCustomerId: string | null;
+}
+
+/** Returns how the payment and billing providers know a business. `email` and `locale` are its owner's. */
+export function getProviderProfile(database: Database, businessId: string): Promise<ProviderProfile> {
+  return database
+    .selectFrom('businesses')
+    .innerJoin('users', 'users.id', 'businesses.ownerId')
+    .select(['businesses.id as businessId', 'businesses.name', 'payoutAccountId', 'billingCustomerId'])
+    .select(['users.email', 'users.locale'])
+    .where('businesses.id', '=', businessId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Business', businessId));
+}

@@ -1,0 +1,44 @@
+import type { BusinessWriteContext } from '../../context';
+import { getAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
+import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
+import { publishConfirmation } from '../appointments/publish-confirmation';
+import { findOfferedSlot } from '../availability/get-offered-slot';
+import { listStaffRows } from '../staff/list-staff-rows';
+
+/** Confirms the appointment for which a payment has arrived. Returns `false` if the client can no longer have it. */
+export async function confirmPaidAppointment(context: BusinessWriteContext, appointmentId: string): Promise<boolean> {
+  const appointment = await getAppointmentRow(context, appointmentId);
+  const isHeld = appointment.status === 'pending_payment';
+  if (!isHeld) {
+    await expireOverdueHolds(context);
+    if (!(await canRestoreHold(context, appointment))) return false;
+  }
+
+  await context.transaction
+    .updateTable('appointments')
+    .set({
+      status: 'confirmed',
+      holdExpiresAt: null,
+      cancellationReason: null,
+      cancelledBy: null,
+      calendarSequence: appointment.calendarSequence + (isHeld ? 0 : 1),
+      updatedAt: context.now,
+    })
+    .where('id', '=', appointmentId)
+    .execute();
+  await publishConfirmation(context, appointment);
+  return true;
+}
+
+async function canRestoreHold(context: BusinessWriteContext, appointment: AppointmentRow): Promise<boolean> {
+  const { cancellationReason, clientId, services, staffId, startAt, createdAt } = appointment;
+  const isClientDeleted = clientId === null;
+  if (cancellationReason !== 'hold_expired' || startAt <= context.now || isClientDeleted) return false;
+
+  const staff = await listStaffRows(context.transaction, context.business.id);
+  if (!staff.some(({ id }) => id === staffId)) return false;
+
+  // The client met the notice period when booking, so the slot is judged as of that time.
+  const slot = await findOfferedSlot({ ...context, now: createdAt }, { services, staffId, start: startAt });
+  return slot !== undefined;
+}

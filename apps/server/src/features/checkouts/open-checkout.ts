@@ -1,0 +1,37 @@
+import type { ServerContext } from '../../context';
+import { getManagementUrl } from '../../public-urls';
+import { runPaymentTransaction, updatePaymentRow } from '../payments/payment-row';
+import { serviceLinesJson } from '../services/service-lines';
+import { releaseHold } from './release-hold';
+
+/** Creates the provider's checkout for a hold. If that fails, the hold is released, so it cannot block a retry. */
+export async function openCheckout(serverContext: ServerContext, appointmentId: string): Promise<void> {
+  const { database, config, paymentProvider } = serverContext;
+  const { holdExpiresAt, managementToken, services, ...checkout } = await database
+    .selectFrom('appointments')
+    .innerJoin('payments', 'payments.appointmentId', 'appointments.id')
+    .select(['payments.id as paymentId', 'payoutAccountId', 'amountCents', 'holdExpiresAt', 'managementToken'])
+    .select(['contactEmail as email', 'contactLocale as locale', serviceLinesJson.as('services')])
+    .where('appointments.id', '=', appointmentId)
+    .executeTakeFirstOrThrow();
+  if (!holdExpiresAt) return;
+
+  try {
+    const { checkoutId, checkoutUrl } = await paymentProvider.createCheckout({
+      ...checkout,
+      holdExpiresAt,
+      description: services.map(({ name }) => name).join(' + '),
+      returnUrl: getManagementUrl(config, managementToken),
+    });
+    const reconcileAt = serverContext.clock.getCurrentTime();
+    await updatePaymentRow(database, checkout.paymentId, { checkoutId, checkoutUrl, reconcileAt });
+  } catch (error) {
+    const isReleased = await runPaymentTransaction(serverContext, checkout.paymentId, async (context, payment) => {
+      // A concurrent replay of the booking request has created the checkout.
+      if (payment.checkoutId) return false;
+      await releaseHold(context, payment, 'checkout_failed');
+      return true;
+    });
+    if (isReleased) throw error;
+  }
+}

@@ -1,0 +1,50 @@
+import { REFUND_STATUSES, type RefundStatus } from '@salon/domain/payment-summary';
+import type { ServerContext } from '../../context';
+import type { ProviderRefund } from '../../providers/payment-provider';
+import { publishPaymentChange, runPaymentTransaction, type PaymentRow, type PaymentWriteContext } from './payment-row';
+import { insertRefundRow, listRefundRows } from './refund-row';
+
+/** Stores what the provider reports about a refund, which the owner may have made in the provider's dashboard. */
+export function recordProviderRefund(
+  serverContext: ServerContext,
+  paymentId: string,
+  { refundId, refundRef, amountCents, status }: ProviderRefund,
+): Promise<void> {
+  return runPaymentTransaction(serverContext, paymentId, async (context, payment) => {
+    const { transaction } = context;
+    const refunds = await listRefundRows(transaction, paymentId);
+    const knownRefund = refunds.find(({ id, providerRef }) => id === refundId || providerRef === refundRef);
+    const refund = knownRefund ?? (await insertRefundRow(context, payment, { amountCents, requestedBy: 'owner' }));
+
+    if (!refund.providerRef) {
+      await transaction.updateTable('refunds').set({ providerRef: refundRef }).where('id', '=', refund.id).execute();
+      await publishPaymentChange(context, payment);
+    }
+    await advanceRefundStatus(context, payment, { refundId: refund.id, status });
+  });
+}
+
+export function recordRejectedRefund(serverContext: ServerContext, paymentId: string, refundId: string): Promise<void> {
+  return runPaymentTransaction(serverContext, paymentId, (context, payment) =>
+    advanceRefundStatus(context, payment, { refundId, status: 'failed' }),
+  );
+}
+
+/** The only place where a refund succeeds or fails. A repeated or outdated `status` changes nothing. */
+async function advanceRefundStatus(
+  context: PaymentWriteContext,
+  payment: PaymentRow,
+  { refundId, status }: { refundId: string; status: RefundStatus },
+): Promise<void> {
+  if (status === 'pending') return;
+
+  const earlierStatuses = REFUND_STATUSES.slice(0, REFUND_STATUSES.indexOf(status));
+  const changedRefund = await context.transaction
+    .updateTable('refunds')
+    .set({ status })
+    .where('id', '=', refundId)
+    .where('status', 'in', earlierStatuses)
+    .returningAll()
+    .executeTakeFirst();
+  if (changedRefund) await publishPaymentChange(context, payment);
+}
