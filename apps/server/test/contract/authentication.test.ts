@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { signInUser } from '../support/factories';
+import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
 import { listRouteKeys } from './route-samples';
-import { sendRequest } from './send-request';
 
 const server = await startTestServer();
 

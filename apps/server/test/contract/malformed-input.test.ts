@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { createTestBusiness } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
+import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
 import { listRequestFields, replaceField } from './request-fields';
 import { createSampleRequest, listRouteKeys } from './route-samples';
-import { sendRequest } from './send-request';
 
 const INVALID_URL_VALUES = ['a\0b'];
 const INVALID_BODY_VALUES_BY_TYPE = {

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { listDatabaseRows } from '../support/list-database-rows';
+import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
 import { listRequestFields, replaceField } from './request-fields';
 import { createSampleRequest, listRouteKeys } from './route-samples';
-import { sendRequest } from './send-request';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 

@@ -1,0 +1,131 @@
+import { on, once } from 'node:events';
+import { CHANGE_EVENTS_PATH, UNAUTHENTICATED_CLOSE_CODE } from '@salon/api/change-events';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { expect, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { publishChange } from '../../src/change-events/publish-change';
+import { runBusinessTransaction } from '../../src/context';
+import {
+  createTestApi,
+  createTestBooking,
+  createTestBusiness,
+  createTestService,
+  DEFAULT_TEST_TIME,
+  setServerTime,
+  signInUser,
+} from '../support/factories';
+import { startServerProcess } from '../support/server-process';
+import { startTestServer } from '../support/test-server';
+
+const TRY_AGAIN_CLOSE_CODE = 1013;
+
+const server = await startTestServer();
+
+async function openSocket(firstMessage) {
+  const socket = new WebSocket(`${server.url}${CHANGE_EVENTS_PATH}`);
+  onTestFinished(() => socket.terminate());
+  const messages = on(socket, 'message');
+  const closeCode = new Promise((resolve) => socket.once('close', resolve));
+  await once(socket, 'open');
+  socket.send(firstMessage);
+
+  async function readMessage() {
+    const [data] = (await messages.next()).value;
+    return JSON.parse(data);
+  }
+  return { readMessage, closeCode };
+}
+
+function openUserSocket({ session }) {
+  return openSocket(JSON.stringify({ accessToken: session.accessToken }));
+}
+
+async function subscribeToChanges(business) {
+  const socket = await openUserSocket(business);
+  expect(await socket.readMessage()).toEqual({ type: 'ready' });
+  return socket;
+}
+
+test('delivers a booking that another server process handled', async () => {
+  const otherServer = await startServerProcess(server.databaseUrl);
+  onTestFinished(otherServer.stop);
+  await setServerTime(otherServer, DEFAULT_TEST_TIME);
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+
+  const { appointment } = await createTestBooking({ ...business, guestApi: createTestApi(otherServer) });
+
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'calendar', id: appointment.id });
+});
+
+test("does not deliver another business's changes", async () => {
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+
+  await createTestBooking(await createTestBusiness(server));
+  await business.api.request('PATCH /api/business', { body: { name: 'Nieuwe naam' } });
+
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'business' });
+});
+
+test('does not deliver a change that was rolled back', async () => {
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+
+  const write = runBusinessTransaction(server, business.id, async (context) => {
+    await publishChange(context, { resource: 'calendar' });
+    throw new Error('Simulated failure');
+  });
+  await expect(write).rejects.toThrow('Simulated failure');
+  await createTestService(business);
+
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
+});
+
+test.each(['not JSON', '{}', '{"accessToken":"invalid"}'])(
+  'closes a socket whose first message is %s',
+  async (text) => {
+    const socket = await openSocket(text);
+
+    expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+  },
+);
+
+test('refuses a user without a business', async () => {
+  const socket = await openUserSocket(await signInUser(server));
+
+  expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('refuses an expired access token', async () => {
+  const business = await createTestBusiness(server);
+  server.clock.advanceTime(15 * MINUTE_MS);
+
+  const socket = await openUserSocket(business);
+
+  expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('closes a socket at the first change after its access token expired', async () => {
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+  server.clock.advanceTime(15 * MINUTE_MS);
+
+  await createTestBooking(business);
+
+  expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('closes its sockets when the LISTEN connection is lost, and delivers again after a reconnect', async () => {
+  const business = await createTestBusiness(server);
+  const interruptedSocket = await subscribeToChanges(business);
+
+  await server.pool.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'",
+  );
+  expect(await interruptedSocket.closeCode).toBe(TRY_AGAIN_CLOSE_CODE);
+
+  const socket = await subscribeToChanges(business);
+  await createTestService(business);
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
+});

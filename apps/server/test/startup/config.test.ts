@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { parseEnvironment } from '../../src/config';
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: 'postgres://database.example.com/salon',
+  PUBLIC_URL: 'https://example.com',
+  SECRET_KEY: 'x'.repeat(32),
+  SMTP_URL: 'smtps://mail.example.com',
+  EMAIL_SENDER_ADDRESS: 'noreply@example.com',
+};
+
+function parseSettings(overrides) {
+  return parseEnvironment({ ...REQUIRED_SETTINGS, ...overrides });
+}
+
+test('defaults to loopback and 8 bookings a day per IP address', () => {
+  expect(parseSettings({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, MAX_DAILY_BOOKINGS_PER_IP: 8 });
+});
+
+test('reduces PUBLIC_URL to its origin', () => {
+  expect(parseSettings({ PUBLIC_URL: 'https://Example.com/' }).PUBLIC_URL).toBe('https://example.com');
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['MAX_DAILY_BOOKINGS_PER_IP', '0'],
+  ['PUBLIC_URL', 'example.com'],
+  ['PUBLIC_URL', 'example.com:3000'],
+  ['SMTP_URL', 'mail.example.com:587'],
+  ['DATABASE_URL', 'database.example.com:5432'],
+])('refuses %s=%s and names the setting', (name, value) => {
+  expect(() => parseSettings({ [name]: value })).toThrow(`${name} must be`);
+});
+
+test.each(['SECRET_KEY', 'DATABASE_URL', 'SMTP_URL'])('keeps an invalid %s out of the message', (name) => {
+  expect(() => parseSettings({ [name]: 'private-value' })).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining('private-value') }),
+  );
+});
