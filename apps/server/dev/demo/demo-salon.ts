@@ -15,6 +15,7 @@ export interface DemoService {
   firstNames: string[];
   /** The notes of the first clients. The others have none. */
   notes: string[];
+  /** Decides whose visit is due first. The actual interval also depends on how full the days are. */
   visitIntervalDays: number;
 }
 

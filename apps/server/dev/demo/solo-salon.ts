@@ -32,7 +32,7 @@ export const SOLO_SALON: DemoSalon = {
         durationMin: 60,
         priceCents: 4950,
       },
-      visitIntervalDays: 28,
+      visitIntervalDays: 21,
       firstNames: 'Emma Fleur Anouk Marieke Fatima Iris Renée Femke Zoë Esra Maaike Nienke Priya Eva Roos Lieke'.split(
         ' ',
       ),
