@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { type, type Type } from 'arktype';
 import { StartupError } from './startup-error';
 
 export interface ServerConfig {
@@ -9,11 +9,20 @@ export interface ServerConfig {
   maxDailyBookingsPerIp: number;
 }
 
+/** Checks the scheme, because `example.com:587` is a valid URL whose scheme is `example.com`. */
+function createUrlSchema(...prefixes: string[]): Type<string> {
+  return type('string.url').narrow(
+    (url, traversal) =>
+      prefixes.some((prefix) => url.startsWith(prefix)) ||
+      traversal.mustBe(`a URL that starts with ${prefixes.join(' or ')}`),
+  );
+}
+
 const environmentSchema = type({
-  DATABASE_URL: 'string.url',
-  PUBLIC_URL: type('string.url').pipe((url) => new URL(url).origin),
+  DATABASE_URL: createUrlSchema('postgres://', 'postgresql://'),
+  PUBLIC_URL: createUrlSchema('https://', 'http://').pipe((url) => new URL(url).origin),
   SECRET_KEY: 'string >= 32',
-  SMTP_URL: 'string.url',
+  SMTP_URL: createUrlSchema('smtps://', 'smtp://'),
   EMAIL_SENDER_ADDRESS: 'string.email',
   STRIPE_SECRET_KEY: /^[rs]k_(live|test)_\w+$/,
   STRIPE_CONNECT_WEBHOOK_SECRET: /^whsec_\S+$/,

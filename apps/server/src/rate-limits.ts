@@ -1,5 +1,7 @@
 import { ApiError } from '@salon/api/errors';
 import { addMilliseconds, HOUR_MS } from '@salon/domain/duration';
+import { sql } from 'kysely';
+import type { ServerConfig } from './config';
 import type { WriteContext } from './context';
 import { createKeyedHash } from './secrets';
 
@@ -19,7 +21,7 @@ export async function assertWithinRateLimit(
   const { eventCount } = await transaction
     .selectFrom('rateLimitEvents')
     .select(({ fn }) => fn.countAll<number>().as('eventCount'))
-    .where('keyHash', '=', createKeyedHash(config, [limit.name, limit.subject]))
+    .where('keyHash', '=', hashLimitKey(config, limit))
     .where('expiresAt', '>', now)
     .executeTakeFirstOrThrow();
 
@@ -35,7 +37,7 @@ export async function recordRateLimitEvent(
   { transaction, now, config }: WriteContext,
   limit: RateLimit,
 ): Promise<void> {
-  const keyHash = createKeyedHash(config, [limit.name, limit.subject]);
+  const keyHash = hashLimitKey(config, limit);
   await transaction
     .insertInto('rateLimitEvents')
     .values({ keyHash, expiresAt: addMilliseconds(now, limit.windowMs) })
@@ -45,4 +47,18 @@ export async function recordRateLimitEvent(
 export async function consumeRateLimit(context: WriteContext, limit: RateLimit): Promise<void> {
   await assertWithinRateLimit(context, limit);
   await recordRateLimitEvent(context, limit);
+}
+
+/** Deletes the latest event, for an attempt that failed through no fault of the caller. */
+export async function releaseRateLimit({ transaction, config }: WriteContext, limit: RateLimit): Promise<void> {
+  await sql`
+    delete from rate_limit_events
+    where ctid = (
+      select ctid from rate_limit_events where key_hash = ${hashLimitKey(config, limit)} order by expires_at desc limit 1
+    )
+  `.execute(transaction);
+}
+
+function hashLimitKey(config: ServerConfig, { name, subject }: RateLimit): Buffer {
+  return createKeyedHash(config, [name, subject]);
 }

@@ -7,6 +7,10 @@ const REQUIRED_SETTINGS = {
   SECRET_KEY: 'x'.repeat(32),
   SMTP_URL: 'smtps://mail.example.com',
   EMAIL_SENDER_ADDRESS: 'noreply@example.com',
+  STRIPE_SECRET_KEY: 'sk_test_example',
+  STRIPE_CONNECT_WEBHOOK_SECRET: 'whsec_connect',
+  STRIPE_BILLING_WEBHOOK_SECRET: 'whsec_billing',
+  STRIPE_PRO_PRICE_ID: 'price_example',
 };
 
 function parseSettings(overrides) {

@@ -4,7 +4,7 @@ import { SIGN_IN_CODE_LENGTH, type CodeRequest } from '@salon/api/routes/auth';
 import { addMilliseconds, MINUTE_MS } from '@salon/domain/duration';
 import { runTransaction, type ServerContext, type WriteContext } from '../../context';
 import { lockKey } from '../../database/locks';
-import { consumeRateLimit } from '../../rate-limits';
+import { consumeRateLimit, releaseRateLimit } from '../../rate-limits';
 import { hashSignInCode } from './hash-sign-in-code';
 import { createSignInEmail } from './sign-in-email';
 import { getCodeLimitPerAddress, getCodeLimitPerAddressAndIp } from './sign-in-limits';
@@ -18,11 +18,11 @@ export async function sendSignInCode(
 ): Promise<void> {
   const { email } = codeRequest;
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const limits = [getCodeLimitPerAddressAndIp(email, ipAddress), getCodeLimitPerAddress(email)];
 
   await runTransaction(serverContext, async (context) => {
     await lockKey(context.transaction, `sign-in:${email}`);
-    await consumeRateLimit(context, getCodeLimitPerAddressAndIp(email, ipAddress));
-    await consumeRateLimit(context, getCodeLimitPerAddress(email));
+    for (const limit of limits) await consumeRateLimit(context, limit);
     await storeSignInCode(context, email, code);
   });
 
@@ -31,6 +31,11 @@ export async function sendSignInCode(
     await serverContext.emailSender.sendEmail(createSignInEmail(codeRequest, code, CODE_LIFETIME_MINUTES));
   } catch (error) {
     serverContext.logger.error({ err: error }, 'Sign-in e-mail failed');
+    // Retries during an outage must not lock the user out once it has ended.
+    await runTransaction(serverContext, async (context) => {
+      await lockKey(context.transaction, `sign-in:${email}`);
+      for (const limit of limits) await releaseRateLimit(context, limit);
+    });
     throw new ApiError('provider_unavailable', 'The mail server did not accept the sign-in e-mail');
   }
 }
