@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
+import { camelCaseResultPlugin, SnakeCaseDialect } from './camel-case';
 import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './tables';
 
@@ -39,7 +40,7 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [camelCaseResultPlugin],
   });
 }
