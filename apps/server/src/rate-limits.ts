@@ -1,6 +1,6 @@
 import { ApiError } from '@salon/api/errors';
 import { addMilliseconds, HOUR_MS } from '@salon/domain/duration';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerConfig } from './config';
 import type { WriteContext } from './context';
 import { createKeyedHash } from './secrets';
@@ -14,39 +14,25 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export async function assertWithinRateLimit(
-  { transaction, now, config }: WriteContext,
-  limit: RateLimit,
-): Promise<void> {
-  const { eventCount } = await transaction
-    .selectFrom('rateLimitEvents')
-    .select(({ fn }) => fn.countAll<number>().as('eventCount'))
-    .where('keyHash', '=', hashLimitKey(config, limit))
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow();
-
-  if (eventCount >= limit.maxCount) {
-    throw new ApiError(
-      'rate_limited',
-      `Reached the limit of ${limit.maxCount} ${limit.name} in ${limit.windowMs / HOUR_MS} h`,
-    );
-  }
+interface EventCountRow {
+  eventCount: number;
 }
 
-export async function recordRateLimitEvent(
-  { transaction, now, config }: WriteContext,
-  limit: RateLimit,
-): Promise<void> {
-  const keyHash = hashLimitKey(config, limit);
-  await transaction
-    .insertInto('rateLimitEvents')
-    .values({ keyHash, expiresAt: addMilliseconds(now, limit.windowMs) })
-    .execute();
+export async function assertWithinRateLimit(context: WriteContext, limit: RateLimit): Promise<void> {
+  const { rows } = await buildCountQuery(context, limit).execute(context.transaction);
+  assertBelowMaxCount(rows, limit);
 }
 
+export async function recordRateLimitEvent(context: WriteContext, limit: RateLimit): Promise<void> {
+  await buildInsertQuery(context, limit).execute(context.transaction);
+}
+
+/** Checks and records in one round trip. The count excludes the new event, which a refusal rolls back. */
 export async function consumeRateLimit(context: WriteContext, limit: RateLimit): Promise<void> {
-  await assertWithinRateLimit(context, limit);
-  await recordRateLimitEvent(context, limit);
+  const { rows } = await sql<EventCountRow>`
+    with new_event as (${buildInsertQuery(context, limit)}) ${buildCountQuery(context, limit)}
+  `.execute(context.transaction);
+  assertBelowMaxCount(rows, limit);
 }
 
 /** Deletes the latest event, for an attempt that failed through no fault of the caller. */
@@ -57,6 +43,27 @@ export async function releaseRateLimit({ transaction, config }: WriteContext, li
       select ctid from rate_limit_events where key_hash = ${hashLimitKey(config, limit)} order by expires_at desc limit 1
     )
   `.execute(transaction);
+}
+
+function buildCountQuery(context: WriteContext, limit: RateLimit): RawBuilder<EventCountRow> {
+  return sql`
+    select count(*) as event_count
+    from rate_limit_events
+    where key_hash = ${hashLimitKey(context.config, limit)} and expires_at > ${context.now}
+  `;
+}
+
+function buildInsertQuery(context: WriteContext, limit: RateLimit): RawBuilder<unknown> {
+  return sql`
+    insert into rate_limit_events (key_hash, expires_at)
+    values (${hashLimitKey(context.config, limit)}, ${addMilliseconds(context.now, limit.windowMs)})
+  `;
+}
+
+function assertBelowMaxCount([row]: EventCountRow[], { name, maxCount, windowMs }: RateLimit): void {
+  if (row && row.eventCount >= maxCount) {
+    throw new ApiError('rate_limited', `Reached the limit of ${maxCount} ${name} in ${windowMs / HOUR_MS} h`);
+  }
 }
 
 function hashLimitKey(config: ServerConfig, { name, subject }: RateLimit): Buffer {
