@@ -2,11 +2,14 @@ import { expect, test } from 'vitest';
 import { applyAction, createPastAppointment, getAppointment } from '../support/appointment-actions';
 import {
   createTestAppointment,
+  createTestBooking,
   createTestBusiness,
   createTestClient,
+  createTestService,
   getClient,
   listSlotTimes,
 } from '../support/factories';
+import { connectPayouts } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 
 const REFUSED_ACTIONS_BY_STATUS = {
@@ -20,14 +23,18 @@ const ACTION_BY_RESULTING_STATUS = { completed: 'complete', no_show: 'no-show', 
 
 const server = await startTestServer();
 
-async function createAppointmentWithStatus(business, status) {
-  const appointment = await createPastAppointment(business);
-  if (status === 'pending_payment') {
-    await server.database.updateTable('appointments').set({ status }).where('id', '=', appointment.id).execute();
-  } else if (status !== 'confirmed') {
-    await applyAction(business, ACTION_BY_RESULTING_STATUS[status], appointment);
-  }
+async function createHeldAppointment(business) {
+  await connectPayouts(business);
+  const service = await createTestService(business, { depositType: 'fixed', depositValue: 500 });
+  const { appointment } = await createTestBooking(business, { serviceIds: [service.id] });
   return appointment;
+}
+
+async function createAppointmentWithStatus(business, status) {
+  if (status === 'pending_payment') return createHeldAppointment(business);
+
+  const appointment = await createPastAppointment(business);
+  return status === 'confirmed' ? appointment : applyAction(business, ACTION_BY_RESULTING_STATUS[status], appointment);
 }
 
 test.each([

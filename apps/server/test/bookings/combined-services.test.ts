@@ -9,6 +9,7 @@ import {
   getClient,
   listSlotTimes,
 } from '../support/factories';
+import { connectPayouts } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -43,7 +44,7 @@ test('refuses a 45-minute cut inside a 35-minute processing gap', async () => {
 test('adds up the durations, prices and deposits of several services, and blocks the buffer', async () => {
   const cut = { durationMin: 30, priceCents: 2500, depositType: 'percent', depositValue: 20 };
   const business = await createTestBusiness(server, { service: cut });
-  await server.database.updateTable('businesses').set({ payoutReady: true }).where('id', '=', business.id).execute();
+  await connectPayouts(business);
   const beardTrim = await createTestService(business, { durationMin: 15, priceCents: 1500, bufferMinutes: 5 });
 
   const { appointment } = await createTestBooking(business, {

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
-import { createCompletedAppointment, createPastAppointment, getAppointment } from '../support/appointment-actions';
+import {
+  applyAction,
+  createCompletedAppointment,
+  createPastAppointment,
+  getAppointment,
+} from '../support/appointment-actions';
 import {
   createTestAppointment,
   createTestBooking,
@@ -9,6 +14,7 @@ import {
   listAppointments,
 } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
+import { createDepositBusiness, createPaidBooking } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -33,6 +39,27 @@ test("cancels only that client's upcoming appointments", async () => {
   ]);
 });
 
+test('refunds the deposit of an upcoming appointment, also after the cancellation deadline', async () => {
+  const business = await createDepositBusiness(server, { cancelCutoffHours: 24 });
+  const { appointment } = await createPaidBooking(business, { start: '2027-06-01T10:00' });
+  const { clientId } = await getAppointment(business, appointment);
+
+  await deleteClient(business, clientId);
+  await runDueJobs(server);
+
+  expect(await getAppointment(business, appointment)).toMatchObject({ paymentStatus: 'refunded', refundedCents: 500 });
+});
+
+test('releases an unpaid hold', async () => {
+  const business = await createDepositBusiness(server);
+  const { appointment } = await createTestBooking(business);
+  const { clientId } = await getAppointment(business, appointment);
+
+  await deleteClient(business, clientId);
+
+  expect(await getAppointment(business, appointment)).toMatchObject({ status: 'cancelled', paymentStatus: 'failed' });
+});
+
 test("leaves none of the client's personal data in the database", async () => {
   const business = await createTestBusiness(server);
   const contact = {
@@ -51,6 +78,18 @@ test("leaves none of the client's personal data in the database", async () => {
   await runDueJobs(server);
 
   expect((await listDatabaseRows(server)).filter((row) => /erased|687654321/i.test(row))).toEqual([]);
+});
+
+test('keeps the service name and amount in the payments after the service and the client are deleted', async () => {
+  const business = await createDepositBusiness(server, { service: { name: 'Knippen' } });
+  const { appointment } = await createPaidBooking(business);
+  const { clientId } = await applyAction(business, 'complete', appointment);
+
+  await business.api.request('DELETE /api/services/:id', { params: { id: business.service.id } });
+  await deleteClient(business, clientId);
+
+  const { items } = await business.api.request('GET /api/payments', { query: {} });
+  expect(items).toMatchObject([{ clientName: null, serviceNames: ['Knippen'], paidCents: 500, paymentStatus: 'paid' }]);
 });
 
 test('keeps the service name and price in the calendar after the service and the client are deleted', async () => {
