@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Service } from '@salon/api/routes/services';
 import { calculateCancellationDeadline } from '@salon/domain/cancellation';
 import { sumBy } from '@salon/domain/sum-by';
@@ -24,12 +25,17 @@ export async function insertAppointment(
   { services, start, ...columns }: AppointmentInput,
 ): Promise<string> {
   const { transaction, business, now } = context;
+  const appointmentId = columns.id ?? randomUUID();
+  const serviceLines = services.map((service, lineIndex) => ({ ...toServiceLine(service), appointmentId, lineIndex }));
 
+  // One statement for both tables saves a round trip while the business lock is held.
   const appointment = await transaction
+    .with('insertedLines', (creator) => creator.insertInto('appointmentServices').values(serviceLines))
     .insertInto('appointments')
     .values({
       ...columns,
       ...calculateTimeColumns(services, start),
+      id: appointmentId,
       businessId: business.id,
       priceCents: sumBy(services, (service) => service.priceCents),
       managementToken: createRandomToken(),
@@ -40,13 +46,6 @@ export async function insertAppointment(
     })
     .returning(['id', 'clientId', 'source'])
     .executeTakeFirstOrThrow();
-
-  const serviceLines = services.map((service, lineIndex) => ({
-    ...toServiceLine(service),
-    appointmentId: appointment.id,
-    lineIndex,
-  }));
-  await transaction.insertInto('appointmentServices').values(serviceLines).execute();
 
   if (columns.status === 'confirmed') await publishConfirmation(context, appointment);
   else await publishAppointmentChange(context, appointment);

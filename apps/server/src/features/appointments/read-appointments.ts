@@ -53,12 +53,30 @@ export async function listAppointments(
     .orderBy('startAt')
     .execute();
 
-  return rows.map(({ payment, ...row }) => ({
-    ...row,
-    ...toPaymentFields(row, payment),
+  // The fields are listed because V8 is several times slower at adding properties to a spread copy of `row`.
+  return rows.map((row) => ({
+    id: row.id,
+    staffId: row.staffId,
+    clientId: row.clientId,
+    contactName: row.contactName,
+    contactPhone: row.contactPhone,
+    contactEmail: row.contactEmail,
+    attendeeName: row.attendeeName,
+    hasEmailConflict: row.hasEmailConflict,
+    priceCents: row.priceCents,
+    depositCents: row.depositCents,
+    status: row.status,
+    source: row.source,
+    cancellationReason: row.cancellationReason,
+    notes: row.notes,
+    stampGranted: row.stampGranted,
+    clientName: row.clientName,
+    services: row.services,
+    series: row.series,
     start: toDateTimeString(row.start),
     end: toDateTimeString(row.end),
     cancellationDeadline: toDateTimeString(row.cancellationDeadline),
+    ...toPaymentFields(row, row.payment),
   }));
 }
 
