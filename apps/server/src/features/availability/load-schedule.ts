@@ -12,6 +12,8 @@ import { openingHoursJson } from '../business/opening-hours';
 
 export interface ScheduleQuery extends AvailabilityQuery {
   slug: string;
+  /** A payment hold that has expired by this time no longer blocks its slot. */
+  now: Date;
   /** An appointment that is being moved does not block its own new time. */
   ignoredAppointmentId?: string;
 }
