@@ -20,6 +20,8 @@ export const reconcilePaymentsJob: ScheduledJob = {
       .selectFrom('payments')
       .select('id')
       .where('reconcileAt', '<=', context.clock.getCurrentTime())
+      // Checkouts come first, because their clients are waiting.
+      .orderBy((expression) => expression('paidAt', 'is not', null))
       .orderBy('reconcileAt')
       .execute();
     await processEach(context, duePayments, async ({ id }) => {

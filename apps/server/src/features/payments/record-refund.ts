@@ -25,9 +25,12 @@ export function recordProviderRefund(
 }
 
 export function recordRejectedRefund(serverContext: ServerContext, paymentId: string, refundId: string): Promise<void> {
-  return runPaymentTransaction(serverContext, paymentId, (context, payment) =>
-    advanceRefundStatus(context, payment, { refundId, status: 'failed' }),
-  );
+  return runPaymentTransaction(serverContext, paymentId, async (context, payment) => {
+    const refunds = await listRefundRows(context.transaction, paymentId);
+    // The provider may have accepted a concurrent request for the same refund.
+    const isAccepted = refunds.some(({ id, providerRef }) => id === refundId && providerRef !== null);
+    if (!isAccepted) await advanceRefundStatus(context, payment, { refundId, status: 'failed' });
+  });
 }
 
 /** The only place where a refund succeeds or fails. A repeated or outdated `status` changes nothing. */

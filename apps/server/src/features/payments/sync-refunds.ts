@@ -34,7 +34,7 @@ export async function syncRefunds(serverContext: ServerContext, payment: Payment
   }
 
   await runPaymentTransaction(serverContext, payment.id, async ({ transaction, now }) => {
-    const reconcileAt = calculateRefundReconcileTime(await listRefundRows(transaction, payment.id), now);
+    const reconcileAt = calculateRefundReconcileTime(payment, await listRefundRows(transaction, payment.id), now);
     await updatePaymentRow(transaction, payment.id, { reconcileAt });
   });
 }
