@@ -1,20 +1,30 @@
 import { sql } from 'kysely';
-import { runTransaction, type ServerContext, type WriteContext } from '../../src/context';
+import { runTransaction, type WriteContext } from '../../src/context';
 import type { UserRole } from '../../src/database/tables';
+import type { DevContext } from '../dev-context';
 import { DEMO_CLIENT, DEMO_SALONS } from './demo-accounts';
-import type { DemoUser } from './demo-salon';
+import type { DemoSalon, DemoUser } from './demo-salon';
+import { seedDemoPayments } from './seed-demo-payments';
 import { seedDemoSalon } from './seed-demo-salon';
 
 /** Creates each demo salon whose owner has no account yet, so a restart keeps what was changed. */
-export function seedDemoData(serverContext: ServerContext): Promise<void> {
-  return runTransaction(serverContext, async (context) => {
-    await createUserIfMissing(context, DEMO_CLIENT, 'client');
-    for (const salon of DEMO_SALONS) {
-      const newOwner = await createUserIfMissing(context, salon.owner, 'owner');
-      if (newOwner) await seedDemoSalon(context, newOwner.id, salon);
-    }
-    await discardEnqueuedJobs(context);
-  });
+export async function seedDemoData(context: DevContext): Promise<void> {
+  const newSalons = await runTransaction(context, createMissingSalons);
+  // Payments call the fake providers, which happens outside transactions.
+  for (const { business } of newSalons) await seedDemoPayments(context, business.slug);
+}
+
+async function createMissingSalons(context: WriteContext): Promise<DemoSalon[]> {
+  const newSalons: DemoSalon[] = [];
+  await createUserIfMissing(context, DEMO_CLIENT, 'client');
+  for (const salon of DEMO_SALONS) {
+    const newOwner = await createUserIfMissing(context, salon.owner, 'owner');
+    if (!newOwner) continue;
+    await seedDemoSalon(context, newOwner.id, salon);
+    newSalons.push(salon);
+  }
+  await discardEnqueuedJobs(context);
+  return newSalons;
 }
 
 /** Removes the jobs that this transaction enqueued, so that months of history send no messages. */

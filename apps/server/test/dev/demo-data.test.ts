@@ -51,6 +51,21 @@ test('gives the client account an upcoming booking', async () => {
   );
 });
 
+test('is on Pro with a connected payout account', async () => {
+  const { api } = await signInUser(server, 'demo@example.com');
+
+  expect((await api.request('GET /api/subscription', {})).plan).toBe('pro');
+  expect((await api.request('GET /api/payout-account', {})).status).toBe('ready');
+});
+
+test('has paid, refunded and kept payments', async () => {
+  const { api } = await signInUser(server, 'demo@example.com');
+
+  const { items } = await api.request('GET /api/payments', { query: {} });
+
+  expect(new Set(items.map(({ paymentStatus }) => paymentStatus))).toEqual(new Set(['paid', 'refunded', 'kept']));
+});
+
 test('changes nothing when it runs again', async () => {
   const initialRows = await listDatabaseRows(server);
 
