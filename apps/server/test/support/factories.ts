@@ -68,7 +68,15 @@ export async function createTestBusiness(server, { service: serviceOverrides = {
   const { api, email, session } = await signInUser(server);
   const business = await api.request('POST /api/business', { body: createBusinessFields(overrides) });
   const service = await createTestService({ api }, serviceOverrides);
-  return { ...business, service, api, guestApi: createTestApi(server), ownerEmail: email, session };
+  const user = await api.request('PATCH /api/me', { body: { locale: 'en' } });
+  return {
+    ...business,
+    service,
+    api,
+    guestApi: createTestApi(server),
+    ownerEmail: email,
+    session: { ...session, user },
+  };
 }
 
 export function createTestService(business, overrides = {}) {

@@ -1,0 +1,42 @@
+import './src/adapters/intl-polyfills';
+import { registerRootComponent } from 'expo';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import SqliteStorage from 'expo-sqlite/kv-store';
+import type { ReactNode } from 'react';
+import { Linking, Share } from 'react-native';
+import { nativeConnectivity } from './src/adapters/native-connectivity';
+import { showNativeDialog } from './src/adapters/native-dialog';
+import { nativeHaptics } from './src/adapters/native-haptics';
+import { NativePickerDialog } from './src/adapters/native-picker-dialog';
+import { secureStorage } from './src/adapters/secure-storage';
+import { AppRoot } from './src/app-root';
+import type { AppDependencies } from './src/dependencies';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the origin of the server when the app is bundled');
+
+const dependencies: AppDependencies = {
+  apiUrl,
+  fetch,
+  WebSocket,
+  secureStorage,
+  storage: SqliteStorage,
+  connectivity: nativeConnectivity,
+  haptics: nativeHaptics,
+  showDialog: showNativeDialog,
+  PickerDialog: NativePickerDialog,
+  copyText: setStringAsync,
+  shareText: (message) => Share.share({ message }),
+  openUrl: (url) => Linking.openURL(url),
+  createUuid: randomUUID,
+  getCurrentTime: () => new Date(),
+  getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+};
+
+function App(): ReactNode {
+  return <AppRoot dependencies={dependencies} />;
+}
+
+registerRootComponent(App);

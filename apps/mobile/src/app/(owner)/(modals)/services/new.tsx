@@ -1,0 +1,1 @@
+export { NewServiceScreen as default } from '../../../../features/services/new-service-screen';

@@ -1,0 +1,1 @@
+export { SalonScreen as default } from '../../../features/salon/salon-screen';

@@ -1,0 +1,63 @@
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '@salon/ui/use-required-context';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and on each change. Returns a function that unsubscribes. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+export interface Haptics {
+  signalSelection: () => void;
+  signalSuccess: () => void;
+}
+
+export interface DialogOptions<Value extends string> {
+  title: string;
+  message?: string;
+  /** At most two: an Android dialog has three buttons, and one of them cancels. */
+  actions: { value: Value; label: string; isDestructive?: boolean }[];
+  cancelLabel: string;
+}
+
+export interface PickerDialogProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** `YYYY-MM-DD` for a date, `HH:MM` for a time. */
+  value: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
+
+/** Everything that the app needs from the device. An entry point hands it to `AppRoot`. */
+export interface AppDependencies {
+  apiUrl: string;
+  fetch: typeof fetch;
+  WebSocket: typeof WebSocket;
+  /** Encrypted by the operating system, for the session. */
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  /** Resolves to the value of the chosen action, or to `null` when cancelled. */
+  showDialog: <Value extends string>(options: DialogOptions<Value>) => Promise<Value | null>;
+  PickerDialog: ComponentType<PickerDialogProps>;
+  copyText: (text: string) => Promise<unknown>;
+  shareText: (text: string) => Promise<unknown>;
+  /** Opens a URL in the app that handles it, such as the dialer or WhatsApp. */
+  openUrl: (url: string) => Promise<unknown>;
+  createUuid: () => string;
+  getCurrentTime: () => Date;
+  getLanguageTags: () => string[];
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
+}

@@ -1,0 +1,25 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Service } from '@salon/api/routes/services';
+import { Badge } from '@salon/ui/components/badge';
+import { ListRow } from '@salon/ui/components/list-row';
+import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { BOOKING_RESTRICTION_MESSAGES } from './booking-restriction-messages';
+
+export function ServiceRow({ service }: { service: Service }): ReactNode {
+  const { t } = useLingui();
+  const { formatDuration, formatPrice } = useFormatters();
+
+  const deposit = formatPrice(service.depositCents);
+  const details = [formatDuration(service.durationMin), formatPrice(service.priceCents)];
+  if (service.depositCents > 0) details.push(t`deposit ${deposit}`);
+
+  return (
+    <ListRow title={service.name} subtitle={details.join(' · ')} onPress={() => router.push(`/services/${service.id}`)}>
+      {service.bookingRestriction && (
+        <Badge tone="warning" label={t(BOOKING_RESTRICTION_MESSAGES[service.bookingRestriction])} />
+      )}
+    </ListRow>
+  );
+}

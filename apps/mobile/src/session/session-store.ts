@@ -1,0 +1,45 @@
+import type { Session } from '@salon/api/routes/auth';
+import type { User } from '@salon/api/routes/users';
+import type { KeyValueStorage } from '../dependencies';
+
+const STORAGE_KEY = 'session';
+
+/** Holds the current session in memory and in secure storage. */
+export class SessionStore {
+  private session: Session | null = null;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly secureStorage: KeyValueStorage) {}
+
+  readonly getSession = (): Session | null => this.session;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async restoreSession(): Promise<void> {
+    const storedJson = await this.secureStorage.getItem(STORAGE_KEY);
+    this.publishSession(storedJson ? (JSON.parse(storedJson) as Session) : null);
+  }
+
+  async saveSession(session: Session): Promise<void> {
+    this.publishSession(session);
+    await this.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+  }
+
+  /** Ignores a response that arrives after its user has signed out. */
+  async saveUser(user: User): Promise<void> {
+    if (this.session?.user.id === user.id) await this.saveSession({ ...this.session, user });
+  }
+
+  async clearSession(): Promise<void> {
+    this.publishSession(null);
+    await this.secureStorage.removeItem(STORAGE_KEY);
+  }
+
+  private publishSession(session: Session | null): void {
+    this.session = session;
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,25 @@
+import { setupI18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import { selectLocale } from '@salon/domain/locale';
+import { messages as englishUiMessages } from '@salon/ui/compiled-locales/en';
+import { messages as dutchUiMessages } from '@salon/ui/compiled-locales/nl';
+import { useMemo, type ReactNode } from 'react';
+import { messages as englishMessages } from '../compiled-locales/en';
+import { messages as dutchMessages } from '../compiled-locales/nl';
+import { useDependencies } from '../dependencies';
+import { useSession } from '../session/session-context';
+
+const messages = {
+  en: { ...englishUiMessages, ...englishMessages },
+  nl: { ...dutchUiMessages, ...dutchMessages },
+};
+
+/** Uses the account's language, or the device's when nobody is signed in. */
+export function LocaleProvider({ children }: { children: ReactNode }): ReactNode {
+  const { getLanguageTags } = useDependencies();
+  const { user } = useSession();
+  const locale = user?.locale ?? selectLocale(getLanguageTags());
+  const i18n = useMemo(() => setupI18n({ locale, messages }), [locale]);
+
+  return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
+}

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import { IconButton } from '@salon/ui/components/icon-button';
+import type { NativeStackNavigationOptions } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { closeScreen } from '../components/close-screen';
+
+const cardOptions: NativeStackNavigationOptions = {
+  // Each screen sets its own title. Until it has rendered, the header would show the route's file name.
+  title: '',
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+};
+
+const modalOptions: NativeStackNavigationOptions = {
+  ...cardOptions,
+  presentation: 'modal',
+  headerLeft: () => <CloseButton />,
+};
+
+/** A route inside a `(modals)` directory opens as a modal sheet. */
+export function getStackOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  return route.name.startsWith('(modals)/') ? modalOptions : cardOptions;
+}
+
+function CloseButton(): ReactNode {
+  const { t } = useLingui();
+  return <IconButton icon={X} color="text" label={t`Close`} onPress={closeScreen} />;
+}

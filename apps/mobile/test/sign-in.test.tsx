@@ -1,0 +1,75 @@
+import { createTestBusiness, createUniqueEmail, readSignInCode } from '@salon/server/test/factories';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from './support/render-app';
+import { server, setCurrentTime } from './support/server';
+import { createTestDevice } from './support/test-device';
+import { fillField, pressButton, setOnline } from './support/user-actions';
+
+async function requestCode(email) {
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+}
+
+test('asks a new user for a role after the e-mailed code', async () => {
+  const email = createUniqueEmail();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Check your e-mail');
+
+  await fillField('Code', await readSignInCode(server, email));
+
+  expect(await screen.findByText('How will you use the app?')).toBeOnTheScreen();
+});
+
+test('shows an error for a wrong code', async () => {
+  const email = createUniqueEmail();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Check your e-mail');
+  const wrongCode = (await readSignInCode(server, email)) === '000000' ? '111111' : '000000';
+
+  await fillField('Code', wrongCode);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That code is wrong/);
+});
+
+test('shows an error beside a malformed e-mail address', async () => {
+  await renderApp();
+
+  await requestCode('sanne@example');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
+});
+
+test('says that sign-in is unavailable when the server is unreachable', async () => {
+  const { device } = await renderApp();
+  await setOnline(device, false);
+
+  await requestCode(createUniqueEmail());
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Can't sign in right now/);
+});
+
+test('uses Dutch on a device in an unsupported language', async () => {
+  await renderApp({ device: createTestDevice({ getLanguageTags: () => ['tr-TR'] }) });
+
+  expect(await screen.findByRole('button', { name: 'Stuur code' })).toBeOnTheScreen();
+});
+
+test('refreshes an expired access token without asking to sign in', async () => {
+  const { session } = await createTestBusiness(server, { service: { name: 'Beard trim' } });
+  await setCurrentTime('2027-06-02T08:00');
+
+  await renderApp({ session, url: '/services' });
+
+  expect(await screen.findByText('Beard trim')).toBeOnTheScreen();
+});
+
+test('returns to sign-in when the session was revoked', async () => {
+  const { session, guestApi } = await createTestBusiness(server);
+  await guestApi.request('POST /api/auth/sign-out', { body: { refreshToken: session.refreshToken } });
+
+  await renderApp({ session, url: '/services' });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});

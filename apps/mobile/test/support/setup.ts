@@ -1,0 +1,21 @@
+import { DEFAULT_TEST_TIME } from '@salon/server/test/factories';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { setCurrentTime } from './server';
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+
+// Jest has no layout, so FlashList would render no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Responses from the real server arrive at any time, also outside Testing Library's own act() scopes.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(() => setCurrentTime(DEFAULT_TEST_TIME));
