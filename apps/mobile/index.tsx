@@ -9,6 +9,7 @@ import { Linking, Share } from 'react-native';
 import { nativeConnectivity } from './src/adapters/native-connectivity';
 import { showNativeDialog } from './src/adapters/native-dialog';
 import { nativeHaptics } from './src/adapters/native-haptics';
+import { openNativeHostedPage } from './src/adapters/native-hosted-page';
 import { NativePickerDialog } from './src/adapters/native-picker-dialog';
 import { secureStorage } from './src/adapters/secure-storage';
 import { AppRoot } from './src/app-root';
@@ -30,6 +31,7 @@ const dependencies: AppDependencies = {
   copyText: setStringAsync,
   shareText: (message) => Share.share({ message }),
   openUrl: (url) => Linking.openURL(url),
+  openHostedPage: openNativeHostedPage,
   createUuid: randomUUID,
   getCurrentTime: () => new Date(),
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),

@@ -6,6 +6,7 @@ import { AppRoot } from '../src/app-root';
 import type { AppDependencies } from '../src/dependencies';
 import { browserConnectivity } from './stand-ins/browser-connectivity';
 import { showBrowserDialog } from './stand-ins/browser-dialog';
+import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
 import { browserStorage } from './stand-ins/browser-storage';
 
@@ -22,6 +23,7 @@ const dependencies: AppDependencies = {
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (message) => showBrowserDialog({ title: 'Share sheet', message, actions: [], cancelLabel: 'Close' }),
   openUrl: (url) => Promise.resolve(window.open(url)),
+  openHostedPage: openBrowserHostedPage,
   createUuid: () => crypto.randomUUID(),
   getCurrentTime: () => new Date(),
   getLanguageTags: () => [...navigator.languages],

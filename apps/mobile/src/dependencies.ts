@@ -51,6 +51,8 @@ export interface AppDependencies {
   shareText: (text: string) => Promise<unknown>;
   /** Opens a URL in the app that handles it, such as the dialer or WhatsApp. */
   openUrl: (url: string) => Promise<unknown>;
+  /** Shows a provider's page and resolves when the user is back. Only the server knows the outcome. */
+  openHostedPage: (url: string) => Promise<void>;
   createUuid: () => string;
   getCurrentTime: () => Date;
   getLanguageTags: () => string[];

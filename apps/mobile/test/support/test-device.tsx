@@ -21,6 +21,7 @@ export function createTestDevice(overrides = {}) {
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     openUrl: jest.fn().mockResolvedValue(undefined),
+    openHostedPage: jest.fn().mockResolvedValue(undefined),
     createUuid: () => randomUUID(),
     getCurrentTime,
     getLanguageTags: () => ['en-US'],
