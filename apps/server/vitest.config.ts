@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-process.loadEnvFile('../../.env.development');
+process.loadEnvFile(new URL('../../.env.development', import.meta.url));
 
 export default defineConfig({
   test: {
