@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useDependencies } from '../dependencies';
 import { useSession } from '../session/session-context';
+import { WriteQueueProvider } from './write-queue-context';
 
 /** Gives each account its own query cache. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
@@ -16,7 +17,11 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
     return () => subscription.remove();
   }, []);
 
-  return <AccountQueryProvider key={user?.id}>{children}</AccountQueryProvider>;
+  return (
+    <AccountQueryProvider key={user?.id}>
+      {user ? <WriteQueueProvider userId={user.id}>{children}</WriteQueueProvider> : children}
+    </AccountQueryProvider>
+  );
 }
 
 function AccountQueryProvider({ children }: { children: ReactNode }): ReactNode {
