@@ -67,6 +67,15 @@ test('does not cancel if the deadline passed after the refund was stated', async
   expect((await getBooking(business, booking)).appointment.status).toBe('confirmed');
 });
 
+test('does not keep the deposit of a client who releases a hold that was just paid', async () => {
+  const business = await createDepositBusiness(server);
+  const booking = await createPaidBooking(business, { start: IN_TWO_HOURS });
+
+  await expect(cancelBooking(business, booking, { expectedKeptCents: 0 })).rejects.toMatchObject({
+    code: 'refund_changed',
+  });
+});
+
 test('applies the cutoff that was in force at booking', async () => {
   const business = await createDepositBusiness(server, { cancelCutoffHours: 24 });
   const booking = await createPaidBooking(business);

@@ -18,8 +18,15 @@ export const paymentSummarySchema = type({
   keptCents: 'number',
 });
 
+const expectedCentsSchema = type('0 <= number.integer <= 1000000');
+
 /** `expectedRefundCents` is the amount that the user confirmed. Any other amount gives 409 `refund_changed`. */
-export const refundConfirmationSchema = type({ 'expectedRefundCents?': '0 <= number.integer <= 1000000' });
+export const refundConfirmationSchema = type({ 'expectedRefundCents?': expectedCentsSchema });
+
+/** `expectedKeptCents: 0` protects a client who releases a hold just after its payment has arrived. */
+export const cancellationConfirmationSchema = refundConfirmationSchema.merge({
+  'expectedKeptCents?': expectedCentsSchema,
+});
 
 const paymentSchema = paymentSummarySchema.merge({
   id: 'string',
@@ -36,6 +43,7 @@ const paymentSchema = paymentSummarySchema.merge({
 const paymentPageSchema = type({ items: paymentSchema.array(), nextCursor: 'string | null' });
 
 export type RefundConfirmation = typeof refundConfirmationSchema.infer;
+export type CancellationConfirmation = typeof cancellationConfirmationSchema.infer;
 export type Payment = typeof paymentSchema.infer;
 export type PaymentPage = typeof paymentPageSchema.infer;
 

@@ -1,14 +1,14 @@
-import type { RefundConfirmation } from '@salon/api/routes/payments';
+import type { CancellationConfirmation } from '@salon/api/routes/payments';
 import type { Actor, CancellationReason } from '@salon/domain/appointment-status';
 import { calculateCancellationSettlement } from '@salon/domain/settlement';
 import type { BusinessWriteContext } from '../../context';
-import { assertExpectedRefund } from '../payments/assert-expected-refund';
+import { assertExpectedAmount } from '../payments/assert-expected-amount';
 import { failPayment } from '../payments/fail-payment';
 import { findPaymentRow } from '../payments/payment-row';
 import { settlePayment } from '../payments/settle-payment';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
 
-export interface Cancellation extends RefundConfirmation {
+export interface Cancellation extends CancellationConfirmation {
   reason: CancellationReason;
   actor: Actor;
 }
@@ -17,7 +17,7 @@ export interface Cancellation extends RefundConfirmation {
 export async function cancelAppointment(
   context: BusinessWriteContext,
   appointmentId: string,
-  { reason, actor, ...confirmation }: Cancellation,
+  { reason, actor, expectedRefundCents, expectedKeptCents }: Cancellation,
 ): Promise<void> {
   const appointment = await getAppointmentRow(context, appointmentId);
   assertActionAllowed('cancel', appointment);
@@ -35,6 +35,7 @@ export async function cancelAppointment(
   if (!payment.paidAt) return failPayment(context, payment.id);
 
   const settlement = calculateCancellationSettlement({ ...payment, ...appointment }, reason, context.now);
-  assertExpectedRefund(settlement.refundCents, confirmation);
+  assertExpectedAmount('refundCents', settlement.refundCents, expectedRefundCents);
+  assertExpectedAmount('keptCents', settlement.keptCents, expectedKeptCents);
   await settlePayment(context, payment, settlement, actor);
 }

@@ -2,7 +2,7 @@ import { ApiError } from '@salon/api/errors';
 import type { RefundConfirmation } from '@salon/api/routes/payments';
 import { calculateOwnerRefundCents } from '@salon/domain/settlement';
 import type { BusinessWriteContext } from '../../context';
-import { assertExpectedRefund } from '../payments/assert-expected-refund';
+import { assertExpectedAmount } from '../payments/assert-expected-amount';
 import { findPaymentRow } from '../payments/payment-row';
 import { requestRefund } from '../payments/request-refund';
 import { getAppointmentRow } from './appointment-row';
@@ -11,7 +11,7 @@ import { getAppointmentRow } from './appointment-row';
 export async function refundAppointment(
   context: BusinessWriteContext,
   appointmentId: string,
-  confirmation: RefundConfirmation,
+  { expectedRefundCents }: RefundConfirmation,
 ): Promise<void> {
   const appointment = await getAppointmentRow(context, appointmentId);
   const payment = await findPaymentRow(context.transaction, { appointmentId: appointment.id });
@@ -21,6 +21,6 @@ export async function refundAppointment(
   // A second tap finds the whole payment already on its way back.
   if (amountCents === 0) return;
 
-  assertExpectedRefund(amountCents, confirmation);
+  assertExpectedAmount('refundCents', amountCents, expectedRefundCents);
   await requestRefund(context, payment, { amountCents, requestedBy: 'owner' });
 }

@@ -28,5 +28,5 @@ export const samples: RouteSamples = {
   'POST /api/public/bookings/:managementToken/move': (business) =>
     createManagementRequest(business, { body: { start: '2027-06-09T10:00' } }),
   'POST /api/public/bookings/:managementToken/cancel': (business) =>
-    createManagementRequest(business, { body: { expectedRefundCents: 0 } }),
+    createManagementRequest(business, { body: { expectedRefundCents: 0, expectedKeptCents: 0 } }),
 };
