@@ -1,6 +1,8 @@
 import { getWeekday, type LocalDate } from './local-date';
 import type { TimeOfDay } from './wall-clock';
 
+export const MAX_RANGES_PER_DAY = 6;
+
 export interface TimeRange {
   start: TimeOfDay;
   end: TimeOfDay;

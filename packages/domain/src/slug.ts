@@ -1,13 +1,18 @@
 import { normalizeText } from './normalize-text';
 
+export const MIN_SLUG_LENGTH = 3;
 const MAX_SLUG_LENGTH = 30;
 const RESERVED_SLUGS = ['www', 'app', 'api', 'admin'];
 
 // URL parsers decode a host label that starts with `xn--` as Punycode.
-const SLUG_PATTERN = /^(?!xn--)[a-z0-9][a-z0-9-]+[a-z0-9]$/;
+const SLUG_PATTERN = /^(?!xn--)[a-z0-9][a-z0-9-]*[a-z0-9]$/;
+
+export function normalizeSlug(text: string): string {
+  return text.trim().toLowerCase();
+}
 
 export function findSlugError(slug: string): 'invalid_slug' | 'reserved_slug' | null {
-  if (slug.length > MAX_SLUG_LENGTH || !SLUG_PATTERN.test(slug)) return 'invalid_slug';
+  if (slug.length < MIN_SLUG_LENGTH || slug.length > MAX_SLUG_LENGTH || !SLUG_PATTERN.test(slug)) return 'invalid_slug';
   return RESERVED_SLUGS.includes(slug) ? 'reserved_slug' : null;
 }
 

@@ -33,7 +33,8 @@ export function PickerButton({ mode, label, value, onChange }: PickerButtonProps
         <PickerDialog
           mode={mode}
           title={label}
-          value={value}
+          // A picker has no 24:00.
+          value={value === '24:00' ? '00:00' : value}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}
         />

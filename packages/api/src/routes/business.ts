@@ -1,4 +1,4 @@
-import { findSlugError } from '@salon/domain/slug';
+import { findSlugError, normalizeSlug } from '@salon/domain/slug';
 import { type } from 'arktype';
 import type { RouteDefinitions } from '../route-definition';
 import { emailSchema, nameSchema, phoneSchema } from '../schemas/contact';
@@ -7,7 +7,7 @@ import { allowBlank, createTextSchema } from '../schemas/text';
 import { reportError } from '../schemas/validation-reason';
 
 export const slugSchema = type('string').pipe((text, traversal) => {
-  const slug = text.trim().toLowerCase();
+  const slug = normalizeSlug(text);
   const reason = findSlugError(slug);
   return reason ? reportError(traversal, reason) : slug;
 });
@@ -75,6 +75,6 @@ export const businessRoutes = {
   'GET /api/slugs/:slug': {
     access: 'user',
     params: type({ slug: slugSchema }),
-    response: type({ available: 'boolean' }),
+    response: type({ available: 'boolean', bookingPageUrl: 'string' }),
   },
 } satisfies RouteDefinitions;

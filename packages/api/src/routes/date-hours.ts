@@ -1,4 +1,4 @@
-import { findTimeRangeError } from '@salon/domain/opening-hours';
+import { findTimeRangeError, MAX_RANGES_PER_DAY } from '@salon/domain/opening-hours';
 import { type } from 'arktype';
 import type { RouteDefinitions } from '../route-definition';
 import { timeRangeSchema } from '../schemas/hours';
@@ -9,8 +9,10 @@ import { businessSchema } from './business';
 /** An empty array means closed. */
 const dayHoursSchema = timeRangeSchema
   .array()
-  .atMostLength(6)
+  .atMostLength(MAX_RANGES_PER_DAY)
   .narrow((hours, traversal) => acceptUnless(traversal, findTimeRangeError(hours)));
+
+export const dateHoursSchema = type({ date: localDateSchema, hours: dayHoursSchema });
 
 const holidaySchema = type({ date: 'string', name: 'string' });
 
@@ -20,7 +22,7 @@ export const dateHoursRoutes = {
   /** Replaces any earlier entry for `date`. */
   'POST /api/date-hours': {
     access: 'owner',
-    body: type({ date: localDateSchema, hours: dayHoursSchema }),
+    body: dateHoursSchema,
     response: businessSchema,
   },
   'DELETE /api/date-hours/:date': { access: 'owner', params: type({ date: localDateSchema }) },

@@ -1,4 +1,4 @@
-import { findTimeRangeError } from '@salon/domain/opening-hours';
+import { findTimeRangeError, MAX_RANGES_PER_DAY } from '@salon/domain/opening-hours';
 import { type } from 'arktype';
 import { acceptUnless } from './validation-reason';
 
@@ -11,7 +11,7 @@ export const weekdayHoursSchema = timeRangeSchema.merge({ weekday: '0 <= number.
 
 export const weeklyHoursSchema = weekdayHoursSchema
   .array()
-  .atMostLength(42)
+  .atMostLength(7 * MAX_RANGES_PER_DAY)
   .narrow((weeklyHours, traversal) =>
     weeklyHours.every(({ weekday }) => {
       const sameDayHours = weeklyHours.filter((hours) => hours.weekday === weekday);

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import type { ValidationReason } from '@salon/api/schemas/validation-reason';
 import type { ArkError } from 'arktype';
 
-const MESSAGE_BY_REASON: Record<ValidationReason, MessageDescriptor> = {
+export const MESSAGE_BY_REASON: Record<ValidationReason, MessageDescriptor> = {
   invalid_text: msg`This contains a character that can't be saved`,
   invalid_email: msg`Enter an e-mail address, such as name@example.com`,
   invalid_phone: msg`Enter a phone number with 9 to 15 digits`,

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
+import { getBookingPageUrl } from '../../public-urls';
 import { createBusiness } from './create-business';
 import { getBusiness } from './get-business';
 import { isSlugAvailable } from './slugs';
@@ -20,5 +21,6 @@ export function registerBusinessRoutes(router: Router, serverContext: ServerCont
 
   router.addRoute('GET /api/slugs/:slug', async ({ caller, params }) => ({
     available: await isSlugAvailable(serverContext.database, params.slug, caller.userId),
+    bookingPageUrl: getBookingPageUrl(serverContext.config, params.slug),
   }));
 }
