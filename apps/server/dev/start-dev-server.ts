@@ -1,4 +1,5 @@
 import fastifyCors from '@fastify/cors';
+import { DEFAULT_APPLICATION_ID } from '@salon/domain/product';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { createSmtpEmailSender } from '../src/adapters/smtp-email-sender';
@@ -49,6 +50,7 @@ export async function startDevServer({
     publicUrl: url,
     secretKey: 'development-key-that-protects-no-real-data',
     maxDailyBookingsPerIp: 1_000_000,
+    applicationId: DEFAULT_APPLICATION_ID,
     ...configOverrides,
   };
   const pool = await connectPool(databaseUrl, logger);

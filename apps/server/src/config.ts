@@ -1,3 +1,4 @@
+import { DEFAULT_APPLICATION_ID } from '@salon/domain/product';
 import { type, type Type } from 'arktype';
 import { StartupError } from './startup-error';
 
@@ -7,6 +8,11 @@ export interface ServerConfig {
   /** Signs access tokens and keys every stored hash. */
   secretKey: string;
   maxDailyBookingsPerIp: number;
+  applicationId: string;
+  /** Without it, iOS opens links in the browser. */
+  appleTeamId?: string;
+  /** SHA-256 fingerprints of the app's signing certificates. Without them, Android opens links in the browser. */
+  androidCertificateFingerprints?: string[];
 }
 
 /** Checks the scheme, because `example.com:587` is a valid URL whose scheme is `example.com`. */
@@ -18,6 +24,10 @@ function createUrlSchema(...prefixes: string[]): Type<string> {
   );
 }
 
+const fingerprintListSchema = type(/^([\dA-F]{2}(:[\dA-F]{2}){31}(,\s*(?!$)|$))+$/)
+  .describe('comma-separated SHA-256 fingerprints such as 14:6D:…:E5')
+  .pipe((text) => text.split(/,\s*/));
+
 const environmentSchema = type({
   DATABASE_URL: createUrlSchema('postgres://', 'postgresql://'),
   PUBLIC_URL: createUrlSchema('https://', 'http://').pipe((url) => new URL(url).origin),
@@ -28,6 +38,10 @@ const environmentSchema = type({
   STRIPE_CONNECT_WEBHOOK_SECRET: /^whsec_\S+$/,
   STRIPE_BILLING_WEBHOOK_SECRET: /^whsec_\S+$/,
   STRIPE_PRO_PRICE_ID: /^price_\w+$/,
+  'EXPO_ACCESS_TOKEN?': 'string > 0',
+  APPLICATION_ID: type('string > 0').default(DEFAULT_APPLICATION_ID),
+  'APPLE_TEAM_ID?': /^[A-Z\d]{10}$/,
+  'ANDROID_CERTIFICATE_FINGERPRINTS?': fingerprintListSchema,
   HOST: "string = '127.0.0.1'",
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",

@@ -5,6 +5,7 @@ import { registerChangeEventsRoute } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { registerAppAssociationRoutes } from './features/app-association/routes';
 import { registerCalendarFileRoute } from './features/calendar-files/routes';
 import { registerReturnPages } from './features/return-pages/return-pages';
 import { registerWebhookRoutes } from './features/webhooks/routes';
@@ -49,6 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerRoutes(new Router(app, context), context);
   registerChangeEventsRoute(app, context);
   registerCalendarFileRoute(app, context);
+  registerAppAssociationRoutes(app, context.config);
   registerReturnPages(app);
   await registerWebhookRoutes(app, context);
   let openApiDocument: object | undefined;

@@ -1,4 +1,5 @@
 import { expireOverdueHoldsJob } from './features/appointments/expire-overdue-holds';
+import { endSubscriptionJob } from './features/billing/end-subscription';
 import { reconcileSubscriptionsJob } from './features/billing/sync-subscription';
 import { reconcilePaymentsJob } from './features/checkouts/reconcile-payments';
 import { expireCheckoutJob } from './features/payments/expire-checkout';
@@ -8,7 +9,7 @@ import { deleteExpiredRecordsJob } from './jobs/delete-expired-records';
 import type { JobRegistry } from './jobs/worker';
 
 export const jobRegistry: JobRegistry = {
-  queuedJobs: [expireCheckoutJob, syncRefundsJob],
+  queuedJobs: [endSubscriptionJob, expireCheckoutJob, syncRefundsJob],
   scheduledJobs: [
     deleteExpiredRecordsJob,
     reconcilePaymentsJob,

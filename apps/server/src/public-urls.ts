@@ -12,3 +12,16 @@ export function getManagementUrl({ publicUrl }: ServerConfig, managementToken: s
 export function getCalendarFileUrl({ publicUrl }: ServerConfig, managementToken: string): string {
   return `${publicUrl}/api/public/bookings/${managementToken}/calendar.ics`;
 }
+
+export function getWaitlistUrl({ publicUrl }: ServerConfig, token: string): string {
+  return `${publicUrl}/waitlist/${token}`;
+}
+
+export function getPickTimeUrl(
+  config: ServerConfig,
+  slug: string,
+  { serviceIds, date, staffId }: { serviceIds: string[]; date: string; staffId: string | null },
+): string {
+  const staffParameter = staffId ? `&staffId=${staffId}` : '';
+  return `${getBookingPageUrl(config, slug)}/time?serviceIds=${serviceIds.join(',')}&date=${date}${staffParameter}`;
+}

@@ -1,4 +1,5 @@
 import type { ServerContext } from './context';
+import { registerAccountRoutes } from './features/account/routes';
 import { registerAppointmentSeriesRoutes } from './features/appointment-series/routes';
 import { registerAppointmentRoutes } from './features/appointments/routes';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -22,6 +23,7 @@ import { registerUserRoutes } from './features/users/routes';
 import type { Router } from './http/router';
 
 export function registerRoutes(router: Router, context: ServerContext): void {
+  registerAccountRoutes(router, context);
   registerAppointmentRoutes(router, context);
   registerAppointmentSeriesRoutes(router, context);
   registerAuthRoutes(router, context);

@@ -1,3 +1,4 @@
+import { accountRoutes } from './routes/account';
 import { appointmentSeriesRoutes } from './routes/appointment-series';
 import { appointmentRoutes } from './routes/appointments';
 import { authRoutes } from './routes/auth';
@@ -16,6 +17,7 @@ import { staffRoutes } from './routes/staff';
 import { userRoutes } from './routes/users';
 
 export const contract = {
+  ...accountRoutes,
   ...appointmentRoutes,
   ...appointmentSeriesRoutes,
   ...authRoutes,

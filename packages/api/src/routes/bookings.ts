@@ -27,7 +27,7 @@ const newBookingSchema = contactDetailsSchema.merge({
 });
 
 /** An appointment as its client sees it: no notes, no buffers and nothing from the stored client record. */
-const bookingSchema = type({
+export const bookingSchema = type({
   appointment: appointmentSchema
     .pick(
       'id',

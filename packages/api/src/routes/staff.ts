@@ -14,7 +14,7 @@ export const newStaffMemberSchema = type({
 
 const staffMemberChangesSchema = newStaffMemberSchema.partial();
 
-const staffMemberSchema = type({
+export const staffMemberSchema = type({
   id: 'string',
   name: 'string',
   color: 'string',

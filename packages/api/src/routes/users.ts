@@ -8,7 +8,19 @@ export const localeSchema = type.enumerated(...LOCALES);
 
 const roleSchema = type("'owner' | 'client'");
 
-export const userSchema = type({
+/** Off stops both the push and the e-mail. */
+const notificationTogglesSchema = type({
+  /** For an owner. */
+  notifyNewBookings: 'boolean',
+  /** For an owner: moves and cancellations. */
+  notifyBookingChanges: 'boolean',
+  /** For a client. */
+  notifyReminders: 'boolean',
+});
+
+const pushTokenSchema = type.string.matching(/^Expo(nent)?PushToken\[[!-~]{1,200}\]$/).describe('an Expo push token');
+
+export const userSchema = notificationTogglesSchema.merge({
   id: 'string',
   email: 'string',
   /** `null` until the user has chosen. */
@@ -20,7 +32,7 @@ export const userSchema = type({
   createdAt: 'string',
 });
 
-const userChangesSchema = type({
+const userChangesSchema = notificationTogglesSchema.partial().merge({
   'role?': roleSchema,
   'name?': nameSchema,
   'phone?': allowBlank(phoneSchema),
@@ -33,4 +45,7 @@ export type UserChanges = typeof userChangesSchema.infer;
 export const userRoutes = {
   'GET /api/me': { access: 'user', response: userSchema },
   'PATCH /api/me': { access: 'user', body: userChangesSchema, response: userSchema },
+  /** Sets the push token of the caller's session. Signing out removes it. */
+  'PUT /api/me/push-token': { access: 'user', body: type({ pushToken: pushTokenSchema }) },
+  'DELETE /api/me/push-token': { access: 'user' },
 } satisfies RouteDefinitions;

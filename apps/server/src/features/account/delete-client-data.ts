@@ -1,0 +1,51 @@
+import { publishChange } from '../../change-events/publish-change';
+import type { BusinessWriteContext } from '../../context';
+import { cancelAppointment } from '../appointments/cancel-appointment';
+import { erasePersonalData } from '../appointments/erase-personal-data';
+import { isAccountAppointment, isAccountClient } from './account-access';
+
+/** Removes from one business what belongs to the verified address `email`. */
+export async function deleteClientData(context: BusinessWriteContext, email: string): Promise<void> {
+  const { transaction, business } = context;
+  await cancelUpcomingAppointments(context, email);
+  // hasEmailConflict stays set: clearing it would give the record's address access to this person's visits.
+  await erasePersonalData(context, () => isAccountAppointment(email));
+  await deleteClientRecords(context, email);
+  await transaction
+    .deleteFrom('waitlistEntries')
+    .where('businessId', '=', business.id)
+    .where('email', '=', email)
+    .execute();
+
+  await publishChange(
+    context,
+    { resource: 'clients' },
+    { resource: 'calendar' },
+    { resource: 'payments' },
+    { resource: 'waitlist' },
+  );
+}
+
+async function cancelUpcomingAppointments(context: BusinessWriteContext, email: string): Promise<void> {
+  const appointments = await context.transaction
+    .selectFrom('appointments')
+    .select('id')
+    .where('businessId', '=', context.business.id)
+    .where(isAccountAppointment(email))
+    .where('startAt', '>', context.now)
+    .where('status', 'in', ['pending_payment', 'confirmed'])
+    .execute();
+  for (const { id } of appointments) await cancelAppointment(context, id, { reason: 'by_client', actor: 'client' });
+}
+
+async function deleteClientRecords({ transaction, business }: BusinessWriteContext, email: string): Promise<void> {
+  const clientIds = transaction
+    .selectFrom('clients')
+    .select('id')
+    .where('businessId', '=', business.id)
+    .where(isAccountClient(email));
+
+  // A record can also hold bookings with another address. Those are someone else's, and only lose the link.
+  await transaction.updateTable('appointments').set({ clientId: null }).where('clientId', 'in', clientIds).execute();
+  await transaction.deleteFrom('clients').where('id', 'in', clientIds).execute();
+}
