@@ -5,6 +5,8 @@ import { idParamsSchema, idSchema } from '../schemas/id';
 import { allowBlank, notesSchema } from '../schemas/text';
 import { appointmentSchema } from './appointments';
 
+export const MAX_STAMP_DELTA = 100;
+
 export const newClientSchema = type({
   /** Set by a phone that creates the client offline. */
   'id?': idSchema,
@@ -70,7 +72,7 @@ export const clientRoutes = {
   /** Takes a difference, so that a queued write does not overwrite stamps that were earned in the meantime. */
   'POST /api/clients/:id/adjust-stamps': {
     ...clientRoute,
-    body: type({ stampDelta: '-100 <= number.integer <= 100' }),
+    body: type({ stampDelta: type('number.integer').atLeast(-MAX_STAMP_DELTA).atMost(MAX_STAMP_DELTA) }),
   },
   /** Moves everything of `duplicateId` to the client in the path, and deletes the duplicate. */
   'POST /api/clients/:id/merge': { ...clientRoute, body: type({ duplicateId: idSchema }) },
