@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useColors } from '@salon/ui/theme/colors';
 import { Tabs } from 'expo-router/js-tabs';
 import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { createTabOptions } from './tab-options';
 
@@ -11,6 +12,7 @@ export function OwnerTabs(): ReactNode {
 
   return (
     <Tabs screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
+      <Tabs.Screen name="clients" options={createTabOptions(t`Clients`, Users)} />
       <Tabs.Screen name="salon" options={createTabOptions(t`Salon`, Store)} />
     </Tabs>
   );

@@ -1,0 +1,1 @@
+export { MoveAppointmentScreen as default } from '../../../../../features/appointment-detail/move-appointment-screen';

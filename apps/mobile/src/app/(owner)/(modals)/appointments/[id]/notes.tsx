@@ -1,0 +1,1 @@
+export { AppointmentNotesScreen as default } from '../../../../../features/appointment-detail/appointment-notes-screen';

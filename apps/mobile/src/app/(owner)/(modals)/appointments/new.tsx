@@ -1,0 +1,1 @@
+export { NewAppointmentScreen as default } from '../../../../features/new-appointment/new-appointment-screen';

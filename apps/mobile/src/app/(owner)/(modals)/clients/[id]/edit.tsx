@@ -1,0 +1,1 @@
+export { EditClientScreen as default } from '../../../../../features/client-detail/edit-client-screen';

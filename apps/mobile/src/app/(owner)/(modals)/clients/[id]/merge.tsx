@@ -1,0 +1,1 @@
+export { MergeClientScreen as default } from '../../../../../features/client-detail/merge-client-screen';

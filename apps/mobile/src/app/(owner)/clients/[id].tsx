@@ -1,0 +1,1 @@
+export { ClientDetailScreen as default } from '../../../features/client-detail/client-detail-screen';

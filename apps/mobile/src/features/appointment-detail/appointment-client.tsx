@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Appointment } from '@salon/api/routes/appointments';
+import { ListCard } from '@salon/ui/components/card';
+import { ListRow } from '@salon/ui/components/list-row';
+import { Notice } from '@salon/ui/components/notice';
+import { spacing } from '@salon/ui/theme/metrics';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClient } from '../clients/client-queries';
+import { ClientRow } from '../clients/client-row';
+import { ClientStampCard } from '../clients/client-stamp-card';
+import { ContactButtons } from '../clients/contact-buttons';
+import { NotesRow } from '../notes/notes-row';
+import { EmailConflictNotice } from './email-conflict-notice';
+import { EnteredContactDetails } from './entered-contact-details';
+
+export function AppointmentClient({
+  appointment,
+  clientId,
+}: {
+  appointment: Appointment;
+  clientId: string;
+}): ReactNode {
+  const { t } = useLingui();
+  const { data: client } = useClient(clientId);
+  const { clientName, contactName, attendeeName } = appointment;
+  const phone = appointment.contactPhone ?? client?.phone;
+  const openClient = (): void => router.push(`/clients/${clientId}`);
+
+  return (
+    <>
+      <ListCard>
+        <View>
+          {client ? (
+            <ClientRow client={client} onPress={openClient} />
+          ) : (
+            <ListRow title={clientName ?? t`Client`} onPress={openClient} />
+          )}
+          {phone && (
+            <View style={styles.contactButtons}>
+              <ContactButtons phone={phone} />
+            </View>
+          )}
+        </View>
+        {client && <NotesRow title={t`Client notes`} notes={client.notes} editUrl={`/clients/${clientId}/notes`} />}
+      </ListCard>
+      {contactName && attendeeName && (
+        <Notice icon={Users} message={t`${contactName} booked this for ${attendeeName}.`} />
+      )}
+      {client && (
+        <>
+          {appointment.hasEmailConflict ? (
+            <EmailConflictNotice appointment={appointment} client={client} />
+          ) : (
+            <EnteredContactDetails appointment={appointment} client={client} />
+          )}
+          <ClientStampCard client={client} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ contactButtons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

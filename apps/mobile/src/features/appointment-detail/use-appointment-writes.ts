@@ -1,0 +1,61 @@
+import type { Appointment } from '@salon/api/routes/appointments';
+import type { Settlement } from '@salon/domain/settlement';
+import { useEnqueueWrite } from '../../offline/use-enqueue-write';
+import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useApi } from '../../session/session-context';
+import { useStoreAppointment } from '../schedule/calendar-queries';
+
+export interface Cancellation {
+  reason: 'by_salon' | 'by_client';
+  scope: 'single' | 'following';
+}
+
+interface AppointmentWrites {
+  completeAppointment: () => Promise<void>;
+  reopenAppointment: () => Promise<void>;
+  markNoShow: (settlement: Settlement) => Promise<void>;
+  cancelAppointment: (cancellation: Cancellation, settlement: Settlement) => Promise<void>;
+  refundPayment: (expectedRefundCents: number) => Promise<void>;
+}
+
+/** A write that claims a slot or starts a refund needs a connection. Every other write is queued. */
+export function useAppointmentWrites({ id, status }: Appointment): AppointmentWrites {
+  const api = useApi();
+  const enqueueWrite = useEnqueueWrite();
+  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const storeAppointment = useStoreAppointment();
+  const params = { id };
+
+  async function writeOnline(sendRequest: () => Promise<Appointment>): Promise<void> {
+    await waitForQueuedWrites();
+    storeAppointment(await sendRequest());
+  }
+
+  return {
+    completeAppointment: () => enqueueWrite({ routeKey: 'POST /api/appointments/:id/complete', params }),
+
+    reopenAppointment() {
+      const routeKey = 'POST /api/appointments/:id/reopen';
+      // A no-show has released its slot, so undoing it claims the slot again.
+      if (status === 'no_show') return writeOnline(() => api.request(routeKey, { params }));
+      return enqueueWrite({ routeKey, params });
+    },
+
+    markNoShow({ refundCents }) {
+      const routeKey = 'POST /api/appointments/:id/no-show';
+      if (refundCents > 0) return writeOnline(() => api.request(routeKey, { params }));
+      return enqueueWrite({ routeKey, params });
+    },
+
+    cancelAppointment({ reason, scope }, { refundCents }) {
+      const routeKey =
+        scope === 'following' ? 'POST /api/appointments/:id/cancel-following' : 'POST /api/appointments/:id/cancel';
+      const body = { reason, expectedRefundCents: refundCents };
+      if (refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
+      return enqueueWrite({ routeKey, params, body });
+    },
+
+    refundPayment: (expectedRefundCents) =>
+      writeOnline(() => api.request('POST /api/appointments/:id/refund', { params, body: { expectedRefundCents } })),
+  };
+}

@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Calendar } from '@salon/api/routes/calendar';
+import { getTimePart, type TimeOfDay } from '@salon/domain/wall-clock';
+import { Chip } from '@salon/ui/components/chip';
+import { Field } from '@salon/ui/components/field';
+import { SCREEN_MARGIN, spacing } from '@salon/ui/theme/metrics';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useCurrentTime } from '../../components/use-current-time';
+import { useBusiness } from '../business/business-queries';
+import { useStaff } from '../staff/staff-queries';
+import { listFreeTimes, type ProposedAppointment } from './staff-availability';
+
+interface FreeTimesProps {
+  proposal: ProposedAppointment;
+  calendar: Calendar;
+  onSelect: (time: TimeOfDay) => void;
+}
+
+export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): ReactNode {
+  const { t } = useLingui();
+  const now = useCurrentTime();
+  const { data: business } = useBusiness();
+  const { data: staff } = useStaff();
+  if (!business || !staff) return null;
+
+  const freeTimes = listFreeTimes(proposal, { business, staff, calendar }, now);
+  const selectedTime = getTimePart(proposal.start);
+
+  return (
+    <Field label={t`Free times`} hint={freeTimes.length === 0 ? t`Nothing is free on this day.` : undefined}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t`Free times`}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+      >
+        {freeTimes.map((time) => (
+          <Chip
+            key={time}
+            role="radio"
+            aria-checked={time === selectedTime}
+            isSelected={time === selectedTime}
+            label={time}
+            onPress={() => onSelect(time)}
+          />
+        ))}
+      </ScrollView>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -SCREEN_MARGIN },
+  content: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
+});

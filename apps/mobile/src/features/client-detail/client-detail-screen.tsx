@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Client } from '@salon/api/routes/clients';
+import { Button } from '@salon/ui/components/button';
+import { ListCard } from '@salon/ui/components/card';
+import { IconButton } from '@salon/ui/components/icon-button';
+import { Column } from '@salon/ui/components/layout';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { RecordContent } from '../../components/record-content';
+import { Screen } from '../../components/screen';
+import { useClient, useClientHistory } from '../clients/client-queries';
+import { ClientStampCard } from '../clients/client-stamp-card';
+import { ContactButtons } from '../clients/contact-buttons';
+import { NotesRow } from '../notes/notes-row';
+import { AdjustStampsButton } from './adjust-stamps-button';
+import { ClientActions } from './client-actions';
+import { ClientHeader } from './client-header';
+import { ClientHistorySections } from './client-history-sections';
+import { ClientStatistics } from './client-statistics';
+
+export function ClientDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RecordContent query={useClient(id)}>{(client) => <ClientDetail client={client} />}</RecordContent>;
+}
+
+function ClientDetail({ client }: { client: Client }): ReactNode {
+  const { t } = useLingui();
+  const { id } = client;
+  const historyQuery = useClientHistory(id);
+
+  return (
+    <Screen
+      title={t`Client`}
+      headerRight={
+        <IconButton icon={Pencil} label={t`Edit client`} onPress={() => router.push(`/clients/${id}/edit`)} />
+      }
+      onRefresh={historyQuery.refetch}
+    >
+      <ClientHeader client={client} />
+      <Column gap="sm">
+        <Button
+          icon={CalendarPlus}
+          label={t`Book appointment`}
+          onPress={() => router.push(`/appointments/new?clientId=${id}`)}
+        />
+        {client.phone && <ContactButtons phone={client.phone} />}
+      </Column>
+      <ListCard>
+        <ClientStatistics client={client} />
+        <NotesRow title={t`Client notes`} notes={client.notes} editUrl={`/clients/${id}/notes`} />
+      </ListCard>
+      <ClientStampCard client={client}>
+        <AdjustStampsButton client={client} />
+      </ClientStampCard>
+      <ClientHistorySections historyQuery={historyQuery} />
+      <ClientActions client={client} />
+    </Screen>
+  );
+}

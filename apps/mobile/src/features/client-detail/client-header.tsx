@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Client } from '@salon/api/routes/clients';
+import { formatPhone } from '@salon/domain/phone';
+import { Badge } from '@salon/ui/components/badge';
+import { Column, Row } from '@salon/ui/components/layout';
+import { Text } from '@salon/ui/components/text';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { ClientAvatar } from '../clients/client-avatar';
+
+export function ClientHeader({ client }: { client: Client }): ReactNode {
+  const { t } = useLingui();
+  const contactLines = [client.phone && formatPhone(client.phone), client.email].filter(Boolean);
+
+  return (
+    <Column gap="sm" align="center">
+      <ClientAvatar name={client.name} isLarge />
+      <Text variant="title" isCentered headingLevel={1}>
+        {client.name}
+      </Text>
+      {contactLines.length > 0 && (
+        <Text variant="detail" color="textMuted" isCentered selectable>
+          {contactLines.join('\n')}
+        </Text>
+      )}
+      {client.blocked && (
+        <Row>
+          <Badge tone="danger" icon={Ban} label={t`Blocked`} />
+        </Row>
+      )}
+    </Column>
+  );
+}
