@@ -13,6 +13,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+// expo-router's testing library installs this mock, which lacks useFrameCallback and resets shared values on each render.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = jest.requireActual('react');
+  const reanimated = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...reanimated,
+    useFrameCallback: () => undefined,
+    useSharedValue: (initialValue) => useState(reanimated.useSharedValue(initialValue))[0],
+  };
+});
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from the real server arrive at any time, also outside Testing Library's own act() scopes.

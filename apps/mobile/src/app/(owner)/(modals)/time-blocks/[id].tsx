@@ -1,0 +1,1 @@
+export { EditTimeBlockScreen as default } from '../../../../features/time-blocks/edit-time-block-screen';

@@ -1,0 +1,1 @@
+export { NewTimeBlockScreen as default } from '../../../../features/time-blocks/new-time-block-screen';

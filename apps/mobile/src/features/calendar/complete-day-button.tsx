@@ -1,0 +1,56 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { LocalDate } from '@salon/domain/local-date';
+import type { DateTimeString } from '@salon/domain/wall-clock';
+import { Button } from '@salon/ui/components/button';
+import { useColors } from '@salon/ui/theme/colors';
+import { useMutation } from '@tanstack/react-query';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useConfirmation } from '../../components/use-confirmation';
+import { useToasts } from '../../components/use-toasts';
+import { useEnqueueWrite } from '../../offline/use-enqueue-write';
+import { useCalendarWeek } from '../schedule/calendar-queries';
+import { listFinishedAppointments } from './day-actions';
+
+export function CompleteDayButton({ date, now }: { date: LocalDate; now: DateTimeString }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const askConfirmation = useConfirmation();
+  const { showSuccess, showError } = useToasts();
+  const enqueueWrite = useEnqueueWrite();
+  const { data: calendar } = useCalendarWeek(date);
+  const appointmentIds = calendar ? listFinishedAppointments(calendar, date, now).map(({ id }) => id) : [];
+  const appointmentCount = appointmentIds.length;
+  const label = t`${plural(appointmentCount, { one: 'Complete # appointment', other: 'Complete # appointments' })}`;
+
+  async function confirmAndComplete(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: label,
+      message: t`Each finished appointment counts as a visit. Mark any no-shows first.`,
+      confirmLabel: t`Complete`,
+    });
+    if (!isConfirmed) return;
+    await enqueueWrite({ routeKey: 'POST /api/appointments/complete', body: { appointmentIds } });
+    showSuccess(t`${plural(appointmentCount, { one: '# appointment completed', other: '# appointments completed' })}`);
+  }
+
+  const completion = useMutation({ mutationFn: confirmAndComplete, onError: showError });
+
+  if (appointmentCount === 0) return null;
+  return (
+    <Button
+      variant="plain"
+      icon={CheckCheck}
+      label={label}
+      disabled={completion.isPending}
+      onPress={() => completion.mutate()}
+      style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, borderWidth: 1, borderRadius: 24, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' },
+});

@@ -1,0 +1,17 @@
+import type { ViewStyle } from 'react-native';
+import { CARD_RADIUS, type Frame } from '../layout/grid-geometry';
+
+const CARD_MARGIN = 1;
+
+/** Positions a card in its column, with a margin that separates it from adjacent cards. */
+export function getCardStyle({ top, left, width, height }: Frame): ViewStyle {
+  return {
+    position: 'absolute',
+    top: top + CARD_MARGIN,
+    left: left + CARD_MARGIN,
+    width: width - 3 * CARD_MARGIN,
+    height: height - 2 * CARD_MARGIN,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  };
+}

@@ -1,0 +1,63 @@
+import type { Calendar } from '@salon/api/routes/calendar';
+import type { StaffMember } from '@salon/api/routes/staff';
+import type { LocalDate } from '@salon/domain/local-date';
+import {
+  getOpeningHoursOnDate,
+  getWeekdayHours,
+  type OpeningSchedule,
+  type TimeRange,
+} from '@salon/domain/opening-hours';
+import { toMinuteOfDay } from '@salon/domain/wall-clock';
+import {
+  clipRanges,
+  hasRangeOverlap,
+  subtractRanges,
+  toMinuteRange,
+  WHOLE_DAY,
+  type MinuteRange,
+} from './minute-ranges';
+
+const CLOSED_DAY_START = '09:00';
+
+export interface CalendarColumn extends Calendar {
+  date: LocalDate;
+  /** `undefined` when the column shows the whole salon. */
+  staffMember: StaffMember | undefined;
+}
+
+export function selectColumn(calendar: Calendar, date: LocalDate, staffMember?: StaffMember): CalendarColumn {
+  const isInColumn = (item: { start: string; end: string; staffId: string | null }): boolean =>
+    (!staffMember || item.staffId === null || item.staffId === staffMember.id) &&
+    hasRangeOverlap(toMinuteRange(date, item), WHOLE_DAY);
+  return {
+    date,
+    staffMember,
+    appointments: calendar.appointments.filter(isInColumn),
+    timeBlocks: calendar.timeBlocks.filter(isInColumn),
+  };
+}
+
+/** An archived staff member has a column only on a day with their appointments. */
+export function listStaffColumns(calendar: Calendar, date: LocalDate, staff: readonly StaffMember[]): CalendarColumn[] {
+  return staff
+    .map((staffMember) => selectColumn(calendar, date, staffMember))
+    .filter(({ staffMember, appointments }) => staffMember?.active || appointments.length > 0);
+}
+
+/** Lists when the salon is closed or the column's staff member does not work. */
+export function listClosedRanges({ date, staffMember }: CalendarColumn, schedule: OpeningSchedule): MinuteRange[] {
+  const openingRanges = getOpeningHoursOnDate(schedule, date).map(parseTimeRange);
+  const workingHours = staffMember?.workingHours;
+  const workingRanges = workingHours ? getWeekdayHours(workingHours, date).map(parseTimeRange) : [WHOLE_DAY];
+  const availableRanges = workingRanges.flatMap((workingRange) => clipRanges(openingRanges, workingRange));
+  return subtractRanges(WHOLE_DAY, availableRanges);
+}
+
+export function getOpeningMinute(schedule: OpeningSchedule, date: LocalDate): number {
+  const startTimes = getOpeningHoursOnDate(schedule, date).map(({ start }) => start);
+  return toMinuteOfDay(startTimes.sort()[0] ?? CLOSED_DAY_START);
+}
+
+function parseTimeRange({ start, end }: TimeRange): MinuteRange {
+  return { start: toMinuteOfDay(start), end: toMinuteOfDay(end) };
+}

@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import type { StaffMember } from '@salon/api/routes/staff';
+import { ChoiceGroup } from '@salon/ui/components/choice-group';
+import { spacing } from '@salon/ui/theme/metrics';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+interface StaffFilterProps {
+  staff: StaffMember[];
+  /** `null` selects everyone. */
+  staffId: string | null;
+  onChange: (staffId: string | null) => void;
+}
+
+export function StaffFilter({ staff, staffId, onChange }: StaffFilterProps): ReactNode {
+  const { t } = useLingui();
+  const options = [{ value: null, label: t`Everyone` }, ...staff.map(({ id, name }) => ({ value: id, label: name }))];
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.filter}
+      contentContainerStyle={styles.content}
+    >
+      <ChoiceGroup label={t`Staff member`} options={options} value={staffId} onChange={onChange} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,365 @@
+import {
+  createTestAppointment,
+  createTestBooking,
+  createTestBusiness,
+  createTestStaffMember,
+  createTestTimeBlock,
+  listAppointments,
+} from '@salon/server/test/factories';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { dragThroughPoints, getGridPoint, swipeToPage, tapSlot } from './support/calendar-actions';
+import { renderApp } from './support/render-app';
+import { server, setCurrentTime } from './support/server';
+import { answerDialog, fillField, pickValue, pressButton, pressControl, setOnline } from './support/user-actions';
+
+async function openCalendar({ session }, url = '/calendar?date=2027-06-08') {
+  const app = await renderApp({ session, url });
+  await findButton('Today');
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  return app;
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+async function createTeam() {
+  const business = await createTestBusiness(server);
+  return { business, noor: await createTestStaffMember(business, { name: 'Noor' }) };
+}
+
+describe('appointments', () => {
+  test("shows a guest's booking without a refresh", async () => {
+    const business = await createTestBusiness(server);
+    await openCalendar(business);
+    expect(screen.getByText('Nothing booked')).toBeOnTheScreen();
+
+    await createTestBooking(business, { name: 'Sanne de Vries', start: '2027-06-08T10:00' });
+
+    expect(await findButton("10:00–10:30, Sanne de Vries, Men's cut, Confirmed, Tuesday 8 June")).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing booked')).toBeNull();
+  });
+
+  test('shows Amsterdam time on a device in Los Angeles', async () => {
+    const business = await createTestBusiness(server, { openingHours: [{ weekday: 2, start: '08:00', end: '17:00' }] });
+    await createTestBooking(business, { start: '2027-06-08T06:30Z' });
+
+    await openCalendar(business);
+
+    expect(await findButton(/^08:30–09:00, .* Tuesday 8 June$/)).toBeOnTheScreen();
+  });
+
+  test('opens a tapped appointment', async () => {
+    const business = await createTestBusiness(server);
+    const { id } = await createTestAppointment(business);
+    await openCalendar(business);
+
+    await pressButton(/Walk-in/);
+
+    expect(screen).toHavePathname(`/appointments/${id}`);
+  });
+
+  test('lists cancelled appointments that had the same slot', async () => {
+    const business = await createTestBusiness(server);
+    for (const name of ['Daan Bakker', 'Eva Smit']) {
+      const { appointment } = await createTestBooking(business, { name });
+      await business.api.request('POST /api/appointments/:id/cancel', { params: { id: appointment.id }, body: {} });
+    }
+    await openCalendar(business);
+
+    await pressButton(/^2 cancelled or no-show/);
+
+    expect(await findButton(/Daan Bakker/)).toBeOnTheScreen();
+    expect(await findButton(/Eva Smit/)).toBeOnTheScreen();
+  });
+
+  test("completes only the day's appointments that have ended", async () => {
+    await setCurrentTime('2027-06-08T11:10');
+    const business = await createTestBusiness(server);
+    for (const time of ['09:00', '10:00', '11:00'])
+      await createTestAppointment(business, { start: `2027-06-08T${time}` });
+    const { device } = await openCalendar(business);
+
+    await pressButton('Complete 2 appointments');
+    await answerDialog(device, 'Complete');
+
+    await waitFor(async () => {
+      const statuses = (await listAppointments(business)).map(({ status }) => status);
+      expect(statuses).toEqual(['completed', 'completed', 'confirmed']);
+    });
+  });
+});
+
+describe('navigation', () => {
+  test('starts the week on Monday on an American device', async () => {
+    await openCalendar(await createTestBusiness(server), '/calendar?date=2027-01-03');
+
+    await pressControl('radio', 'Week');
+
+    const columns = screen.getAllByRole('button', { name: /^Book on/ });
+    expect(columns[0]).toHaveAccessibleName('Book on Monday 28 December');
+    expect(columns.at(-1)).toHaveAccessibleName('Book on Sunday 3 January');
+    expect(screen.getByLabelText('Week 53')).toBeOnTheScreen();
+  });
+
+  test.each(['/calendar', '/calendar?date=2027-02-30'])("opens %s on Amsterdam's date", async (url) => {
+    await setCurrentTime('2027-06-08T00:30');
+
+    await openCalendar(await createTestBusiness(server), url);
+
+    expect(await findButton('Tuesday 8 June')).toBeSelected();
+  });
+
+  test('swipes to the next day', async () => {
+    await openCalendar(await createTestBusiness(server));
+
+    await swipeToPage('next');
+
+    expect(await findButton('Book on Wednesday 9 June')).toBeOnTheScreen();
+  });
+
+  test('swipes to the previous week in the week view', async () => {
+    await openCalendar(await createTestBusiness(server));
+    await pressControl('radio', 'Week');
+
+    await swipeToPage('previous');
+
+    expect(await findButton('Book on Monday 31 May')).toBeOnTheScreen();
+  });
+
+  test('shows a picked date', async () => {
+    await openCalendar(await createTestBusiness(server));
+
+    await pickValue(/^Go to date/, '2027-12-24');
+
+    expect(await findButton('Friday 24 December')).toBeSelected();
+  });
+
+  test('returns to today', async () => {
+    await openCalendar(await createTestBusiness(server));
+
+    await pressButton('Today');
+
+    expect(await findButton('Tuesday 1 June')).toBeSelected();
+  });
+});
+
+describe('dragging', () => {
+  async function openCalendarWithAppointment() {
+    const business = await createTestBusiness(server);
+    await createTestAppointment(business, { start: '2027-06-08T10:00' });
+    return { business, ...(await openCalendar(business)) };
+  }
+
+  test('moves an appointment to the nearest slot', async () => {
+    const { business } = await openCalendarWithAppointment();
+
+    await dragThroughPoints([getGridPoint('10:00'), getGridPoint('11:20')]);
+
+    expect(await findButton(/^11:15–11:45/)).toBeOnTheScreen();
+    expect(await listAppointments(business)).toMatchObject([{ start: '2027-06-08T11:15:00+02:00' }]);
+  });
+
+  test('gives haptic feedback at the start and on each new slot', async () => {
+    const { device } = await openCalendarWithAppointment();
+    const points = ['10:00', '10:05', '10:14', '10:16', '10:30'].map((time) => getGridPoint(time));
+
+    await dragThroughPoints(points, { isCompleted: false });
+
+    expect(device.dependencies.haptics.signalSelection).toHaveBeenCalledTimes(3);
+  });
+
+  test('moves an appointment to another day in the week view', async () => {
+    await openCalendarWithAppointment();
+    await pressControl('radio', 'Week');
+
+    await dragThroughPoints([1, 3].map((columnIndex) => getGridPoint('10:00', { columnIndex, columnCount: 7 })));
+
+    expect(await findButton(/^10:00–10:30, .* Thursday 10 June$/)).toBeOnTheScreen();
+  });
+
+  test('keeps the time when the owner declines a warning', async () => {
+    const { business, device } = await openCalendarWithAppointment();
+
+    await dragThroughPoints([getGridPoint('10:00'), getGridPoint('18:00')]);
+    await answerDialog(device, 'Cancel');
+
+    expect(await listAppointments(business)).toMatchObject([{ start: '2027-06-08T10:00:00+02:00' }]);
+  });
+
+  test('says that a move needs a connection', async () => {
+    const { device } = await openCalendarWithAppointment();
+    await setOnline(device, false);
+
+    await dragThroughPoints([getGridPoint('10:00'), getGridPoint('11:00')]);
+
+    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(await findButton(/^10:00–10:30/)).toBeOnTheScreen();
+  });
+});
+
+describe('several staff members', () => {
+  test("starts a new appointment at the tapped time in the staff member's column", async () => {
+    const { business, noor } = await createTeam();
+    await openCalendar(business);
+
+    await tapSlot('Tuesday 8 June, Noor', '14:20');
+
+    expect(screen).toHavePathname('/appointments/new');
+    expect(screen).toHaveSearchParams({ start: '2027-06-08T14:15', staffId: noor.id });
+  });
+
+  test('reassigns an appointment that is dragged to another column', async () => {
+    const business = await createTestBusiness(server);
+    await createTestAppointment(business, { start: '2027-06-08T10:00' });
+    await createTestStaffMember(business, { name: 'Noor' });
+    await openCalendar(business);
+
+    await dragThroughPoints([0, 1].map((columnIndex) => getGridPoint('10:00', { columnIndex, columnCount: 2 })));
+
+    expect(await findButton(/^10:00–10:30, .* Noor$/)).toBeOnTheScreen();
+  });
+
+  test('filters the week by staff member', async () => {
+    const business = await createTestBusiness(server);
+    await createTestBooking(business, { name: 'Daan Bakker' });
+    const noor = await createTestStaffMember(business, { name: 'Noor' });
+    await createTestBooking(business, { name: 'Eva Smit', staffId: noor.id });
+    await openCalendar(business);
+
+    await pressControl('radio', 'Week');
+    await pressControl('radio', 'Noor');
+
+    expect(screen.getByText('Eva Smit')).toBeOnTheScreen();
+    expect(screen.queryByText('Daan Bakker')).toBeNull();
+  });
+
+  test('has no staff filter with one staff member', async () => {
+    await openCalendar(await createTestBusiness(server));
+
+    await pressControl('radio', 'Week');
+
+    expect(screen.queryByLabelText('Staff member')).toBeNull();
+  });
+});
+
+describe('checklist', () => {
+  test('marks the steps that are done', async () => {
+    await openCalendar(await createTestBusiness(server, { published: false }));
+
+    expect(await findButton('Add a service, done')).toBeOnTheScreen();
+    expect(await findButton(/^Publish/)).toHaveAccessibleName('Publish your booking page');
+  });
+
+  test('leads to the booking page', async () => {
+    await openCalendar(await createTestBusiness(server, { published: false }));
+
+    await pressButton('Publish your booking page');
+
+    expect(screen).toHavePathname('/booking-page');
+  });
+
+  test('can be hidden', async () => {
+    await openCalendar(await createTestBusiness(server));
+
+    await pressButton('Hide checklist');
+
+    await waitFor(() => expect(screen.queryAllByText('Share your link').length).toBe(0));
+  });
+});
+
+describe('time blocks', () => {
+  async function openNewTimeBlock(business) {
+    const app = await openCalendar(business);
+    await pressButton('Add');
+    await pressButton('Block time');
+    return app;
+  }
+
+  function expectStoredTimeBlocks(business, expected) {
+    return waitFor(async () => {
+      const calendar = await business.api.request('GET /api/calendar', {
+        query: { from: '2027-06-01', to: '2027-06-30' },
+      });
+      expect(calendar.timeBlocks).toMatchObject(expected);
+    });
+  }
+
+  test('shows a block that was added without a connection', async () => {
+    const { device } = await openNewTimeBlock(await createTestBusiness(server));
+    await setOnline(device, false);
+
+    await fillField('Reason (optional)', 'Lunch');
+    await pickValue(/^Start time/, '12:30');
+    await pressButton('Save');
+
+    expect(await findButton('Lunch, Tue 8 Jun 12:30 – Tue 8 Jun 13:30')).toBeOnTheScreen();
+  });
+
+  test('blocks several whole days, including the last', async () => {
+    const business = await createTestBusiness(server);
+    await openNewTimeBlock(business);
+
+    await act(async () => fireEvent(screen.getByRole('switch', { name: 'All day' }), 'valueChange', true));
+    await pickValue(/^End date/, '2027-06-10');
+    await pressButton('Save');
+
+    await expectStoredTimeBlocks(business, [{ start: '2027-06-08T00:00:00+02:00', end: '2027-06-11T00:00:00+02:00' }]);
+  });
+
+  test('blocks only the staff member in the link', async () => {
+    const { business, noor } = await createTeam();
+    await renderApp({ session: business.session, url: `/time-blocks/new?staffId=${noor.id}` });
+
+    await pressButton('Save');
+
+    await expectStoredTimeBlocks(business, [{ staffId: noor.id }]);
+  });
+
+  test('names an appointment in the blocked afternoon, and cancels nothing', async () => {
+    const business = await createTestBusiness(server);
+    await createTestBooking(business, { name: 'Sanne de Vries', start: '2027-06-08T16:00' });
+    await openNewTimeBlock(business);
+
+    await pickValue(/^Start time/, '13:00');
+    await pickValue(/^End time/, '17:00');
+    expect(await screen.findByText('Tue 8 Jun 16:00–16:30')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    await expectStoredTimeBlocks(business, [{ start: '2027-06-08T13:00:00+02:00' }]);
+    expect(await listAppointments(business)).toMatchObject([{ status: 'confirmed' }]);
+  });
+
+  test('refuses an end before the start', async () => {
+    await openNewTimeBlock(await createTestBusiness(server));
+
+    await pickValue(/^End time/, '08:00');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('The end must be after the start');
+  });
+
+  test('changes the end of a block', async () => {
+    const business = await createTestBusiness(server);
+    await createTestTimeBlock(business, { reason: 'Lunch' });
+    await openCalendar(business);
+
+    await pressButton(/^Lunch/);
+    await pickValue(/^End time/, '12:30');
+    await pressButton('Save');
+
+    await expectStoredTimeBlocks(business, [{ reason: 'Lunch', end: '2027-06-08T12:30:00+02:00' }]);
+  });
+
+  test('deletes a block after confirmation', async () => {
+    const business = await createTestBusiness(server);
+    await createTestTimeBlock(business, { reason: 'Lunch' });
+    const { device } = await openCalendar(business);
+
+    await pressButton(/^Lunch/);
+    await pressButton('Delete time block');
+    await answerDialog(device, 'Delete');
+
+    await expectStoredTimeBlocks(business, []);
+  });
+});
