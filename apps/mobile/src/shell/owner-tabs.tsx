@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useColors } from '@salon/ui/theme/colors';
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { PlanBanner } from '../features/subscription/plan-banner';
 import { createTabOptions } from './tab-options';
 
 export function OwnerTabs(): ReactNode {
@@ -11,9 +13,19 @@ export function OwnerTabs(): ReactNode {
   const colors = useColors();
 
   return (
-    <Tabs screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
+    <Tabs tabBar={renderTabBar} screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
       <Tabs.Screen name="clients" options={createTabOptions(t`Clients`, Users)} />
+      <Tabs.Screen name="payments" options={createTabOptions(t`Payments`, Wallet)} />
       <Tabs.Screen name="salon" options={createTabOptions(t`Salon`, Store)} />
     </Tabs>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <>
+      <PlanBanner />
+      <BottomTabBar {...props} />
+    </>
   );
 }

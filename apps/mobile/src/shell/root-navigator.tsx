@@ -18,6 +18,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={user?.role === null}>
         <Stack.Screen name="choose-role" />
       </Stack.Protected>
+      <Stack.Protected guard={user?.role === 'owner'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
       <Stack.Protected guard={user?.role === 'owner' && user.businessId !== null}>
         <Stack.Screen name="(owner)" options={headerlessOptions} />
       </Stack.Protected>

@@ -1,17 +1,20 @@
-import { checkDepositRules, newServiceSchema, type Service } from '@salon/api/routes/services';
+import { checkDepositRules, checkProcessingRules, newServiceSchema, type Service } from '@salon/api/routes/services';
 import { reportError } from '@salon/api/schemas/validation-reason';
-import { DEPOSIT_TYPES } from '@salon/domain/deposit';
 import type { Formatters } from '@salon/domain/formatters';
 import { parsePriceCents } from '@salon/domain/price';
 import { type } from 'arktype';
+import type { UseFormReturn } from 'react-hook-form';
+
+const DEFAULT_PROCESSING_OFFSET_MINUTES = 15;
 
 const priceTextSchema = type('string').pipe(
   (text, traversal) => parseAmount(text) ?? reportError(traversal, 'invalid_price'),
 );
 
 export const serviceFormSchema = newServiceSchema
-  .pick('name', 'durationMin')
-  .merge({ priceCents: priceTextSchema, depositType: type.enumerated(...DEPOSIT_TYPES), depositValue: 'string' })
+  .omit('priceCents', 'depositValue')
+  .required()
+  .merge({ priceCents: priceTextSchema, depositValue: 'string' })
   .pipe((values, traversal) => {
     if (values.depositType === 'none') return { ...values, depositValue: 0 };
 
@@ -21,9 +24,12 @@ export const serviceFormSchema = newServiceSchema
       return reportError(traversal, isFixed ? 'invalid_price' : 'invalid_percentage', 'depositValue');
     return { ...values, depositValue };
   })
-  .narrow(checkDepositRules);
+  .pipe((values) => (values.processingDurationMinutes === 0 ? { ...values, processingOffsetMinutes: 0 } : values))
+  .narrow(checkDepositRules)
+  .narrow(checkProcessingRules);
 
 export type ServiceFormValues = typeof serviceFormSchema.inferIn;
+export type ServiceFormReturn = UseFormReturn<ServiceFormValues, unknown, typeof serviceFormSchema.infer>;
 
 export const emptyServiceFormValues: ServiceFormValues = {
   name: '',
@@ -31,6 +37,12 @@ export const emptyServiceFormValues: ServiceFormValues = {
   priceCents: '',
   depositType: 'none',
   depositValue: '',
+  category: '',
+  description: '',
+  isFromPrice: false,
+  processingOffsetMinutes: DEFAULT_PROCESSING_OFFSET_MINUTES,
+  processingDurationMinutes: 0,
+  bufferMinutes: 0,
 };
 
 export function toServiceFormValues(service: Service, { formatAmount }: Formatters): ServiceFormValues {
@@ -42,6 +54,12 @@ export function toServiceFormValues(service: Service, { formatAmount }: Formatte
     priceCents: formatAmount(priceCents),
     depositType,
     depositValue: depositTextByType[depositType],
+    category: service.category ?? '',
+    description: service.description ?? '',
+    isFromPrice: service.isFromPrice,
+    processingOffsetMinutes: service.processingOffsetMinutes || DEFAULT_PROCESSING_OFFSET_MINUTES,
+    processingDurationMinutes: service.processingDurationMinutes,
+    bufferMinutes: service.bufferMinutes,
   };
 }
 

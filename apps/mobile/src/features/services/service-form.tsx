@@ -11,6 +11,7 @@ import { useController } from 'react-hook-form';
 import { FormScreen, type DestructiveAction } from '../../components/form-screen';
 import { Stepper } from '../../components/stepper';
 import { serviceFormSchema, type ServiceFormValues } from './service-form-schema';
+import { ServiceOptions } from './service-options';
 
 interface ServiceFormProps {
   title: string;
@@ -59,6 +60,7 @@ export function ServiceForm({ defaultValues, ...screenProps }: ServiceFormProps)
       {depositType.value === 'percent' && (
         <FormTextField form={form} name="depositValue" label={t`Deposit (%)`} inputMode="numeric" />
       )}
+      <ServiceOptions form={form} />
     </FormScreen>
   );
 }

@@ -12,7 +12,8 @@ export function ServiceRow({ service }: { service: Service }): ReactNode {
   const { formatDuration, formatPrice } = useFormatters();
 
   const deposit = formatPrice(service.depositCents);
-  const details = [formatDuration(service.durationMin), formatPrice(service.priceCents)];
+  const price = formatPrice(service.priceCents);
+  const details = [formatDuration(service.durationMin), service.isFromPrice ? t`from ${price}` : price];
   if (service.depositCents > 0) details.push(t`deposit ${deposit}`);
 
   return (

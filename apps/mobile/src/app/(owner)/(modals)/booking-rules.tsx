@@ -1,0 +1,1 @@
+export { BookingRulesScreen as default } from '../../../features/salon/booking-rules-screen';

@@ -1,0 +1,1 @@
+export { DateHoursFormScreen as default } from '../../../../features/opening-hours/date-hours-form-screen';

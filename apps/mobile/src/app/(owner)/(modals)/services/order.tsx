@@ -1,0 +1,1 @@
+export { ServiceOrderScreen as default } from '../../../../features/services/service-order-screen';

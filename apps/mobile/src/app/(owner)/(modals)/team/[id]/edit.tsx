@@ -1,0 +1,1 @@
+export { EditStaffMemberScreen as default } from '../../../../../features/team/edit-staff-member-screen';

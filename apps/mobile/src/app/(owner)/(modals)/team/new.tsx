@@ -1,0 +1,1 @@
+export { NewStaffMemberScreen as default } from '../../../../features/team/new-staff-member-screen';

@@ -1,0 +1,1 @@
+export { BookingPageScreen as default } from '../../features/booking-page/booking-page-screen';

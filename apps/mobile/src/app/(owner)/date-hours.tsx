@@ -1,0 +1,1 @@
+export { DateHoursScreen as default } from '../../features/opening-hours/date-hours-screen';

@@ -1,0 +1,1 @@
+export { StaffMemberScreen as default } from '../../../features/team/staff-member-screen';

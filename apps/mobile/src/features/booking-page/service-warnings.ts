@@ -1,0 +1,46 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Service } from '@salon/api/routes/services';
+import type { StaffMember } from '@salon/api/routes/staff';
+import { BOOKING_RESTRICTIONS, type BookingRestriction } from '@salon/domain/booking-restriction';
+import { performsServices } from '@salon/domain/staff-services';
+import type { Href } from 'expo-router';
+import { BOOKING_RESTRICTION_MESSAGES } from '../services/booking-restriction-messages';
+
+export interface ServiceWarning {
+  message: MessageDescriptor;
+  serviceNames: string[];
+  /** Opens the screen on which the owner resolves the warning. */
+  action: { label: MessageDescriptor; href: Href };
+}
+
+const ACTION_BY_RESTRICTION: Record<BookingRestriction, ServiceWarning['action']> = {
+  payout_not_ready: { label: msg`Go to Payments`, href: '/payments' },
+  plan_limit: { label: msg`See Pro`, href: '/subscription' },
+};
+
+const NO_SERVICES_WARNING: ServiceWarning = {
+  message: msg`Clients can't book until you add a service.`,
+  serviceNames: [],
+  action: { label: msg`Add service`, href: '/services/new' },
+};
+
+/** Lists why clients cannot book some or all of `services` online, with one warning per cause. */
+export function listServiceWarnings(services: Service[], staff: StaffMember[]): ServiceWarning[] {
+  if (services.length === 0) return [NO_SERVICES_WARNING];
+
+  const restrictionWarnings = BOOKING_RESTRICTIONS.map((restriction) => ({
+    message: BOOKING_RESTRICTION_MESSAGES[restriction],
+    serviceNames: services.filter((service) => service.bookingRestriction === restriction).map(({ name }) => name),
+    action: ACTION_BY_RESTRICTION[restriction],
+  }));
+  const unstaffedServices = services.filter(
+    ({ id }) => !staff.some((member) => member.active && performsServices(member, [id])),
+  );
+  const staffWarning = {
+    message: msg`Not bookable online: nobody in your team does this`,
+    serviceNames: unstaffedServices.map(({ name }) => name),
+    action: { label: msg`Go to Team`, href: '/team' },
+  };
+  return [...restrictionWarnings, staffWarning].filter(({ serviceNames }) => serviceNames.length > 0);
+}

@@ -1,0 +1,3 @@
+export function formatPageAddress(bookingPageUrl: string): string {
+  return bookingPageUrl.replace(/^https?:\/\//, '');
+}

@@ -1,0 +1,75 @@
+import { useLingui } from '@lingui/react/macro';
+import { dateHoursSchema } from '@salon/api/routes/date-hours';
+import { toLocalDate } from '@salon/domain/amsterdam-time';
+import { capitalizeText } from '@salon/domain/formatters';
+import type { DateHours, TimeRange } from '@salon/domain/opening-hours';
+import { ListCard } from '@salon/ui/components/card';
+import { Field } from '@salon/ui/components/field';
+import { QueryContent } from '@salon/ui/components/query-content';
+import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
+import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { FormScreen, KEEP_FORM_OPEN } from '../../components/form-screen';
+import { NotFoundState } from '../../components/not-found-state';
+import { PickerButton } from '../../components/picker-button';
+import { useCurrentTime } from '../../components/use-current-time';
+import { useBusiness } from '../business/business-queries';
+import { useSaveDateHours } from './date-hours-queries';
+import { DayHoursEditor } from './day-hours-editor';
+import { DEFAULT_TIME_RANGE } from './weekly-hours';
+
+/** Edits the entry for the route's `date`, or adds one when the route has none. */
+export function DateHoursFormScreen(): ReactNode {
+  const businessQuery = useBusiness();
+  return (
+    <QueryContent query={businessQuery}>{({ dateHours }) => <DateHoursForm dateHours={dateHours} />}</QueryContent>
+  );
+}
+
+function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
+  const { t } = useLingui();
+  const params = useLocalSearchParams<{ date?: string }>();
+  const { formatLongDate } = useFormatters();
+  const today = toLocalDate(useCurrentTime());
+  const saveDateHours = useSaveDateHours();
+  // A deleted entry leaves the list before this screen has closed.
+  const [entry] = useState(dateHours.find(({ date }) => date === params.date));
+  const form = useSchemaForm(dateHoursSchema, entry ?? { date: today, hours: [DEFAULT_TIME_RANGE] });
+  const { field: date } = useController({ control: form.control, name: 'date' });
+  const { field: hours } = useController({ control: form.control, name: 'hours' });
+  const isPast = date.value < today;
+
+  async function saveHours(newHours: TimeRange[] | null): Promise<unknown> {
+    const isSaved = await saveDateHours(date.value, newHours);
+    return isSaved ? undefined : KEEP_FORM_OPEN;
+  }
+
+  if (params.date && !entry) return <NotFoundState />;
+  return (
+    <FormScreen
+      title={t`Other hours`}
+      form={form}
+      isSubmitDisabled={isPast}
+      onSubmit={(values) => saveHours(values.hours)}
+      destructiveAction={entry && { label: t`Use the regular hours`, run: () => saveHours(null) }}
+    >
+      {!entry && (
+        <Field label={t`Date`} error={isPast ? t`Choose today or a later date` : undefined}>
+          <PickerButton mode="date" label={t`Date`} value={date.value} onChange={date.onChange} />
+        </Field>
+      )}
+      <Field label={t`Opening hours`} hint={t`Switch the day off to close.`}>
+        <ListCard>
+          <DayHoursEditor
+            dayName={capitalizeText(formatLongDate(date.value))}
+            closedLabel={t`Closed`}
+            ranges={hours.value}
+            onChange={hours.onChange}
+          />
+        </ListCard>
+      </Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Appointment } from '@salon/api/routes/appointments';
+import type { TimeBlock } from '@salon/api/routes/calendar';
+import type { NewStaffMember, StaffMemberChanges } from '@salon/api/routes/staff';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useDependencies } from '../../dependencies';
+import { useApi } from '../../session/session-context';
+import { useIdempotencyKey } from '../../session/use-idempotency-key';
+import { getComingYear } from '../opening-hours/use-confirm-hours-change';
+import { useFetchCalendarRange } from '../schedule/calendar-queries';
+
+export function useUpcomingAppointments(staffId: string): UseQueryResult<Appointment[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['calendar', 'staff-appointments', staffId],
+    queryFn: async () =>
+      (await api.request('GET /api/staff/:id/upcoming-appointments', { params: { id: staffId } })).items,
+    gcTime: 0,
+  });
+}
+
+/** Reads the staff member's own time blocks in the coming year. */
+export function useUpcomingLeave(staffId: string): UseQueryResult<TimeBlock[]> {
+  const { getCurrentTime } = useDependencies();
+  const fetchCalendarRange = useFetchCalendarRange();
+  return useQuery({
+    queryKey: ['calendar', 'staff-leave', staffId],
+    async queryFn() {
+      const { timeBlocks } = await fetchCalendarRange(getComingYear(getCurrentTime()));
+      return timeBlocks.filter((timeBlock) => timeBlock.staffId === staffId);
+    },
+    gcTime: 0,
+  });
+}
+
+export function useCreateStaffMember(): UseMutationResult<unknown, Error, NewStaffMember> {
+  const api = useApi();
+  const idempotencyKey = useIdempotencyKey();
+  return useStaffMutation((member) => api.request('POST /api/staff', { body: member, idempotencyKey }));
+}
+
+export function useUpdateStaffMember(): UseMutationResult<unknown, Error, StaffMemberChanges & { id: string }> {
+  const api = useApi();
+  return useStaffMutation(({ id, ...changes }) =>
+    api.request('PATCH /api/staff/:id', { params: { id }, body: changes }),
+  );
+}
+
+export function useArchiveStaffMember(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useStaffMutation(() => api.request('DELETE /api/staff/:id', { params: { id } }));
+}
+
+function useStaffMutation<Input>(
+  mutationFn: (input: Input) => Promise<unknown>,
+): UseMutationResult<unknown, Error, Input> {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries({ queryKey: ['staff'] }) });
+}
