@@ -9,6 +9,7 @@ import { showBrowserDialog } from './stand-ins/browser-dialog';
 import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
 import { browserStorage } from './stand-ins/browser-storage';
+import { cancelClicksAfterDrags } from './stand-ins/browser-touch-cancellation';
 
 const dependencies: AppDependencies = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
@@ -33,4 +34,5 @@ function PreviewApp(): ReactNode {
   return <AppRoot dependencies={dependencies} />;
 }
 
+cancelClicksAfterDrags();
 registerRootComponent(PreviewApp);

@@ -14,6 +14,7 @@ export function OwnerTabs(): ReactNode {
 
   return (
     <Tabs tabBar={renderTabBar} screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
+      <Tabs.Screen name="calendar" options={{ ...createTabOptions(t`Calendar`, CalendarDays), headerShown: false }} />
       <Tabs.Screen name="clients" options={createTabOptions(t`Clients`, Users)} />
       <Tabs.Screen name="payments" options={createTabOptions(t`Payments`, Wallet)} />
       <Tabs.Screen name="salon" options={createTabOptions(t`Salon`, Store)} />
