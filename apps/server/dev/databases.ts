@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { connectPool } from '../src/database/connection';
+import { connectPool, NO_QUERY_TIMEOUTS } from '../src/database/connection';
 import { createLogger } from '../src/logger';
 import { StartupError } from '../src/startup-error';
 
@@ -38,7 +38,7 @@ function getDatabaseName(databaseUrl: string): string {
 async function runAdminQuery(databaseUrl: string, statement: string, values: string[] = []): Promise<pg.QueryResult> {
   const adminUrl = new URL(databaseUrl);
   adminUrl.pathname = 'postgres';
-  const pool = await connectPool(adminUrl.href, createLogger('warn'));
+  const pool = await connectPool(adminUrl.href, createLogger('warn'), NO_QUERY_TIMEOUTS);
   try {
     return await pool.query(statement, values);
   } finally {

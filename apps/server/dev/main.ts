@@ -23,7 +23,7 @@ async function startDevelopment(): Promise<void> {
   });
   // The subject of a sign-in e-mail contains its code.
   context.inbox.on('email', ({ to, subject }) => console.log(`E-mail to ${to}: ${subject}`));
-  await startWorker(context, jobRegistry);
+  startWorker(context, jobRegistry);
 
   printUrlsAndAccounts(context.config);
 }

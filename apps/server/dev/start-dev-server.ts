@@ -18,6 +18,8 @@ import { SmtpInbox } from './fakes/smtp-inbox';
 import { rewriteLanUrls } from './rewrite-lan-urls';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+/** Development, tests and benchmarks send every request from one IP address. */
+const UNREACHABLE_LIMIT = 1_000_000_000;
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -49,7 +51,10 @@ export async function startDevServer({
   const config: ServerConfig = {
     publicUrl: url,
     secretKey: 'development-key-that-protects-no-real-data',
-    maxDailyBookingsPerIp: 1_000_000,
+    maxRequestsPerMinutePerIp: UNREACHABLE_LIMIT,
+    maxHourlyEmailsPerIp: UNREACHABLE_LIMIT,
+    maxDailyEmailsPerIpAndRecipient: UNREACHABLE_LIMIT,
+    maxDailyBookingsPerIp: UNREACHABLE_LIMIT,
     applicationId: DEFAULT_APPLICATION_ID,
     ...configOverrides,
   };

@@ -1,3 +1,4 @@
+import { isIPv4, isIPv6 } from 'node:net';
 import { DEFAULT_APPLICATION_ID } from '@salon/domain/product';
 import { type, type Type } from 'arktype';
 import { StartupError } from './startup-error';
@@ -7,6 +8,11 @@ export interface ServerConfig {
   publicUrl: string;
   /** Signs access tokens and keys every stored hash. */
   secretKey: string;
+  /** IP addresses and CIDR ranges of the proxies whose `X-Forwarded-For` header identifies the caller. */
+  trustedProxies?: string[];
+  maxRequestsPerMinutePerIp: number;
+  maxHourlyEmailsPerIp: number;
+  maxDailyEmailsPerIpAndRecipient: number;
   maxDailyBookingsPerIp: number;
   applicationId: string;
   /** Without it, iOS opens links in the browser. */
@@ -28,6 +34,21 @@ const fingerprintListSchema = type(/^([\dA-F]{2}(:[\dA-F]{2}){31}(,\s*(?!$)|$))+
   .describe('comma-separated SHA-256 fingerprints such as 14:6D:…:E5')
   .pipe((text) => text.split(/,\s*/));
 
+const proxyListSchema = type('string')
+  .pipe((text) => text.split(',').map((range) => range.trim()))
+  .narrow(
+    (ranges, traversal) =>
+      ranges.every(isIpRange) || traversal.mustBe('comma-separated IP addresses or CIDR ranges such as 10.0.0.0/8'),
+  );
+
+/** Refuses the prefix length 0, which would let every caller choose its own address. */
+function isIpRange(range: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  return (isIPv4(address) && Number(prefixLength) <= 32) || (isIPv6(address) && Number(prefixLength) <= 128);
+}
+
+const limitSchema = type('string.integer.parse').to('number >= 1');
+
 const environmentSchema = type({
   DATABASE_URL: createUrlSchema('postgres://', 'postgresql://'),
   PUBLIC_URL: createUrlSchema('https://', 'http://').pipe((url) => new URL(url).origin),
@@ -45,7 +66,11 @@ const environmentSchema = type({
   HOST: "string = '127.0.0.1'",
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
-  MAX_DAILY_BOOKINGS_PER_IP: type('string.integer.parse').to('number >= 1').default('8'),
+  'TRUSTED_PROXIES?': proxyListSchema,
+  MAX_REQUESTS_PER_MINUTE_PER_IP: limitSchema.default('1200'),
+  MAX_HOURLY_EMAILS_PER_IP: limitSchema.default('30'),
+  MAX_DAILY_EMAILS_PER_IP_AND_RECIPIENT: limitSchema.default('20'),
+  MAX_DAILY_BOOKINGS_PER_IP: limitSchema.default('8'),
 });
 
 /** Validates the production settings. The error lists every missing or invalid one, without its value. */

@@ -3,7 +3,7 @@ import { ApiError } from '@salon/api/errors';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerChangeEventsRoute } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
-import { createDatabase } from './database/connection';
+import { clonePool, createDatabase, NO_QUERY_TIMEOUTS } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { registerAppAssociationRoutes } from './features/app-association/routes';
 import { registerCalendarFileRoute } from './features/calendar-files/routes';
@@ -11,12 +11,16 @@ import { registerReturnPages } from './features/return-pages/return-pages';
 import { registerWebhookRoutes } from './features/webhooks/routes';
 import { sendErrorResponse } from './http/error-handler';
 import { createOpenApiDocument } from './http/openapi';
+import { registerRequestLimit } from './http/request-limit';
 import { Router } from './http/router';
+import { registerSecurityHeaders } from './http/security-headers';
 import { migrateJobQueue } from './jobs/worker';
 import { registerRoutes } from './register-routes';
 
 const MAX_JSON_BODY_BYTES = 100_000;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 4096;
+/** Long enough to upload an import file over a mobile connection. */
+const REQUEST_RECEIVE_TIMEOUT_MS = 120_000;
 
 export interface Server {
   app: FastifyInstance;
@@ -26,8 +30,7 @@ export interface Server {
 /** Migrates the database and builds the HTTP application. The entry point starts listening and starts the worker. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const context: ServerContext = { ...dependencies, database: createDatabase(dependencies.pool) };
-  await migrateDatabase(context.database);
-  await migrateJobQueue(context);
+  await applyMigrations(context);
 
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
@@ -35,6 +38,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     // Fastify logs the URL, which can contain a token. The hook below logs the route pattern instead.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    trustProxy: context.config.trustedProxies,
     frameworkErrors: sendErrorResponse,
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
@@ -46,6 +51,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     throw new ApiError('not_found', `No ${method} route matches the URL`);
   });
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  await registerSecurityHeaders(app);
+  await registerRequestLimit(app, context.config);
 
   registerRoutes(new Router(app, context), context);
   registerChangeEventsRoute(app, context);
@@ -57,4 +64,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.get('/api/openapi.json', () => (openApiDocument ??= createOpenApiDocument()));
 
   return { app, context };
+}
+
+async function applyMigrations(context: ServerContext): Promise<void> {
+  const pool = clonePool(context.pool, context.logger, NO_QUERY_TIMEOUTS);
+  const database = createDatabase(pool);
+  try {
+    await migrateDatabase(database);
+    await migrateJobQueue({ ...context, pool, database });
+  } finally {
+    await pool.end();
+  }
 }

@@ -6,11 +6,14 @@ import { expireCheckoutJob } from './features/payments/expire-checkout';
 import { syncRefundsJob } from './features/payments/sync-refunds';
 import { reconcilePayoutAccountsJob } from './features/payouts/sync-payout-account';
 import { deleteExpiredRecordsJob } from './jobs/delete-expired-records';
+import { deleteFailedJobsJob, unlockStaleJobsJob } from './jobs/queue-maintenance';
 import type { JobRegistry } from './jobs/worker';
 
 export const jobRegistry: JobRegistry = {
   queuedJobs: [endSubscriptionJob, expireCheckoutJob, syncRefundsJob],
   scheduledJobs: [
+    unlockStaleJobsJob,
+    deleteFailedJobsJob,
     deleteExpiredRecordsJob,
     reconcilePaymentsJob,
     expireOverdueHoldsJob,

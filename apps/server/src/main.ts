@@ -9,9 +9,10 @@ import { connectPool } from './database/connection';
 import { jobRegistry } from './job-registry';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
+import { shutDownServer, waitForShutdownSignal } from './shutdown';
 import { exitWithError } from './startup-error';
 
-async function startProductionServer(): Promise<void> {
+async function runProductionServer(): Promise<void> {
   const settings = parseEnvironment(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
   const stripe = createStripeClient(settings.STRIPE_SECRET_KEY);
@@ -21,6 +22,10 @@ async function startProductionServer(): Promise<void> {
     config: {
       publicUrl: settings.PUBLIC_URL,
       secretKey: settings.SECRET_KEY,
+      trustedProxies: settings.TRUSTED_PROXIES,
+      maxRequestsPerMinutePerIp: settings.MAX_REQUESTS_PER_MINUTE_PER_IP,
+      maxHourlyEmailsPerIp: settings.MAX_HOURLY_EMAILS_PER_IP,
+      maxDailyEmailsPerIpAndRecipient: settings.MAX_DAILY_EMAILS_PER_IP_AND_RECIPIENT,
       maxDailyBookingsPerIp: settings.MAX_DAILY_BOOKINGS_PER_IP,
       applicationId: settings.APPLICATION_ID,
       appleTeamId: settings.APPLE_TEAM_ID,
@@ -43,8 +48,15 @@ async function startProductionServer(): Promise<void> {
     }),
   });
 
-  await startWorker(context, jobRegistry);
+  if (!settings.TRUSTED_PROXIES) {
+    logger.warn('TRUSTED_PROXIES is not set: behind a proxy, all callers share the limits of one IP address');
+  }
+  const shutdownSignal = waitForShutdownSignal();
   await app.listen({ host: settings.HOST, port: settings.PORT });
+  const worker = startWorker(context, jobRegistry);
+
+  logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  await shutDownServer({ app, context }, worker);
 }
 
-await startProductionServer().catch(exitWithError);
+await runProductionServer().catch(exitWithError);

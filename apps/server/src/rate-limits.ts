@@ -5,7 +5,10 @@ import type { ServerConfig } from './config';
 import type { WriteContext } from './context';
 import { createKeyedHash } from './secrets';
 
-/** A sliding-window limit that all server processes share. The caller holds a lock that covers `subject`. */
+/**
+ * A sliding-window limit that all server processes share. It is exact if the caller holds a lock that covers
+ * `subject`. Otherwise each concurrent transaction can exceed it by one.
+ */
 export interface RateLimit {
   /** What is counted, such as `sign-in codes per address`. */
   name: string;
@@ -15,54 +18,63 @@ export interface RateLimit {
 }
 
 interface EventCountRow {
-  eventCount: number;
+  /** In the order of the limits. */
+  eventCounts: number[];
 }
 
 export async function assertWithinRateLimit(context: WriteContext, limit: RateLimit): Promise<void> {
-  const { rows } = await buildCountQuery(context, limit).execute(context.transaction);
-  assertBelowMaxCount(rows, limit);
+  const { rows } = await buildCountQuery(context, [limit]).execute(context.transaction);
+  assertBelowMaxCounts(rows, [limit]);
 }
 
 export async function recordRateLimitEvent(context: WriteContext, limit: RateLimit): Promise<void> {
-  await buildInsertQuery(context, limit).execute(context.transaction);
+  await buildInsertQuery(context, [limit]).execute(context.transaction);
 }
 
-/** Checks and records in one round trip. The count excludes the new event, which a refusal rolls back. */
-export async function consumeRateLimit(context: WriteContext, limit: RateLimit): Promise<void> {
+/** Checks and records in one round trip. The counts exclude the new events, which a refusal rolls back. */
+export async function consumeRateLimit(context: WriteContext, ...limits: RateLimit[]): Promise<void> {
   const { rows } = await sql<EventCountRow>`
-    with new_event as (${buildInsertQuery(context, limit)}) ${buildCountQuery(context, limit)}
+    with new_events as (${buildInsertQuery(context, limits)}) ${buildCountQuery(context, limits)}
   `.execute(context.transaction);
-  assertBelowMaxCount(rows, limit);
+  assertBelowMaxCounts(rows, limits);
 }
 
-/** Deletes the latest event, for an attempt that failed through no fault of the caller. */
-export async function releaseRateLimit({ transaction, config }: WriteContext, limit: RateLimit): Promise<void> {
-  await sql`
-    delete from rate_limit_events
-    where ctid = (
-      select ctid from rate_limit_events where key_hash = ${hashLimitKey(config, limit)} order by expires_at desc limit 1
-    )
-  `.execute(transaction);
+/** Deletes the latest event of each limit, for an attempt that failed through no fault of the caller. */
+export async function releaseRateLimit({ transaction, config }: WriteContext, ...limits: RateLimit[]): Promise<void> {
+  for (const limit of limits) {
+    await sql`
+      delete from rate_limit_events
+      where ctid = (
+        select ctid from rate_limit_events
+        where key_hash = ${hashLimitKey(config, limit)}
+        order by expires_at desc
+        limit 1
+        for update skip locked
+      )
+    `.execute(transaction);
+  }
 }
 
-function buildCountQuery(context: WriteContext, limit: RateLimit): RawBuilder<EventCountRow> {
-  return sql`
-    select count(*) as event_count
-    from rate_limit_events
-    where key_hash = ${hashLimitKey(context.config, limit)} and expires_at > ${context.now}
-  `;
+function buildCountQuery({ config, now }: WriteContext, limits: RateLimit[]): RawBuilder<EventCountRow> {
+  const counts = limits.map(
+    (limit) => sql`(
+      select count(*) from rate_limit_events where key_hash = ${hashLimitKey(config, limit)} and expires_at > ${now}
+    )`,
+  );
+  return sql`select array[${sql.join(counts)}]::integer[] as event_counts`;
 }
 
-function buildInsertQuery(context: WriteContext, limit: RateLimit): RawBuilder<unknown> {
-  return sql`
-    insert into rate_limit_events (key_hash, expires_at)
-    values (${hashLimitKey(context.config, limit)}, ${addMilliseconds(context.now, limit.windowMs)})
-  `;
+function buildInsertQuery({ config, now }: WriteContext, limits: RateLimit[]): RawBuilder<unknown> {
+  const rows = limits.map((limit) => sql`(${hashLimitKey(config, limit)}, ${addMilliseconds(now, limit.windowMs)})`);
+  return sql`insert into rate_limit_events (key_hash, expires_at) values ${sql.join(rows)}`;
 }
 
-function assertBelowMaxCount([row]: EventCountRow[], { name, maxCount, windowMs }: RateLimit): void {
-  if (row && row.eventCount >= maxCount) {
-    throw new ApiError('rate_limited', `Reached the limit of ${maxCount} ${name} in ${windowMs / HOUR_MS} h`);
+function assertBelowMaxCounts([row]: EventCountRow[], limits: RateLimit[]): void {
+  for (const [index, { name, maxCount, windowMs }] of limits.entries()) {
+    const eventCount = row?.eventCounts[index] ?? 0;
+    if (eventCount >= maxCount) {
+      throw new ApiError('rate_limited', `Reached the limit of ${maxCount} ${name} in ${windowMs / HOUR_MS} h`);
+    }
   }
 }
 

@@ -3,9 +3,14 @@ import pg from 'pg';
 import type { ServerContext } from '../context';
 import { CHANGE_CHANNEL, type ChangeNotification } from './publish-change';
 
+/** A trigger on `sessions` sends the id of each deleted row. */
+const ENDED_SESSION_CHANNEL = 'ended_sessions';
+
 export interface Subscriber {
   businessId: string;
+  sessionId: string;
   onChange: (event: ChangeEvent) => void;
+  onSessionEnded: () => void;
   /** The database connection ended, so later changes will not arrive. */
   onInterrupted: () => void;
 }
@@ -40,27 +45,41 @@ export class ChangeListener {
   }
 
   private async openConnection(): Promise<pg.Client> {
-    const client = new pg.Client({ ...this.context.pool.options, keepAlive: true });
-    client.on('notification', ({ payload = '' }) =>
-      this.dispatchNotification(JSON.parse(payload) as ChangeNotification),
-    );
+    const client = new pg.Client(this.context.pool.options);
+    client.on('notification', ({ channel, payload = '' }) => {
+      if (channel === ENDED_SESSION_CHANNEL) this.dispatchSessionEnd(payload);
+      else this.dispatchChange(JSON.parse(payload) as ChangeNotification);
+    });
     client.on('error', (error) => this.context.logger.warn({ err: error }, 'LISTEN connection lost'));
     client.once('end', () => this.interruptSubscribers());
     await client.connect();
-    await client.query(`listen ${CHANGE_CHANNEL}`);
+    try {
+      await client.query(`listen ${CHANGE_CHANNEL}; listen ${ENDED_SESSION_CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     return client;
   }
 
-  private dispatchNotification({ businessId, events }: ChangeNotification): void {
+  private dispatchChange({ businessId, events }: ChangeNotification): void {
     for (const subscriber of this.subscribersByBusinessId.get(businessId) ?? []) {
       for (const event of events) subscriber.onChange(event);
     }
   }
 
+  private dispatchSessionEnd(sessionId: string): void {
+    for (const subscriber of this.listSubscribers()) {
+      if (subscriber.sessionId === sessionId) subscriber.onSessionEnded();
+    }
+  }
+
   private interruptSubscribers(): void {
     this.connection = undefined;
-    for (const subscribers of this.subscribersByBusinessId.values()) {
-      for (const subscriber of subscribers) subscriber.onInterrupted();
-    }
+    for (const subscriber of this.listSubscribers()) subscriber.onInterrupted();
+  }
+
+  private listSubscribers(): Subscriber[] {
+    return [...this.subscribersByBusinessId.values()].flatMap((subscribers) => [...subscribers]);
   }
 }

@@ -39,17 +39,19 @@ export function registerChangeEventsRoute(app: FastifyInstance, context: ServerC
 
   async function subscribeSocket(socket: WebSocket, firstMessage: string): Promise<void> {
     const { accessToken } = parseInput(firstMessageSchema, firstMessage, 'message');
-    const { businessId, expiresAt } = await authenticateOwner(context, accessToken);
+    const { businessId, sessionId, expiresAt } = await authenticateOwner(context, accessToken);
     await listener.ensureConnected();
     if (socket.readyState !== socket.OPEN) return;
 
     // The app refetches after it reconnects, so closing the socket loses no change.
     const subscriber: Subscriber = {
       businessId,
+      sessionId,
       onChange(event) {
         if (context.clock.getCurrentTime() >= expiresAt) return socket.close(UNAUTHENTICATED_CLOSE_CODE);
         sendMessage(socket, { type: 'changed', ...event });
       },
+      onSessionEnded: () => socket.close(UNAUTHENTICATED_CLOSE_CODE),
       onInterrupted: () => socket.close(TRY_AGAIN_CLOSE_CODE),
     };
     listener.addSubscriber(subscriber);

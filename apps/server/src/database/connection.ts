@@ -6,13 +6,30 @@ import { camelCaseResultPlugin, SnakeCaseDialect } from './camel-case';
 import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './tables';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const POOL_OPTIONS: pg.PoolConfig = {
+  max: 10,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  statement_timeout: 20_000,
+  // The driver enforces this one, so it also ends a query on a connection that no longer answers.
+  query_timeout: 25_000,
+  // Releases the locks of a process that has frozen or become unreachable.
+  idle_in_transaction_session_timeout: 30_000,
+};
+
+/** For migrations and bulk loads, whose duration depends on the amount of data. */
+export const NO_QUERY_TIMEOUTS: pg.PoolConfig = {
+  statement_timeout: 0,
+  query_timeout: 0,
+  idle_in_transaction_session_timeout: 0,
+};
 
 /** The connection pool or a transaction. A function that only reads accepts either. */
 export type Database = Kysely<DB>;
 
 /** Opens a connection pool and checks that the database answers. */
-export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+export async function connectPool(databaseUrl: string, logger: Logger, overrides?: pg.PoolConfig): Promise<pg.Pool> {
   const types = new pg.TypeOverrides();
   // pg would convert a `date` to midnight in the host's time zone.
   types.setTypeParser(pg.types.builtins.DATE, String);
@@ -20,12 +37,7 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
   // V8 parses PostgreSQL's ISO output faster than pg does, which matters in a calendar of many rows.
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, types });
-  // Without these listeners, a lost connection would be an uncaught exception.
-  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-
+  const pool = createPool({ ...POOL_OPTIONS, connectionString: databaseUrl, types, ...overrides }, logger);
   try {
     await pool.query('select 1');
     return pool;
@@ -38,9 +50,23 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
   }
 }
 
+/** Creates a pool with the settings of `pool` and connections of its own. */
+export function clonePool(pool: pg.Pool, logger: Logger, overrides?: pg.PoolConfig): pg.Pool {
+  return createPool({ ...pool.options, ...overrides }, logger);
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
     dialect: new SnakeCaseDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [camelCaseResultPlugin],
   });
+}
+
+function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool(options);
+  // Without these listeners, a lost connection would be an uncaught exception.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
 }

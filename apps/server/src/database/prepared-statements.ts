@@ -28,14 +28,13 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
 
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
-    let hasOutdatedStatement = false;
+    let mustClose = false;
 
     async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       try {
         return await client.query({ name: getStatementName(text, values.length), text, values });
       } catch (error) {
-        // After a newer server's migration adds a column, a prepared `select *` fails until its connection is closed.
-        hasOutdatedStatement ||= error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED;
+        mustClose ||= requiresNewConnection(error);
         throw error;
       }
     }
@@ -43,9 +42,16 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     // The assertion omits the overload for cursors, which the dialect is not configured with.
     return {
       query: query as unknown as PostgresPoolClient['query'],
-      release: (destroy) => client.release(destroy || hasOutdatedStatement),
+      release: (destroy) => client.release(destroy || mustClose),
     };
   }
 
   return { connect, end: () => pool.end() };
+}
+
+function requiresNewConnection(error: unknown): boolean {
+  // After a timeout in the driver, the query and its transaction may still be running on the connection.
+  if (!(error instanceof pg.DatabaseError)) return true;
+  // After a newer server's migration adds a column, a prepared `select *` fails until its connection is closed.
+  return error.code === FEATURE_NOT_SUPPORTED;
 }

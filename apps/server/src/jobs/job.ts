@@ -1,5 +1,9 @@
+import { MINUTE_MS } from '@salon/domain/duration';
 import { sql } from 'kysely';
 import type { ServerContext, WriteContext } from '../context';
+
+/** An attempt that takes longer counts as failed. */
+export const JOB_TIMEOUT_MS = MINUTE_MS;
 
 /** Background work that runs at least once, so `run` must be safe to repeat. */
 export interface Job<Payload> {

@@ -8,14 +8,22 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { clonePool, createDatabase } from '../database/connection';
 import { lockKey } from '../database/locks';
-import type { Job, ScheduledJob } from './job';
+import { waitWithTimeout } from '../wait-with-timeout';
+import { JOB_TIMEOUT_MS, type Job, type ScheduledJob } from './job';
+import { superviseRunner } from './supervise-runner';
 
 const WORKER_CONCURRENCY = 5;
 
 export interface JobRegistry {
   queuedJobs: Job<unknown>[];
   scheduledJobs: ScheduledJob[];
+}
+
+export interface Worker {
+  /** Resolves when the jobs in progress have finished. */
+  stop(): Promise<void>;
 }
 
 export async function migrateJobQueue(context: ServerContext): Promise<void> {
@@ -26,7 +34,23 @@ export async function migrateJobQueue(context: ServerContext): Promise<void> {
   });
 }
 
-export function startWorker(context: ServerContext, registry: JobRegistry): Promise<Runner> {
+/** Runs jobs until it is stopped, on a pool of its own, so that jobs and requests do not wait for each other. */
+export function startWorker(serverContext: ServerContext, registry: JobRegistry): Worker {
+  const pool = clonePool(serverContext.pool, serverContext.logger);
+  const context = { ...serverContext, pool, database: createDatabase(pool) };
+  const abortController = new AbortController();
+  const supervision = superviseRunner(() => startRunner(context, registry), context.logger, abortController.signal);
+
+  return {
+    async stop() {
+      abortController.abort();
+      await supervision;
+      await pool.end();
+    },
+  };
+}
+
+function startRunner(context: ServerContext, registry: JobRegistry): Promise<Runner> {
   // A scheduled job needs no retry: its next run finds the same due rows.
   const cronItems = registry.scheduledJobs.map(({ name, cronPattern }) => ({
     task: name,
@@ -43,7 +67,8 @@ export function startWorker(context: ServerContext, registry: JobRegistry): Prom
 export function createRunnerOptions(context: ServerContext, { queuedJobs, scheduledJobs }: JobRegistry): RunnerOptions {
   const taskList: TaskList = {};
   for (const job of [...queuedJobs, ...scheduledJobs]) {
-    taskList[job.name] = (payload): Promise<void> => job.run(context, payload);
+    taskList[job.name] = (payload): Promise<void> =>
+      waitWithTimeout(job.run(context, payload), JOB_TIMEOUT_MS, `Job ${job.name}`);
   }
 
   return {

@@ -61,7 +61,7 @@ test('retries a failing job until maxAttempts', async () => {
 test('hands a new job to a running worker', async () => {
   const job = createTestJob();
   const receivedPayload = new Promise((resolve) => job.run.mockImplementation((_context, payload) => resolve(payload)));
-  const worker = await startWorker(server, { queuedJobs: [job], scheduledJobs: [] });
+  const worker = startWorker(server, { queuedJobs: [job], scheduledJobs: [] });
   onTestFinished(() => worker.stop());
 
   await commitJob(job);

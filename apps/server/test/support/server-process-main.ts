@@ -14,7 +14,7 @@ const server = await startDevServer({
   port: await findFreePort(),
   logger: createLogger('error'),
 });
-const worker = await startWorker(server.context, jobRegistry);
+const worker = startWorker(server.context, jobRegistry);
 
 process.once('disconnect', async () => {
   await worker.stop();

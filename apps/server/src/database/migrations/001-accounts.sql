@@ -29,6 +29,15 @@ create table sessions (
 create index on sessions (user_id);
 create index on sessions (expires_at);
 
+-- Makes every server process close the session's WebSockets. A trigger also covers the cascade from a deleted user.
+create function notify_session_ended() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('ended_sessions', old.id::text);
+  return null;
+end
+$$;
+create trigger notify_session_ended after delete on sessions for each row execute function notify_session_ended();
+
 create table refresh_tokens (
   token_hash bytea primary key,
   session_id uuid not null references sessions on delete cascade,

@@ -4,6 +4,7 @@ import { SIGN_IN_CODE_LENGTH, type CodeRequest } from '@salon/api/routes/auth';
 import { addMilliseconds, MINUTE_MS } from '@salon/domain/duration';
 import { runTransaction, type ServerContext, type WriteContext } from '../../context';
 import { lockKey } from '../../database/locks';
+import { getEmailLimits } from '../../email-limits';
 import { consumeRateLimit, releaseRateLimit } from '../../rate-limits';
 import { hashSignInCode } from './hash-sign-in-code';
 import { createSignInEmail } from './sign-in-email';
@@ -18,11 +19,15 @@ export async function sendSignInCode(
 ): Promise<void> {
   const { email } = codeRequest;
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const limits = [getCodeLimitPerAddressAndIp(email, ipAddress), getCodeLimitPerAddress(email)];
+  const limits = [
+    getCodeLimitPerAddressAndIp(email, ipAddress),
+    getCodeLimitPerAddress(email),
+    ...getEmailLimits(serverContext.config, email, ipAddress),
+  ];
 
   await runTransaction(serverContext, async (context) => {
     await lockKey(context.transaction, `sign-in:${email}`);
-    for (const limit of limits) await consumeRateLimit(context, limit);
+    await consumeRateLimit(context, ...limits);
     await storeSignInCode(context, email, code);
   });
 
@@ -32,10 +37,7 @@ export async function sendSignInCode(
   } catch (error) {
     serverContext.logger.error({ err: error }, 'Sign-in e-mail failed');
     // Retries during an outage must not lock the user out once it has ended.
-    await runTransaction(serverContext, async (context) => {
-      await lockKey(context.transaction, `sign-in:${email}`);
-      for (const limit of limits) await releaseRateLimit(context, limit);
-    });
+    await runTransaction(serverContext, (context) => releaseRateLimit(context, ...limits));
     throw new ApiError('provider_unavailable', 'The mail server did not accept the sign-in e-mail');
   }
 }

@@ -1,8 +1,8 @@
 import { ApiError } from '@salon/api/errors';
 import type { ContactDetails } from '@salon/api/schemas/contact';
-import { DAY_MS } from '@salon/domain/duration';
 import type { BusinessWriteContext } from '../../context';
 import { consumeRateLimit } from '../../rate-limits';
+import { getBookingRateLimits } from './booking-rate-limits';
 
 const MAX_UPCOMING_BOOKINGS_PER_CONTACT = 10;
 
@@ -14,23 +14,21 @@ export async function enforceBookingLimits(
 ): Promise<void> {
   const { transaction, business, now, config } = context;
 
-  await consumeRateLimit(context, {
-    name: 'online bookings per business and IP',
-    subject: [business.id, ipAddress],
-    maxCount: config.maxDailyBookingsPerIp,
-    windowMs: DAY_MS,
-  });
+  await consumeRateLimit(context, ...getBookingRateLimits(config, { businessId: business.id, email, ipAddress }));
 
-  const { bookingCount } = await transaction
+  const { phoneCount, emailCount } = await transaction
     .selectFrom('appointments')
-    .select(({ fn }) => fn.countAll<number>().as('bookingCount'))
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('contactPhone', '=', phone).as('phoneCount'),
+      fn.countAll<number>().filterWhere('contactEmail', '=', email).as('emailCount'),
+    ])
     .where('businessId', '=', business.id)
     .where((expression) => expression.or({ contactPhone: phone, contactEmail: email }))
     .where('startAt', '>', now)
     .where('status', 'in', ['pending_payment', 'confirmed'])
     .executeTakeFirstOrThrow();
 
-  if (bookingCount >= MAX_UPCOMING_BOOKINGS_PER_CONTACT) {
+  if (Math.max(phoneCount, emailCount) >= MAX_UPCOMING_BOOKINGS_PER_CONTACT) {
     throw new ApiError(
       'too_many_bookings',
       `phone or email has reached the limit of ${MAX_UPCOMING_BOOKINGS_PER_CONTACT} upcoming bookings`,

@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../context';
-import { deleteIdempotencyKey } from '../../http/idempotency';
+import { getCallerIp } from '../../http/caller-ip';
 import type { Router } from '../../http/router';
 import { openCheckout } from '../checkouts/open-checkout';
+import { allowBookingRetry } from './allow-booking-retry';
 import { cancelBooking } from './cancel-booking';
 import { createBooking } from './create-booking';
 import { getMoveAvailability } from './get-move-availability';
@@ -11,16 +12,15 @@ import { getBooking } from './read-bookings';
 export function registerBookingRoutes(router: Router, serverContext: ServerContext): void {
   router.addWriteRoute('POST /api/public/businesses/:slug/bookings', {
     execute: (context, { params, body, request }) =>
-      createBooking(context, { ...body, slug: params.slug, ipAddress: request.ip }),
-    async respond({ request }, id) {
+      createBooking(context, { ...body, slug: params.slug, ipAddress: getCallerIp(request) }),
+    async respond({ body, request }, id) {
       const booking = await getBooking(serverContext, { id });
       if (booking.appointment.status !== 'pending_payment' || booking.checkoutUrl) return booking;
 
       try {
         await openCheckout(serverContext, id);
       } catch (error) {
-        // The hold was released, so a retry has to book again.
-        await deleteIdempotencyKey(serverContext, { request });
+        await allowBookingRetry(serverContext, request, { appointmentId: id, email: body.email });
         throw error;
       }
       return getBooking(serverContext, { id });
@@ -34,7 +34,8 @@ export function registerBookingRoutes(router: Router, serverContext: ServerConte
   );
 
   router.addWriteRoute('POST /api/public/bookings/:managementToken/move', {
-    execute: (context, { params, body }) => moveBooking(context, params.managementToken, body.start),
+    execute: (context, { params, body, request }) =>
+      moveBooking(context, { ...params, ...body, ipAddress: getCallerIp(request) }),
     respond: ({ params }) => getBooking(serverContext, params),
   });
 
