@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useColors } from '@salon/ui/theme/colors';
 import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
