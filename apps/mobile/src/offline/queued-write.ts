@@ -47,3 +47,14 @@ export interface QueuedWrite {
   /** The server's reason for refusing the write, or `null` while it is pending. */
   rejection: ErrorResponse['error'] | null;
 }
+
+export interface RejectedWrite extends QueuedWrite {
+  rejection: ErrorResponse['error'];
+}
+
+export function extendBody<Request extends { body: object }>(
+  request: Request,
+  fields: Partial<Request['body']>,
+): Request {
+  return { ...request, body: { ...request.body, ...fields } };
+}

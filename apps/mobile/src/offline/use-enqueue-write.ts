@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useDependencies } from '../dependencies';
-import type { WriteRequest } from './queued-write';
+import { extendBody, type WriteRequest } from './queued-write';
 import { useWriteQueue } from './write-queue-context';
 
 /** Returns a function that resolves once the write is stored on the phone, and rejects if storage fails. */
@@ -27,8 +27,4 @@ function prepareRequest(request: WriteRequest, createUuid: () => string): WriteR
     default:
       return request;
   }
-}
-
-function extendBody<Request extends { body: object }>(request: Request, fields: Partial<Request['body']>): Request {
-  return { ...request, body: { ...request.body, ...fields } };
 }

@@ -3,12 +3,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useDependencies } from '../dependencies';
 import { useApi } from '../session/session-context';
+import { subscribeToResume } from '../subscribe-to-resume';
 import { predictPatches } from './predict-patches';
 import type { QueuedWrite } from './queued-write';
 import { getVisibleData } from './read-cache';
 import { sendWrite } from './send-write';
 import { getWriteQueueKey } from './storage-keys';
-import { subscribeToResume } from './subscribe-to-resume';
 import { WriteQueue, type WriteQueueState } from './write-queue';
 
 const WriteQueueContext = createContext<WriteQueue | null>(null);
@@ -27,9 +27,10 @@ export function WriteQueueProvider({ userId, children }: { userId: string; child
         sendWrite: (write) => sendWrite(api, queryClient, write),
       }),
   );
+  const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    void writeQueue.start();
+    void writeQueue.start().then(() => setIsStarted(true));
     const unsubscribe = subscribeToResume(() => writeQueue.sendNow());
     return () => {
       unsubscribe();
@@ -37,7 +38,8 @@ export function WriteQueueProvider({ userId, children }: { userId: string; child
     };
   }, [writeQueue]);
 
-  return <WriteQueueContext value={writeQueue}>{children}</WriteQueueContext>;
+  // A form that rendered earlier would start from values without the stored edits.
+  return isStarted && <WriteQueueContext value={writeQueue}>{children}</WriteQueueContext>;
 }
 
 export function useWriteQueue(): WriteQueue {

@@ -1,12 +1,19 @@
 import { ApiError, NetworkError } from '@salon/api/errors';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../dependencies';
-import { WRITE_VERSION, type QueuedWrite, type RecordPatches, type WriteRequest } from './queued-write';
+import {
+  WRITE_VERSION,
+  type QueuedWrite,
+  type RecordPatches,
+  type RejectedWrite,
+  type WriteRequest,
+} from './queued-write';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
+// After a 401 the app signs out, which stops the queue until the same account signs in again.
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 interface WriteQueueOptions {
@@ -20,7 +27,7 @@ interface WriteQueueOptions {
 export interface WriteQueueState {
   /** Oldest first. */
   pendingWrites: QueuedWrite[];
-  rejectedWrites: QueuedWrite[];
+  rejectedWrites: RejectedWrite[];
   /** Whether the last attempt to send failed and will be repeated. */
   isRetrying: boolean;
 }
@@ -44,11 +51,11 @@ export class WriteQueue {
     return () => this.listeners.delete(listener);
   };
 
-  /** Resolves once the stored writes are loaded. Sending continues in the background until `stop`. */
+  /** Resolves after the first attempt to load the stored writes. Sending continues in the background until `stop`. */
   async start(): Promise<void> {
     this.isRunning = true;
-    await this.runStorageTask(async () => this.publishWrites(await this.readWrites()));
     this.sendNow();
+    await this.lastStorageTask;
   }
 
   stop(): void {
@@ -91,23 +98,24 @@ export class WriteQueue {
 
   /** Concurrent callers share one run, so that one write is in flight at a time. Resolves to whether none is left. */
   private drainQueue(): Promise<boolean> {
-    this.activeDrain ??= this.sendPendingWrites()
-      .then(
-        () => this.publishState({ isRetrying: false }),
-        () => this.publishState({ isRetrying: true }),
-      )
-      .then(() => {
-        this.activeDrain = undefined;
-        const isDrained = this.state.pendingWrites.length === 0;
-        if (!isDrained && this.isRunning) this.scheduleRetry();
-        return isDrained;
-      });
+    this.activeDrain ??= this.sendPendingWrites();
     return this.activeDrain;
   }
 
-  private async sendPendingWrites(): Promise<void> {
+  private async sendPendingWrites(): Promise<boolean> {
     clearTimeout(this.retryTimer);
-    while (this.isRunning && this.state.pendingWrites[0]) await this.settleWrite(this.state.pendingWrites[0]);
+    try {
+      await this.runStorageTask(async () => this.publishWrites(await this.readWrites()));
+      while (this.isRunning && this.state.pendingWrites[0]) await this.settleWrite(this.state.pendingWrites[0]);
+      this.publishState({ isRetrying: false });
+      return this.state.pendingWrites.length === 0;
+    } catch {
+      this.publishState({ isRetrying: true });
+      if (this.isRunning) this.scheduleRetry();
+      return false;
+    } finally {
+      this.activeDrain = undefined;
+    }
   }
 
   /** Removes an accepted write, marks a rejected one, and throws any error that a retry may resolve. */
@@ -160,7 +168,7 @@ export class WriteQueue {
   private publishWrites(writes: QueuedWrite[]): void {
     this.publishState({
       pendingWrites: writes.filter(isPending),
-      rejectedWrites: writes.filter((write) => !isPending(write)),
+      rejectedWrites: writes.filter(isRejected),
     });
   }
 
@@ -168,12 +176,17 @@ export class WriteQueue {
     const state = replaceEqualDeep(this.state, { ...this.state, ...changes });
     if (state === this.state) return;
     this.state = state;
-    for (const listener of this.listeners) listener();
+    // On the query cache's scheduler, so that a response and the removal of its write render in order.
+    for (const listener of this.listeners) notifyManager.schedule(listener);
   }
 }
 
 function isPending(write: QueuedWrite): boolean {
   return write.rejection === null;
+}
+
+function isRejected(write: QueuedWrite): write is RejectedWrite {
+  return !isPending(write);
 }
 
 function isRetryableStatus(status: number): boolean {

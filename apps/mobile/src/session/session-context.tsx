@@ -3,6 +3,7 @@ import type { User } from '@salon/api/routes/users';
 import { useRequiredContext } from '@salon/ui/use-required-context';
 import { createContext, useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useDependencies } from '../dependencies';
+import { subscribeToResume } from '../subscribe-to-resume';
 import { SessionApi } from './session-api';
 import { SessionStore } from './session-store';
 
@@ -32,6 +33,14 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
     const anonymousApi = createApiClient({ baseUrl: apiUrl, fetch, createIdempotencyKey: createUuid });
     return userId ? new SessionApi(anonymousApi, sessionStore, userId) : anonymousApi;
   }, [apiUrl, fetch, createUuid, sessionStore, userId]);
+
+  useEffect(() => {
+    // After a failure the token stays stored for the next attempt.
+    const attemptRevocation = (): void => void sessionStore.revokeEndedSession(api).catch(() => undefined);
+    attemptRevocation();
+    return subscribeToResume(attemptRevocation);
+  }, [sessionStore, api]);
+
   const value = useMemo(() => ({ user, api, sessionStore }), [user, api, sessionStore]);
 
   return isRestored && <SessionContext value={value}>{children}</SessionContext>;

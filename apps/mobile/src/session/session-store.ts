@@ -1,8 +1,10 @@
+import type { ApiClient } from '@salon/api/client';
 import type { Session } from '@salon/api/routes/auth';
 import type { User } from '@salon/api/routes/users';
 import type { KeyValueStorage } from '../dependencies';
 
 const STORAGE_KEY = 'session';
+const PENDING_REVOCATION_KEY = 'pending-revocation';
 
 /** Holds the current session in memory and in secure storage. */
 export class SessionStore {
@@ -17,6 +19,10 @@ export class SessionStore {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  isSignedIn(userId: string): boolean {
+    return this.session?.user.id === userId;
+  }
 
   async restoreSession(): Promise<void> {
     const storedJson = await this.secureStorage.getItem(STORAGE_KEY);
@@ -36,6 +42,20 @@ export class SessionStore {
   async clearSession(): Promise<void> {
     this.publishSession(null);
     await this.secureStorage.removeItem(STORAGE_KEY);
+  }
+
+  /** Signs out at once, also offline. The refresh token is kept only for `revokeEndedSession`. */
+  async endSession(): Promise<void> {
+    if (this.session) await this.secureStorage.setItem(PENDING_REVOCATION_KEY, this.session.refreshToken);
+    await this.clearSession();
+  }
+
+  /** Revokes the session of the last `endSession` on the server, which also stops its push notifications. */
+  async revokeEndedSession(api: ApiClient): Promise<void> {
+    const refreshToken = await this.secureStorage.getItem(PENDING_REVOCATION_KEY);
+    if (!refreshToken) return;
+    await api.request('POST /api/auth/sign-out', { body: { refreshToken } });
+    await this.secureStorage.removeItem(PENDING_REVOCATION_KEY);
   }
 
   private publishSession(session: Session | null): void {
