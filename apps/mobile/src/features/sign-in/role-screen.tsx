@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
 import { Column } from '@salon/ui/components/layout';
 import { ListRow } from '@salon/ui/components/list-row';
@@ -8,12 +9,14 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen';
 import { useToasts } from '../../components/use-toasts';
+import { useSignOut } from '../../offline/use-sign-out';
 import { useUpdateUser } from '../../session/use-update-user';
 
 export function RoleScreen(): ReactNode {
   const { t } = useLingui();
   const { showError } = useToasts();
   const updateUser = useUpdateUser();
+  const signOut = useSignOut();
 
   return (
     <Screen title="">
@@ -37,6 +40,7 @@ export function RoleScreen(): ReactNode {
           onPress={() => updateUser.mutate({ role: 'client' }, { onError: showError })}
         />
       </ListCard>
+      <Button variant="plain" label={t`Sign out`} onPress={signOut} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import type { CancellationReason } from '@salon/domain/appointment-status';
 import type { BusinessWriteContext } from '../../context';
 import { getAppointmentRow } from '../appointments/appointment-row';
 import { cancelAppointment, type Cancellation } from '../appointments/cancel-appointment';
@@ -8,11 +7,12 @@ import { listUpcomingAppointments } from '../appointments/list-upcoming-appointm
 export async function cancelFollowingAppointments(
   context: BusinessWriteContext,
   appointmentId: string,
-  { reason }: { reason: CancellationReason },
+  { reason, ...confirmation }: Omit<Cancellation, 'actor'>,
 ): Promise<void> {
   const { transaction, business } = context;
   const cancellation: Cancellation = { reason, actor: 'owner' };
-  await cancelAppointment(context, appointmentId, cancellation);
+  // The confirmed amounts are those of the appointment that the owner had open.
+  await cancelAppointment(context, appointmentId, { ...cancellation, ...confirmation });
 
   const { seriesId, startAt } = await getAppointmentRow(context, appointmentId);
   if (!seriesId) return;

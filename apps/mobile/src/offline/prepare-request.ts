@@ -1,0 +1,18 @@
+import { extendBody, type WriteRequest } from './queued-write';
+
+/** Adds the fields that make `request` safe to send later. */
+export function prepareRequest(request: WriteRequest, createUuid: () => string): WriteRequest {
+  switch (request.routeKey) {
+    // A new record needs its id before the server has seen it.
+    case 'POST /api/clients':
+    case 'POST /api/time-blocks':
+    case 'POST /api/clients/:id/redeem':
+      return extendBody(request, { id: request.body.id ?? createUuid() });
+    // A queued write never starts a refund: if one is due by the time it arrives, the server answers `refund_changed`.
+    case 'POST /api/appointments/:id/cancel':
+    case 'POST /api/appointments/:id/cancel-following':
+      return extendBody(request, { expectedRefundCents: 0 });
+    default:
+      return request;
+  }
+}
