@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { PlanBanner } from '../features/subscription/plan-banner';
+import { renderWithOfflineBar } from '../offline/offline-bar';
 import { createTabOptions } from './tab-options';
 
 export function OwnerTabs(): ReactNode {
@@ -14,7 +15,11 @@ export function OwnerTabs(): ReactNode {
   const colors = useColors();
 
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
+    <Tabs
+      screenLayout={renderWithOfflineBar}
+      tabBar={renderTabBar}
+      screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}
+    >
       <Tabs.Screen name="calendar" options={{ ...createTabOptions(t`Calendar`, CalendarDays), headerShown: false }} />
       <Tabs.Screen name="clients" options={createTabOptions(t`Clients`, Users)} />
       <Tabs.Screen name="payments" options={createTabOptions(t`Payments`, Wallet)} />

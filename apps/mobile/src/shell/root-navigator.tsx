@@ -24,6 +24,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={user?.role === 'owner' && user.businessId !== null}>
         <Stack.Screen name="(owner)" options={headerlessOptions} />
       </Stack.Protected>
+      <Stack.Protected guard={user !== null}>
+        <Stack.Screen name="settings" />
+      </Stack.Protected>
     </Stack>
   );
 }
