@@ -10,7 +10,9 @@ import { Card } from './card';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
-// A hand never stamps twice at the same angle.
+// The grid is wider than it is high, like a paper card.
+const MIN_GRID_ASPECT_RATIO = 1.7;
+// In degrees. Varied angles make the stamps look hand-made.
 const STAMP_ANGLES = [-14, 9, -4, 17, -21, 5, 12];
 
 interface StampCardProps {
@@ -60,8 +62,7 @@ export function StampCard({ businessName, stampCount, visitsNeeded, reward, chil
 }
 
 function StampGrid({ stampCount, visitsNeeded }: Pick<StampCardProps, 'stampCount' | 'visitsNeeded'>): ReactNode {
-  // About twice as many columns as rows gives the proportions of a paper card.
-  const rowCount = Math.floor(Math.sqrt(visitsNeeded / 1.5));
+  const rowCount = Math.floor(Math.sqrt(visitsNeeded / MIN_GRID_ASPECT_RATIO));
   const columnCount = Math.ceil(visitsNeeded / rowCount);
 
   return (

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import { ListCard } from '@salon/ui/components/card';
+import { Column } from '@salon/ui/components/layout';
 import { ListRow } from '@salon/ui/components/list-row';
 import { Notice } from '@salon/ui/components/notice';
 import { spacing } from '@salon/ui/theme/metrics';
@@ -10,11 +11,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../clients/client-queries';
 import { ClientRow } from '../clients/client-row';
-import { ClientStampCard } from '../clients/client-stamp-card';
 import { ContactButtons } from '../clients/contact-buttons';
 import { NotesRow } from '../notes/notes-row';
 import { EmailConflictNotice } from './email-conflict-notice';
 import { EnteredContactDetails } from './entered-contact-details';
+import { StampSummary } from './stamp-summary';
 
 export function AppointmentClient({
   appointment,
@@ -25,7 +26,7 @@ export function AppointmentClient({
 }): ReactNode {
   const { t } = useLingui();
   const { data: client } = useClient(clientId);
-  const { clientName, contactName, attendeeName } = appointment;
+  const { clientName, contactName, attendeeName, hasEmailConflict } = appointment;
   const phone = appointment.contactPhone ?? client?.phone;
   const openClient = (): void => router.push(`/clients/${clientId}`);
 
@@ -38,29 +39,20 @@ export function AppointmentClient({
           ) : (
             <ListRow title={clientName ?? t`Client`} onPress={openClient} />
           )}
-          {phone && (
-            <View style={styles.contactButtons}>
-              <ContactButtons phone={phone} />
-            </View>
-          )}
+          <Column gap="md" style={styles.details}>
+            {client && <StampSummary client={client} />}
+            {phone && <ContactButtons phone={phone} />}
+          </Column>
         </View>
         {client && <NotesRow title={t`Client notes`} notes={client.notes} editUrl={`/clients/${clientId}/notes`} />}
       </ListCard>
       {contactName && attendeeName && (
         <Notice icon={Users} message={t`${contactName} booked this for ${attendeeName}.`} />
       )}
-      {client && (
-        <>
-          {appointment.hasEmailConflict ? (
-            <EmailConflictNotice appointment={appointment} client={client} />
-          ) : (
-            <EnteredContactDetails appointment={appointment} client={client} />
-          )}
-          <ClientStampCard client={client} />
-        </>
-      )}
+      {client && hasEmailConflict && <EmailConflictNotice appointment={appointment} client={client} />}
+      {client && !hasEmailConflict && <EnteredContactDetails appointment={appointment} client={client} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ contactButtons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

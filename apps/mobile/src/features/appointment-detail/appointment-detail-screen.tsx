@@ -13,7 +13,7 @@ import { AppointmentClient } from './appointment-client';
 import { AppointmentHeader } from './appointment-header';
 import { BookAgainSection } from './book-again-section';
 import { CancellationSheet } from './cancellation-sheet';
-import { PaymentSection } from './payment-section';
+import { DueAmount, PaymentSection } from './payment-section';
 import { useActionButtons } from './use-action-buttons';
 
 export function AppointmentDetailScreen(): ReactNode {
@@ -35,15 +35,22 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
   const { primaryButton, secondaryButtons } = useActionButtons(appointment, () => setIsCancelling(true));
   const { id, clientId, notes } = appointment;
 
+  const footer = (
+    <>
+      <DueAmount appointment={appointment} />
+      <Button {...primaryButton} />
+    </>
+  );
+
   return (
-    <KeyboardLayout footer={<Button {...primaryButton} />}>
+    <KeyboardLayout footer={footer}>
       <AppointmentHeader appointment={appointment} />
       <ActionToolbar buttons={secondaryButtons} />
       {clientId && <AppointmentClient appointment={appointment} clientId={clientId} />}
-      <PaymentSection appointment={appointment} />
       <ListCard>
         <NotesRow title={t`Appointment notes`} notes={notes} editUrl={`/appointments/${id}/notes`} />
       </ListCard>
+      <PaymentSection appointment={appointment} />
       <BookAgainSection appointment={appointment} />
       {isCancelling && <CancellationSheet appointment={appointment} onClose={() => setIsCancelling(false)} />}
     </KeyboardLayout>

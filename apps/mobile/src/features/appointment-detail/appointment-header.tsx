@@ -31,6 +31,7 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
   const { status, cancellationReason, start, end, services } = appointment;
   const { tone, icon, label } = STATUS_APPEARANCE[status];
   const { foreground, fill } = TONES[tone];
+  const year = start.slice(0, 4);
 
   return (
     <Column gap="sm" style={[styles.header, { backgroundColor: colors[fill], borderLeftColor: colors[foreground] }]}>
@@ -42,7 +43,7 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
       </Row>
       <Column>
         <Text variant="title" isNumeric headingLevel={1}>{`${getTimePart(start)}–${getTimePart(end)}`}</Text>
-        <Text>{capitalizeText(formatLongDate(getDatePart(start)))}</Text>
+        <Text>{`${capitalizeText(formatLongDate(getDatePart(start)))} ${year}`}</Text>
       </Column>
       <Column>
         <Text isStrong>{services.map(({ name }) => name).join(' + ')}</Text>
@@ -56,11 +57,12 @@ function BookingDetails({ appointment }: { appointment: Appointment }): ReactNod
   const { t } = useLingui();
   const { data: staff = [] } = useStaff();
   const describeInterval = useDescribeInterval();
-  const { staffId, series, source } = appointment;
+  const { clientId, staffId, series, source } = appointment;
   const staffName = staff.find(({ id }) => id === staffId)?.name;
   const hasOtherStaff = staff.some(({ id, active }) => active && id !== staffId);
 
   const details = [];
+  if (!clientId && source === 'manual') details.push(t`Walk-in`);
   if (staffName && hasOtherStaff) details.push(t`With ${staffName}`);
   if (series) details.push(describeInterval(series.intervalWeeks));
   if (source === 'online') details.push(t`Booked online`);

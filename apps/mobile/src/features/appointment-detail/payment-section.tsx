@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import { getTimePart } from '@salon/domain/wall-clock';
-import { Card, Separator } from '@salon/ui/components/card';
+import { Card } from '@salon/ui/components/card';
 import { Row } from '@salon/ui/components/layout';
 import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
@@ -23,8 +23,6 @@ export function PaymentSection({ appointment }: { appointment: Appointment }): R
     { label: t`Refund in progress`, cents: appointment.pendingRefundCents },
     { label: t`Refunded`, cents: appointment.refundedCents },
   ].filter(({ cents }) => cents > 0);
-  const isFromPrice = services.some((service) => service.isFromPrice);
-  const dueAmount = describeTotalPrice([{ priceCents: appointment.dueCents, isFromPrice }]);
 
   return (
     <Card gap="sm">
@@ -32,20 +30,25 @@ export function PaymentSection({ appointment }: { appointment: Appointment }): R
         services.map((service, index) => (
           <AmountLine key={index} label={service.name} amount={describeTotalPrice([service])} />
         ))}
-      <AmountLine label={t`Total`} amount={describeTotalPrice(services)} />
+      <AmountLine label={t`Total`} amount={describeTotalPrice(services)} isEmphasized />
       {paymentLines.map(({ label, cents }) => (
         <AmountLine key={label} label={label} amount={formatPrice(cents)} />
       ))}
-      {(status === 'confirmed' || status === 'completed') && (
-        <>
-          <Separator />
-          <AmountLine label={t`Due at the salon`} amount={dueAmount} isEmphasized />
-        </>
-      )}
       {status === 'pending_payment' && holdExpiresAt && <HoldNotice time={getTimePart(holdExpiresAt)} />}
       <RefundControls appointment={appointment} />
     </Card>
   );
+}
+
+export function DueAmount({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useLingui();
+  const describeTotalPrice = useDescribeTotalPrice();
+  const { status, services, dueCents } = appointment;
+  if (status !== 'confirmed' && status !== 'completed') return null;
+
+  const isFromPrice = services.some((service) => service.isFromPrice);
+  const amount = describeTotalPrice([{ priceCents: dueCents, isFromPrice }]);
+  return <AmountLine label={t`Due at the salon`} amount={amount} isEmphasized />;
 }
 
 function HoldNotice({ time }: { time: string }): ReactNode {

@@ -10,6 +10,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useCurrentTime } from '../../components/use-current-time';
+import { useDependencies } from '../../dependencies';
 import { createBookAgainUrl, getDefaultWeekCount, getRebookingDate } from './book-again';
 import { getPrimaryAction, listSecondaryActions, type DetailAction } from './detail-actions';
 import { useAppointmentWrites } from './use-appointment-writes';
@@ -28,6 +29,7 @@ export function useActionButtons(
   onCancel: () => void,
 ): { primaryButton: ActionButton; secondaryButtons: ActionButton[] } {
   const { t } = useLingui();
+  const { haptics } = useDependencies();
   const now = useCurrentTime();
   const { runAction, isRunning } = useActionRunner();
   const { completeAppointment, reopenAppointment } = useAppointmentWrites(appointment);
@@ -37,8 +39,13 @@ export function useActionButtons(
   const bookAgainUrl = createBookAgainUrl(appointment, rebookingDate);
   const moveUrl = `/appointments/${appointment.id}/move`;
 
+  async function markCompleted(): Promise<void> {
+    await completeAppointment();
+    haptics.signalSuccess();
+  }
+
   const buttons: Record<DetailAction, ActionButton> = {
-    complete: { label: t`Mark completed`, icon: Check, onPress: () => runAction(completeAppointment) },
+    complete: { label: t`Mark completed`, icon: Check, onPress: () => runAction(markCompleted) },
     no_show: { label: t`Mark no-show`, icon: UserX, onPress: () => runAction(confirmAndMarkNoShow) },
     reopen: { label: t`Undo`, icon: Undo2, onPress: () => runAction(reopenAppointment) },
     move: { label: t`Move`, icon: CalendarClock, onPress: () => router.push(moveUrl) },

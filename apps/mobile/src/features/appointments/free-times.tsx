@@ -4,8 +4,8 @@ import { getTimePart, type TimeOfDay } from '@salon/domain/wall-clock';
 import { Chip } from '@salon/ui/components/chip';
 import { Field } from '@salon/ui/components/field';
 import { SCREEN_MARGIN, spacing } from '@salon/ui/theme/metrics';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useBusiness } from '../business/business-queries';
 import { useStaff } from '../staff/staff-queries';
@@ -22,14 +22,22 @@ export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): Rea
   const now = useCurrentTime();
   const { data: business } = useBusiness();
   const { data: staff } = useStaff();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const selectedTime = getTimePart(proposal.start);
+  const [initialTime] = useState(selectedTime);
   if (!business || !staff) return null;
 
   const freeTimes = listFreeTimes(proposal, { business, staff, calendar }, now);
-  const selectedTime = getTimePart(proposal.start);
+  const firstVisibleTime = freeTimes.filter((time) => time < initialTime).at(-1);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - spacing.xxl, animated: false });
+  }
 
   return (
     <Field label={t`Free times`} hint={freeTimes.length === 0 ? t`Nothing is free on this day.` : undefined}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="radiogroup"
         aria-label={t`Free times`}
@@ -45,6 +53,7 @@ export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): Rea
             aria-checked={time === selectedTime}
             isSelected={time === selectedTime}
             label={time}
+            onLayout={time === firstVisibleTime ? scrollToChip : undefined}
             onPress={() => onSelect(time)}
           />
         ))}

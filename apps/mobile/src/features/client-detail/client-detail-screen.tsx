@@ -11,13 +11,12 @@ import type { ReactNode } from 'react';
 import { RecordContent } from '../../components/record-content';
 import { Screen } from '../../components/screen';
 import { useClient, useClientHistory } from '../clients/client-queries';
-import { ClientStampCard } from '../clients/client-stamp-card';
 import { ContactButtons } from '../clients/contact-buttons';
 import { NotesRow } from '../notes/notes-row';
-import { AdjustStampsButton } from './adjust-stamps-button';
 import { ClientActions } from './client-actions';
 import { ClientHeader } from './client-header';
 import { ClientHistorySections } from './client-history-sections';
+import { ClientStampCard } from './client-stamp-card';
 import { ClientStatistics } from './client-statistics';
 
 export function ClientDetailScreen(): ReactNode {
@@ -51,9 +50,7 @@ function ClientDetail({ client }: { client: Client }): ReactNode {
         <ClientStatistics client={client} />
         <NotesRow title={t`Client notes`} notes={client.notes} editUrl={`/clients/${id}/notes`} />
       </ListCard>
-      <ClientStampCard client={client}>
-        <AdjustStampsButton client={client} />
-      </ClientStampCard>
+      <ClientStampCard client={client} />
       <ClientHistorySections historyQuery={historyQuery} />
       <ClientActions client={client} />
     </Screen>

@@ -16,7 +16,7 @@ import { useState, type ReactNode } from 'react';
 import { useCurrentTime } from '../../components/use-current-time';
 import { listPastEvents, listUpcomingAppointments, type HistoryEvent } from './history-events';
 
-const INITIAL_EVENT_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 20;
 
 export function ClientHistorySections({ historyQuery }: { historyQuery: QueryState<ClientHistory | null> }): ReactNode {
@@ -65,7 +65,7 @@ function PastSection({ events }: { events: HistoryEvent[] }): ReactNode {
 
 function PagedSection({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
   const { t } = useLingui();
-  const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_EVENT_COUNT);
+  const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title={title}>
       <ListCard>

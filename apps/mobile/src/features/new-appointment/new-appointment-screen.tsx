@@ -1,6 +1,6 @@
+import type { AppointmentSeries } from '@salon/api/routes/appointment-series';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
-import type { AppointmentSeries } from '@salon/api/routes/appointment-series';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';

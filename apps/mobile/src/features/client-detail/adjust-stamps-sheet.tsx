@@ -7,18 +7,7 @@ import { Stepper } from '../../components/stepper';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 
-export function AdjustStampsButton({ client }: { client: Client }): ReactNode {
-  const { t } = useLingui();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <Button variant="plain" label={t`Adjust stamps`} onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <AdjustStampsSheet client={client} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
-}
-
-function AdjustStampsSheet({ client, onClose }: { client: Client; onClose: () => void }): ReactNode {
+export function AdjustStampsSheet({ client, onClose }: { client: Client; onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const { runAction, isRunning } = useActionRunner();
   const enqueueWrite = useEnqueueWrite();
