@@ -5,10 +5,10 @@ import { Card } from '@salon/ui/components/card';
 import { Row } from '@salon/ui/components/layout';
 import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDescribeTotalPrice } from '../appointments/use-describe-total-price';
 import { RefundControls } from './refund-controls';
 
 export function PaymentSection({ appointment }: { appointment: Appointment }): ReactNode {

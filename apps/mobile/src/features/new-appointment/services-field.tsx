@@ -8,12 +8,12 @@ import {
 import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
 import { Field } from '@salon/ui/components/field';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { SelectableRow } from '../../components/selectable-row';
-import { useDescribeTotalPrice } from '../appointments/use-describe-total-price';
 
 interface ServicesFieldProps {
   services: Service[];

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Service } from '@salon/api/routes/services';
 import { Badge } from '@salon/ui/components/badge';
 import { ListRow } from '@salon/ui/components/list-row';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,10 +11,10 @@ import { BOOKING_RESTRICTION_MESSAGES } from './booking-restriction-messages';
 export function ServiceRow({ service }: { service: Service }): ReactNode {
   const { t } = useLingui();
   const { formatDuration, formatPrice } = useFormatters();
+  const describeTotalPrice = useDescribeTotalPrice();
 
   const deposit = formatPrice(service.depositCents);
-  const price = formatPrice(service.priceCents);
-  const details = [formatDuration(service.durationMin), service.isFromPrice ? t`from ${price}` : price];
+  const details = [formatDuration(service.durationMin), describeTotalPrice([service])];
   if (service.depositCents > 0) details.push(t`deposit ${deposit}`);
 
   return (
