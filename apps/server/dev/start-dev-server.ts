@@ -2,6 +2,7 @@ import fastifyCors from '@fastify/cors';
 import { DEFAULT_APPLICATION_ID } from '@salon/domain/product';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import { BUILD_DIRECTORY } from '../src/adapters/expo-page-renderer';
 import { createSmtpEmailSender } from '../src/adapters/smtp-email-sender';
 import type { ServerConfig } from '../src/config';
 import { createServer } from '../src/create-server';
@@ -15,6 +16,7 @@ import { registerHostedPages } from './fakes/hosted-pages/register-hosted-pages'
 import { openProviderDatabase } from './fakes/provider-database';
 import { ProviderNetwork } from './fakes/provider-network';
 import { SmtpInbox } from './fakes/smtp-inbox';
+import { createReloadingPageRenderer } from './reloading-page-renderer';
 import { rewriteLanUrls } from './rewrite-lan-urls';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -70,7 +72,15 @@ export async function startDevServer({
     billingProvider: new FakeBillingProvider(providerDatabase, providerNetwork, clock),
   };
 
-  const { app, context: serverContext } = await createServer({ config, pool, logger, emailSender, ...fakes });
+  const pageRenderer = createReloadingPageRenderer(BUILD_DIRECTORY);
+  const { app, context: serverContext } = await createServer({
+    config,
+    pool,
+    logger,
+    emailSender,
+    pageRenderer,
+    ...fakes,
+  });
   const context: DevContext = { ...serverContext, ...fakes, inbox, providerNetwork };
 
   // The browser preview of the phone app has its own port. Production serves no other origin.

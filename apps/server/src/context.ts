@@ -8,6 +8,7 @@ import type { DB } from './database/tables';
 import type { BillingProvider } from './providers/billing-provider';
 import type { Clock } from './providers/clock';
 import type { EmailSender } from './providers/email-sender';
+import type { PageRenderer } from './providers/page-renderer';
 import type { PaymentProvider } from './providers/payment-provider';
 
 /** What an entry point hands to `createServer`. */
@@ -19,6 +20,7 @@ export interface ServerDependencies {
   emailSender: EmailSender;
   paymentProvider: PaymentProvider;
   billingProvider: BillingProvider;
+  pageRenderer: PageRenderer;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -6,6 +6,7 @@ import type { ServerContext, ServerDependencies } from './context';
 import { clonePool, createDatabase, NO_QUERY_TIMEOUTS } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { registerAppAssociationRoutes } from './features/app-association/routes';
+import { registerBookingPages } from './features/booking-pages/routes';
 import { registerCalendarFileRoute } from './features/calendar-files/routes';
 import { registerReturnPages } from './features/return-pages/return-pages';
 import { registerWebhookRoutes } from './features/webhooks/routes';
@@ -60,6 +61,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerAppAssociationRoutes(app, context.config);
   registerReturnPages(app);
   await registerWebhookRoutes(app, context);
+  await registerBookingPages(app, context);
   let openApiDocument: object | undefined;
   app.get('/api/openapi.json', () => (openApiDocument ??= createOpenApiDocument()));
 

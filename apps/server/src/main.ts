@@ -1,3 +1,4 @@
+import { BUILD_DIRECTORY, createExpoPageRenderer } from './adapters/expo-page-renderer';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import { createStripeBillingProvider } from './adapters/stripe-billing-provider';
 import { createStripeClient } from './adapters/stripe-client';
@@ -34,6 +35,7 @@ async function runProductionServer(): Promise<void> {
     pool: await connectPool(settings.DATABASE_URL, logger),
     logger,
     clock: systemClock,
+    pageRenderer: createExpoPageRenderer(BUILD_DIRECTORY),
     emailSender: createSmtpEmailSender({ smtpUrl: settings.SMTP_URL, senderAddress: settings.EMAIL_SENDER_ADDRESS }),
     paymentProvider: createStripePaymentProvider({
       stripe,
