@@ -1,0 +1,4 @@
+// The forms share one chunk. With one each, Metro would move their common libraries into the first load.
+import { ConfirmForm } from '@salon/booking/confirm/confirm-form';
+
+export const forms = { ConfirmForm };

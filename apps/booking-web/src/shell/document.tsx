@@ -1,0 +1,35 @@
+import { darkColors, lightColors } from '@salon/ui/theme/colors';
+import { useServerDocumentContext } from 'expo-router/html';
+import type { ReactNode } from 'react';
+import { readPageData } from '../page-data';
+import { GLOBAL_CSS, NO_SCRIPT_CSS } from '../theme';
+
+/** The HTML around the app. It renders only on the server. */
+export function Document({ children }: { children: ReactNode }): ReactNode {
+  const { headNodes, bodyNodes } = useServerDocumentContext();
+  const pageData = readPageData();
+
+  return (
+    <html lang={pageData.locale}>
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        {/* Safari would turn numbers into links before hydration. */}
+        <meta name="format-detection" content="telephone=no" />
+        <meta name="theme-color" media="(prefers-color-scheme: light)" content={lightColors.background} />
+        <meta name="theme-color" media="(prefers-color-scheme: dark)" content={darkColors.background} />
+        <link rel="icon" href="/icons/favicon.png" />
+        <link rel="apple-touch-icon" href="/icons/icon.png" />
+        {headNodes}
+        <style>{GLOBAL_CSS}</style>
+        <noscript>
+          <style>{NO_SCRIPT_CSS}</style>
+        </noscript>
+      </head>
+      <body data-page={JSON.stringify(pageData)}>
+        {children}
+        {bodyNodes}
+      </body>
+    </html>
+  );
+}

@@ -1,0 +1,25 @@
+import { darkColors, lightColors, type Colors } from '@salon/ui/theme/colors';
+
+/** The server does not know the visitor's theme. With variables, the first paint already has the right one. */
+export const variableColors = Object.fromEntries(
+  Object.keys(lightColors).map((name) => [name, `var(--${name})`]),
+) as Colors;
+
+export const GLOBAL_CSS = `
+  :root { color-scheme: light dark; ${declareVariables(lightColors)} }
+  @media (prefers-color-scheme: dark) { :root { ${declareVariables(darkColors)} } }
+  body { background: var(--background); }
+  :focus-visible { outline: 2px solid var(--primary); outline-offset: -2px; box-shadow: inset 0 0 0 4px var(--surface); }
+  input:focus-visible { box-shadow: none; }
+  main:focus-visible { outline: none; box-shadow: none; }
+  @media (hover: hover) { a:hover, button:enabled:hover { opacity: 0.85; } }
+`;
+
+/** React sends a large Suspense boundary as a hidden element, which an inline script then moves into position. */
+export const NO_SCRIPT_CSS = 'div[hidden] { display: block; }';
+
+function declareVariables(colors: Colors): string {
+  return Object.entries(colors)
+    .map(([name, value]) => `--${name}: ${value};`)
+    .join(' ');
+}

@@ -1,0 +1,3 @@
+import baseConfig from '../../lingui.base.mjs';
+
+export default baseConfig;

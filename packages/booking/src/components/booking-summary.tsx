@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import { capitalizeText } from '@salon/domain/formatters';
+import type { LocalDate } from '@salon/domain/local-date';
+import { calculateDurationMinutes } from '@salon/domain/service-timing';
+import { sumBy } from '@salon/domain/sum-by';
+import { getDatePart, getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
+import { Card, Separator } from '@salon/ui/components/card';
+import { Column, Row } from '@salon/ui/components/layout';
+import { Text } from '@salon/ui/components/text';
+import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { useColors } from '@salon/ui/theme/colors';
+import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePriceLabel } from './use-price-label';
+import { ValueRow } from './value-row';
+
+interface BookingSummaryProps {
+  /** A waitlist entry has only a date. */
+  start: DateTimeString | LocalDate;
+  services: { name: string; durationMin: number; priceCents: number; isFromPrice: boolean }[];
+  staffName?: string | null;
+  attendeeName?: string | null;
+  /** More rows, below the price. */
+  children?: ReactNode;
+}
+
+export function BookingSummary({ start, services, staffName, attendeeName, children }: BookingSummaryProps): ReactNode {
+  const { t } = useLingui();
+  const { formatLongDate, formatDuration } = useFormatters();
+  const getPriceLabel = usePriceLabel();
+  const details = [
+    getTimePart(start),
+    formatDuration(calculateDurationMinutes(services)),
+    staffName && t`with ${staffName}`,
+    attendeeName && t`for ${attendeeName}`,
+  ];
+  const total = {
+    priceCents: sumBy(services, (service) => service.priceCents),
+    isFromPrice: services.some((service) => service.isFromPrice),
+  };
+
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <DateTile date={getDatePart(start)} />
+        <Column isFlexible>
+          <Text isStrong>{capitalizeText(formatLongDate(getDatePart(start)))}</Text>
+          <Text color="textMuted" isNumeric>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      <Separator />
+      {services.map((service, index) => (
+        <ValueRow key={index} label={service.name} value={getPriceLabel(service)} />
+      ))}
+      {services.length > 1 && <ValueRow label={t`Total`} value={getPriceLabel(total)} isStrong />}
+      {children}
+    </Card>
+  );
+}
+
+function DateTile({ date }: { date: LocalDate }): ReactNode {
+  const colors = useColors();
+  const { formatShortMonth } = useFormatters();
+  return (
+    <Column aria-hidden align="center" style={[styles.dateTile, { backgroundColor: colors.primaryTint }]}>
+      <Text variant="caption" color="primary" isStrong>
+        {formatShortMonth(date).toUpperCase()}
+      </Text>
+      <Text variant="heading" color="primary" isNumeric>
+        {Number(date.slice(8))}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ dateTile: { minWidth: 56, padding: spacing.sm, borderRadius: BORDER_RADIUS } });

@@ -1,0 +1,44 @@
+// The routes that the phone app and the booking page both provide.
+import type { Booking } from '@salon/api/routes/bookings';
+import type { LocalDate } from '@salon/domain/local-date';
+import type { DateTimeString } from '@salon/domain/wall-clock';
+
+/** The choices so far. They are in the URL, so every step can be linked to and reloaded. */
+export type StepParams = {
+  /** Comma-separated. */
+  serviceIds?: string;
+  staffId?: string;
+  date?: LocalDate;
+  start?: DateTimeString;
+  /** The start time that someone else booked first. */
+  takenStart?: DateTimeString;
+};
+
+export function getStepHref(
+  businessHref: string,
+  step: 'time' | 'confirm' | 'join-waitlist',
+  params: StepParams,
+): string {
+  return `${businessHref.replace(/\/$/, '')}/${step}${formatQuery(params)}`;
+}
+
+export function formatQuery(params: Record<string, string | undefined>): string {
+  const pairs = Object.entries(params).flatMap(([name, value]) =>
+    value === undefined ? [] : [`${encodeURIComponent(name)}=${encodeURIComponent(value)}`],
+  );
+  return `?${pairs.join('&')}`;
+}
+
+export function getAppointmentHref(managementToken: string): string {
+  return `/appointment/${managementToken}`;
+}
+
+export function getMoveHref(managementToken: string): string {
+  return `${getAppointmentHref(managementToken)}/move`;
+}
+
+/** Opens Pick Time for the same services and, in a salon with a team, the same staff member. */
+export function getRebookHref(businessHref: string, { services, staffId, staffName }: Booking['appointment']): string {
+  const serviceIds = services.map(({ serviceId }) => serviceId).join(',');
+  return getStepHref(businessHref, 'time', { serviceIds, staffId: staffName ? staffId : undefined });
+}

@@ -1,0 +1,69 @@
+import type { ApiClient } from '@salon/api/client';
+import type { RouteRequest } from '@salon/api/contract';
+import type { Booking } from '@salon/api/routes/bookings';
+import type { Availability, PublicBusiness } from '@salon/api/routes/public-business';
+import type { DatePage } from '@salon/domain/date-pages';
+import { SECOND_MS } from '@salon/domain/duration';
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+
+type AvailabilityRequest = RouteRequest<'GET /api/public/businesses/:slug/availability'>;
+
+// Other people's bookings change this data, and a guest receives no change events.
+const staleTime = 10 * SECOND_MS;
+
+export function createBusinessQuery(api: ApiClient, slug: string): UseQueryOptions<PublicBusiness> {
+  return {
+    queryKey: ['public-business', slug],
+    queryFn: () => api.request('GET /api/public/businesses/:slug', { params: { slug } }),
+    staleTime,
+  };
+}
+
+export function createAvailabilityQuery(api: ApiClient, request: AvailabilityRequest): UseQueryOptions<Availability> {
+  return {
+    queryKey: ['public-availability', request],
+    queryFn: () => api.request('GET /api/public/businesses/:slug/availability', request),
+    staleTime,
+  };
+}
+
+export function createMoveAvailabilityQuery(
+  api: ApiClient,
+  managementToken: string,
+  query: DatePage,
+): UseQueryOptions<Availability> {
+  const request = { params: { managementToken }, query };
+  return {
+    queryKey: ['public-availability', request],
+    queryFn: () => api.request('GET /api/public/bookings/:managementToken/availability', request),
+    staleTime,
+  };
+}
+
+export function createBookingQuery(api: ApiClient, managementToken: string): UseQueryOptions<Booking> {
+  return {
+    queryKey: getBookingQueryKey(managementToken),
+    queryFn: () => api.request('GET /api/public/bookings/:managementToken', { params: { managementToken } }),
+    staleTime,
+  };
+}
+
+/** Stores the response of a write, and refreshes the lists that it affects. */
+export function storeBooking(queryClient: QueryClient, booking: Booking): void {
+  queryClient.setQueryData(getBookingQueryKey(booking.managementToken), booking);
+  invalidateBookings(queryClient);
+  resetAvailability(queryClient);
+}
+
+export function invalidateBookings(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: ['bookings'] });
+}
+
+/** Discards the cached slots, so that a time that is known to be taken does not show during the refetch. */
+export function resetAvailability(queryClient: QueryClient): void {
+  void queryClient.resetQueries({ queryKey: ['public-availability'] });
+}
+
+function getBookingQueryKey(managementToken: string): string[] {
+  return ['bookings', managementToken];
+}

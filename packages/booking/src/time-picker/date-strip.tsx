@@ -1,0 +1,109 @@
+import { useLingui } from '@lingui/react/macro';
+import { getStripPage, parseBookableDate, type BookableDates } from '@salon/domain/date-pages';
+import { capitalizeText } from '@salon/domain/formatters';
+import { addDays, getWeekday, listDates, type LocalDate } from '@salon/domain/local-date';
+import { IconButton } from '@salon/ui/components/icon-button';
+import { Column, Row } from '@salon/ui/components/layout';
+import { Text } from '@salon/ui/components/text';
+import { Touchable, type TouchableProps } from '@salon/ui/components/touchable';
+import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { useColors } from '@salon/ui/theme/colors';
+import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+// Seven days share the screen's width, so their text cannot grow without limit.
+const MAX_FONT_SCALE = 1.4;
+
+const DAY_COLORS = {
+  selected: { fill: 'primary', border: 'primary', text: 'onPrimary', dot: 'onPrimary' },
+  free: { fill: 'surface', border: 'separator', text: 'text', dot: 'primary' },
+  unavailable: { fill: 'background', border: 'background', text: 'textMuted', dot: 'background' },
+} as const;
+
+interface DateStripProps {
+  bookableDates: BookableDates;
+  freeDates: LocalDate[];
+  selectedDate: LocalDate;
+  getDateProps: (date: LocalDate) => TouchableProps;
+}
+
+export function DateStrip({ bookableDates, freeDates, selectedDate, getDateProps }: DateStripProps): ReactNode {
+  const { t } = useLingui();
+  const { formatLongDate } = useFormatters();
+  const page = getStripPage(bookableDates, selectedDate);
+
+  function getControlProps(date: LocalDate): TouchableProps {
+    return parseBookableDate(bookableDates, date) ? getDateProps(date) : { disabled: true };
+  }
+
+  /** An arrow selects the first free day of the page that contains `date`. */
+  function getArrowProps(date: LocalDate): TouchableProps {
+    if (date < bookableDates.today) return { disabled: true };
+    const { from, to } = getStripPage(bookableDates, date);
+    return getControlProps(freeDates.find((freeDate) => freeDate >= from && freeDate <= to) ?? from);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row>
+        <Column isFlexible>
+          <Text variant="heading" headingLevel={2} aria-live="polite">
+            {capitalizeText(formatLongDate(selectedDate))}
+          </Text>
+        </Column>
+        <IconButton icon={ChevronLeft} label={t`Previous week`} {...getArrowProps(addDays(page.from, -1))} />
+        <IconButton icon={ChevronRight} label={t`Next week`} {...getArrowProps(addDays(page.to, 1))} />
+      </Row>
+      <Row style={styles.days}>
+        {listDates(page.from, page.to).map((date) => (
+          <Day
+            key={date}
+            date={date}
+            isFree={freeDates.includes(date)}
+            isSelected={date === selectedDate}
+            {...getControlProps(date)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+interface DayProps extends TouchableProps {
+  date: LocalDate;
+  isFree: boolean;
+  isSelected: boolean;
+}
+
+function Day({ date, isFree, isSelected, ...props }: DayProps): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const { formatLongDate, formatShortWeekday } = useFormatters();
+  const unselectedState = isFree ? 'free' : 'unavailable';
+  const { fill, border, text, dot } = DAY_COLORS[isSelected ? 'selected' : unselectedState];
+  const labelParts = [formatLongDate(date), !isFree && t`no free times`, isSelected && t`selected`];
+
+  return (
+    <Touchable {...props} aria-label={labelParts.filter(Boolean).join(', ')} style={styles.day}>
+      <Column align="center" style={[styles.dayTile, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
+        <Text variant="caption" color={text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatShortWeekday(getWeekday(date))}
+        </Text>
+        <Text color={text} isStrong={isFree} isNumeric maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {Number(date.slice(8))}
+        </Text>
+        <View style={[styles.dot, isFree && { backgroundColor: colors[dot] }]} />
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { marginHorizontal: -2 },
+  day: { flex: 1, paddingHorizontal: 2 },
+  dayTile: { paddingVertical: spacing.sm, borderWidth: 1, borderRadius: BORDER_RADIUS },
+  dot: { width: 4, height: 4, marginTop: spacing.xs, borderRadius: 2 },
+});
