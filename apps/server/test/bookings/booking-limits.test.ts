@@ -3,6 +3,7 @@ import { addDays } from '@salon/domain/local-date';
 import { describe, expect, test } from 'vitest';
 import { applyAction } from '../support/appointment-actions';
 import { createBookingFields, createTestBusiness, listAppointments } from '../support/factories';
+import { connectPayouts } from '../support/payment-factories';
 import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
 
@@ -59,6 +60,19 @@ describe('per IP address', () => {
 
     expect(await sendBooking(business, { remoteAddress: IP_ADDRESS })).toBe('booked');
   });
+
+  test('does not count an attempt whose checkout failed', async () => {
+    const business = await createTestBusiness(server);
+    await connectPayouts(business);
+    await createBookings(business, 7, { remoteAddress: IP_ADDRESS });
+    await server.providerNetwork.setBehavior(business.id, { availability: 'failing' });
+
+    expect(await sendBooking(business, { remoteAddress: IP_ADDRESS, paymentOption: 'full' })).toBe(
+      'provider_unavailable',
+    );
+
+    expect(await sendBooking(business, { remoteAddress: IP_ADDRESS })).toBe('booked');
+  });
 });
 
 describe('per contact', () => {
@@ -70,6 +84,14 @@ describe('per contact', () => {
     await createBookings(business, 10, contact);
 
     expect(await sendBooking(business, otherNotation)).toBe('too_many_bookings');
+  });
+
+  test('counts the bookings of a phone number and of an e-mail address separately', async () => {
+    const business = await createTestBusiness(server);
+    await createBookings(business, 9, { phone: '0612345678' });
+    await sendBooking(business, { email: 'sanne@example.com', start: '2027-07-02T10:00' });
+
+    expect(await sendBooking(business, { phone: '0612345678', email: 'sanne@example.com' })).toBe('booked');
   });
 
   test('does not count a booking that has started', async () => {

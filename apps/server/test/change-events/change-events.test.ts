@@ -116,6 +116,26 @@ test('closes a socket at the first change after its access token expired', async
   expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
 });
 
+test('closes a socket when its session signs out', async () => {
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+
+  await business.api.request('POST /api/auth/sign-out', { body: { refreshToken: business.session.refreshToken } });
+
+  expect(await socket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test("keeps a socket open when the owner's other device signs out", async () => {
+  const business = await createTestBusiness(server);
+  const socket = await subscribeToChanges(business);
+  const { api, session } = await signInUser(server, business.ownerEmail);
+
+  await api.request('POST /api/auth/sign-out', { body: { refreshToken: session.refreshToken } });
+  await createTestService(business);
+
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
+});
+
 test('closes its sockets when the LISTEN connection is lost, and delivers again after a reconnect', async () => {
   const business = await createTestBusiness(server);
   const interruptedSocket = await subscribeToChanges(business);

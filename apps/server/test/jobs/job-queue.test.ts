@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runTransaction } from '../../src/context';
-import { enqueueJob } from '../../src/jobs/job';
+import { enqueueJob, JOB_TIMEOUT_MS } from '../../src/jobs/job';
+import { deleteFailedJobsJob, unlockStaleJobsJob } from '../../src/jobs/queue-maintenance';
 import { createRunnerOptions, startWorker } from '../../src/jobs/worker';
 import { startTestServer } from '../support/test-server';
 
@@ -68,3 +69,56 @@ test('hands a new job to a running worker', async () => {
 
   expect(await receivedPayload).toEqual(PAYLOAD);
 });
+
+test('fails an attempt that exceeds the timeout', async () => {
+  const job = createTestJob({ run: () => new Promise(() => {}) });
+  const { taskList } = createRunnerOptions(server, { queuedJobs: [job], scheduledJobs: [] });
+  vi.useFakeTimers();
+
+  const attempt = taskList[job.name](PAYLOAD);
+  vi.advanceTimersByTime(JOB_TIMEOUT_MS).useRealTimers();
+
+  await expect(attempt).rejects.toThrow('timed out');
+});
+
+test.each([
+  { lockAge: '30 seconds', expectedRunCount: 0 },
+  { lockAge: '2 minutes', expectedRunCount: 1 },
+])(
+  'runs a job $expectedRunCount times that another process locked $lockAge ago',
+  async ({ lockAge, expectedRunCount }) => {
+    const job = createTestJob();
+    await commitJob(job);
+    await server.pool.query(
+      `update graphile_worker._private_jobs set locked_by = $1, locked_at = now() - $2::interval
+     where id = (select id from graphile_worker.jobs where task_identifier = $1)`,
+      [job.name, lockAge],
+    );
+
+    await unlockStaleJobsJob.run(server);
+    await runQueue(job);
+
+    expect(job.run).toHaveBeenCalledTimes(expectedRunCount);
+  },
+);
+
+test.each([
+  { age: '13 days', attemptCount: 3, expectedRowCount: 1 },
+  { age: '15 days', attemptCount: 2, expectedRowCount: 1 },
+  { age: '15 days', attemptCount: 3, expectedRowCount: 0 },
+])(
+  'keeps $expectedRowCount rows of a job $age after attempt $attemptCount of 3',
+  async ({ age, attemptCount, expectedRowCount }) => {
+    const job = createTestJob({ maxAttempts: 3 });
+    await commitJob(job);
+    const jobQuery = 'select id from graphile_worker.jobs where task_identifier = $1';
+    await server.pool.query(
+      `select graphile_worker.reschedule_jobs(array(${jobQuery}), run_at => now() - $2::interval, attempts => $3)`,
+      [job.name, age, attemptCount],
+    );
+
+    await deleteFailedJobsJob.run(server);
+
+    expect((await server.pool.query(jobQuery, [job.name])).rowCount).toBe(expectedRowCount);
+  },
+);
