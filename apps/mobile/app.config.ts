@@ -14,7 +14,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    // Required for "Save Image" in the share sheet.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Bewaar de QR-code van je boekingspagina bij je foto’s.' },
+  },
   android: {
     package: applicationId,
     // The cache holds clients' personal data.

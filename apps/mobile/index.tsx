@@ -10,6 +10,7 @@ import { nativeConnectivity } from './src/adapters/native-connectivity';
 import { showNativeDialog } from './src/adapters/native-dialog';
 import { nativeHaptics } from './src/adapters/native-haptics';
 import { openNativeHostedPage } from './src/adapters/native-hosted-page';
+import { shareNativePngImage } from './src/adapters/native-image-sharing';
 import { NativePickerDialog } from './src/adapters/native-picker-dialog';
 import { secureStorage } from './src/adapters/secure-storage';
 import { AppRoot } from './src/app-root';
@@ -30,6 +31,7 @@ const dependencies: AppDependencies = {
   PickerDialog: NativePickerDialog,
   copyText: setStringAsync,
   shareText: (message) => Share.share({ message }),
+  sharePngImage: shareNativePngImage,
   openUrl: (url) => Linking.openURL(url),
   openHostedPage: openNativeHostedPage,
   createUuid: randomUUID,

@@ -7,6 +7,7 @@ import type { AppDependencies } from '../src/dependencies';
 import { browserConnectivity } from './stand-ins/browser-connectivity';
 import { showBrowserDialog } from './stand-ins/browser-dialog';
 import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
+import { downloadPngImage } from './stand-ins/browser-image-download';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
 import { browserStorage } from './stand-ins/browser-storage';
 import { cancelClicksAfterDrags } from './stand-ins/browser-touch-cancellation';
@@ -23,6 +24,7 @@ const dependencies: AppDependencies = {
   PickerDialog: BrowserPickerDialog,
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (message) => showBrowserDialog({ title: 'Share sheet', message, actions: [], cancelLabel: 'Close' }),
+  sharePngImage: downloadPngImage,
   openUrl: (url) => Promise.resolve(window.open(url)),
   openHostedPage: openBrowserHostedPage,
   createUuid: () => crypto.randomUUID(),

@@ -49,6 +49,7 @@ export interface AppDependencies {
   PickerDialog: ComponentType<PickerDialogProps>;
   copyText: (text: string) => Promise<unknown>;
   shareText: (text: string) => Promise<unknown>;
+  sharePngImage: (fileName: string, base64: string) => Promise<void>;
   /** Opens a URL in the app that handles it, such as the dialer or WhatsApp. */
   openUrl: (url: string) => Promise<unknown>;
   /** Shows a provider's page and resolves when the user is back. Only the server knows the outcome. */

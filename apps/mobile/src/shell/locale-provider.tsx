@@ -1,5 +1,7 @@
 import { setupI18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
+import { messages as englishBookingMessages } from '@salon/booking/compiled-locales/en';
+import { messages as dutchBookingMessages } from '@salon/booking/compiled-locales/nl';
 import { selectLocale } from '@salon/domain/locale';
 import { messages as englishUiMessages } from '@salon/ui/compiled-locales/en';
 import { messages as dutchUiMessages } from '@salon/ui/compiled-locales/nl';
@@ -10,8 +12,8 @@ import { useDependencies } from '../dependencies';
 import { useSession } from '../session/session-context';
 
 const messages = {
-  en: { ...englishUiMessages, ...englishMessages },
-  nl: { ...dutchUiMessages, ...dutchMessages },
+  en: { ...englishUiMessages, ...englishBookingMessages, ...englishMessages },
+  nl: { ...dutchUiMessages, ...dutchBookingMessages, ...dutchMessages },
 };
 
 /** Uses the account's language, or the device's when nobody is signed in. */

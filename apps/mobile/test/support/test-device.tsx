@@ -20,6 +20,7 @@ export function createTestDevice(overrides = {}) {
     PickerDialog: ({ value, onConfirm }) => <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />,
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
+    sharePngImage: jest.fn().mockResolvedValue(undefined),
     openUrl: jest.fn().mockResolvedValue(undefined),
     openHostedPage: jest.fn().mockResolvedValue(undefined),
     createUuid: () => randomUUID(),

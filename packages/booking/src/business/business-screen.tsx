@@ -9,7 +9,7 @@ import { EmailLink } from '../components/contact-links';
 import { BookingUnavailableNotice } from '../components/notices';
 import { BusinessHeader } from './business-header';
 import { OpeningHoursSection } from './opening-hours-section';
-import { ServiceList } from './service-list';
+import { ServiceList, type ServiceListProps } from './service-list';
 
 export function BusinessScreen({ slug }: { slug: string }): ReactNode {
   const { ScreenContainer } = useBookingContext();
@@ -17,14 +17,22 @@ export function BusinessScreen({ slug }: { slug: string }): ReactNode {
     <BusinessLoader slug={slug}>
       {(business) => (
         <ScreenContainer title={business.name} hasOwnHeading>
-          <BusinessHeader business={business} />
-          {!business.onlineBookingAvailable && <BookingUnavailableNotice business={business} />}
-          <ServiceList business={business} />
-          <OpeningHoursSection business={business} />
-          <CompanyDetails business={business} />
+          <BusinessContent business={business} />
         </ScreenContainer>
       )}
     </BusinessLoader>
+  );
+}
+
+export function BusinessContent({ business, isPreview }: ServiceListProps): ReactNode {
+  return (
+    <>
+      <BusinessHeader business={business} />
+      {!business.onlineBookingAvailable && <BookingUnavailableNotice business={business} />}
+      <ServiceList business={business} isPreview={isPreview} />
+      <OpeningHoursSection business={business} />
+      <CompanyDetails business={business} />
+    </>
   );
 }
 

@@ -13,8 +13,14 @@ import { getStepHref } from '../hrefs';
 import { createLinkProps } from '../link-props';
 import { canBookServices } from '../selection';
 
+export interface ServiceListProps {
+  business: PublicBusiness;
+  /** In the owner's preview, a service does not lead to Pick Time. */
+  isPreview?: boolean;
+}
+
 /** The services by category. The categories are in the order of their first service. */
-export function ServiceList({ business }: { business: PublicBusiness }): ReactNode {
+export function ServiceList({ business, isPreview }: ServiceListProps): ReactNode {
   const { t } = useLingui();
   if (business.services.length === 0) {
     return <Notice message={t`There are no services online yet. Call the salon for an appointment.`} />;
@@ -28,14 +34,14 @@ export function ServiceList({ business }: { business: PublicBusiness }): ReactNo
         {business.services
           .filter((service) => service.category === category)
           .map((service) => (
-            <ServiceListItem key={service.id} business={business} service={service} />
+            <ServiceListItem key={service.id} business={business} service={service} isPreview={isPreview} />
           ))}
       </ListCard>
     </Section>
   ));
 }
 
-function ServiceListItem({ business, service }: { business: PublicBusiness; service: PublicService }): ReactNode {
+function ServiceListItem({ business, service, isPreview }: ServiceListProps & { service: PublicService }): ReactNode {
   const { t } = useLingui();
   const { getBusinessHref } = useBookingContext();
 
@@ -47,6 +53,7 @@ function ServiceListItem({ business, service }: { business: PublicBusiness; serv
       </ServiceRow>
     );
   }
+  if (isPreview) return <ServiceRow service={service} />;
   const href = getStepHref(getBusinessHref(business), 'time', { serviceIds: service.id });
   return <ServiceRow service={service} icon={ChevronRight} {...createLinkProps(href)} />;
 }
