@@ -1,5 +1,5 @@
 import { Notice } from '@salon/ui/components/notice';
-import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import { BORDER_RADIUS, FLOATING_SHADOW, spacing } from '@salon/ui/theme/metrics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -30,5 +30,5 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', borderRadius: BORDER_RADIUS, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' },
+  toast: { width: '92%', borderRadius: BORDER_RADIUS, boxShadow: FLOATING_SHADOW },
 });

@@ -6,6 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { PlanBanner } from '../features/subscription/plan-banner';
 import { renderWithOfflineBar } from '../offline/offline-bar';
 import { createTabOptions } from './tab-options';
@@ -20,12 +21,20 @@ export function OwnerTabs(): ReactNode {
       tabBar={renderTabBar}
       screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}
     >
-      <Tabs.Screen name="calendar" options={{ ...createTabOptions(t`Calendar`, CalendarDays), headerShown: false }} />
+      <Tabs.Screen
+        name="calendar"
+        options={{ ...createTabOptions(t`Calendar`, CalendarDays), header: renderStatusBarInset }}
+      />
       <Tabs.Screen name="clients" options={createTabOptions(t`Clients`, Users)} />
       <Tabs.Screen name="payments" options={createTabOptions(t`Payments`, Wallet)} />
       <Tabs.Screen name="salon" options={createTabOptions(t`Salon`, Store)} />
     </Tabs>
   );
+}
+
+/** The calendar draws its own header. This keeps that and the offline bar clear of the status bar. */
+function renderStatusBarInset(): ReactNode {
+  return <SafeAreaView edges={['top']} />;
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {

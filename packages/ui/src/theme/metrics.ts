@@ -5,6 +5,7 @@ export type SpacingName = keyof typeof spacing;
 export const SCREEN_MARGIN = spacing.lg;
 export const BORDER_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 44;
+export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.2)';
 
 export const typography = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

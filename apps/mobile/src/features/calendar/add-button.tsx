@@ -3,6 +3,7 @@ import { ListCard } from '@salon/ui/components/card';
 import { IconButton } from '@salon/ui/components/icon-button';
 import { ListRow } from '@salon/ui/components/list-row';
 import { useColors } from '@salon/ui/theme/colors';
+import { FLOATING_SHADOW } from '@salon/ui/theme/metrics';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -50,6 +51,6 @@ const styles = StyleSheet.create({
     height: BUTTON_SIZE,
     marginLeft: 'auto',
     borderRadius: BUTTON_SIZE / 2,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+    boxShadow: FLOATING_SHADOW,
   },
 });

@@ -2,7 +2,7 @@ import type { LocalDate } from '@salon/domain/local-date';
 import { getDatePart, type DateTimeString } from '@salon/domain/wall-clock';
 import { Separator } from '@salon/ui/components/card';
 import { Column } from '@salon/ui/components/layout';
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { GridGestures } from './gestures/grid-gestures';
 import { PagerPages, ScrollingRow } from './gestures/pager-pages';
 import { usePager } from './gestures/use-pager';
@@ -13,7 +13,7 @@ import { GridScrollView } from './grid/grid-scroll-view';
 import { NowContext } from './grid/now-line';
 import { StaffHeaders } from './grid/staff-headers';
 import { TimeAxis } from './grid/time-axis';
-import { getOpeningMinute } from './layout/calendar-columns';
+import { getOpeningMinute, isWithinBusinessDay } from './layout/calendar-columns';
 import { getPageIndex, moveDateToPage } from './layout/calendar-pages';
 import { toMinute } from './layout/minute-ranges';
 import type { GridOptions } from './layout/page-layout';
@@ -35,6 +35,7 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
   const { view, business, pageWidth } = options;
   const today = getDatePart(now);
   const currentMinute = toMinute(today, now);
+  const openingMinute = getOpeningMinute(business, date);
   const pageIndex = getPageIndex(view, date);
   const containsToday = pageIndex === getPageIndex(view, today);
   const { layout, query } = usePageLayout(pageIndex, options);
@@ -49,6 +50,13 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
   useImperativeHandle(ref, () => ({
     scrollToNow: () => verticalScroll.scrollToMinute(currentMinute, { animated: true }),
   }));
+
+  // A calendar that was opened in the evening would otherwise show only closed hours on every other day.
+  const revealOpeningHours = useEffectEvent(() => {
+    if (containsToday || isWithinBusinessDay(business, verticalScroll.getCenterMinute())) return;
+    verticalScroll.scrollToMinute(openingMinute, { animated: true });
+  });
+  useEffect(() => revealOpeningHours(), [containsToday]);
 
   function renderPage(index: number): ReactNode {
     return (
@@ -71,7 +79,7 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
         >
           <GridScrollView
             verticalScroll={verticalScroll}
-            initialMinute={containsToday ? currentMinute : getOpeningMinute(business, date)}
+            initialMinute={containsToday ? currentMinute : openingMinute}
             onRefresh={query.refetch}
           >
             <TimeAxis currentMinute={containsToday ? currentMinute : null} />

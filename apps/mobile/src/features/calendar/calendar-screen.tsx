@@ -4,13 +4,12 @@ import { localDateSchema } from '@salon/api/schemas/time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getDatePart } from '@salon/domain/wall-clock';
-import { Column, Row } from '@salon/ui/components/layout';
+import { Row } from '@salon/ui/components/layout';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { SCREEN_MARGIN } from '@salon/ui/theme/metrics';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useBusiness } from '../business/business-queries';
 import { useStaff } from '../staff/staff-queries';
@@ -19,26 +18,24 @@ import { CalendarGrid, type CalendarGridHandle } from './calendar-grid';
 import { CalendarHeader } from './calendar-header';
 import { CompleteDayButton } from './complete-day-button';
 import { suggestStart } from './day-actions';
+import { selectWeekStaffMember } from './layout/calendar-columns';
 import type { CalendarView } from './layout/calendar-pages';
 import { TIME_AXIS_WIDTH } from './layout/grid-geometry';
 import { StaffFilter } from './staff-filter';
 import { WeekStrip } from './week-strip';
 
 export function CalendarScreen(): ReactNode {
-  const insets = useSafeAreaInsets();
   const businessQuery = useBusiness();
   const staffQuery = useStaff();
 
   return (
-    <Column isFlexible style={{ paddingTop: insets.top }}>
-      <QueryContent query={businessQuery}>
-        {(business) => (
-          <QueryContent query={staffQuery}>
-            {(staff) => <CalendarContent business={business} staff={staff} />}
-          </QueryContent>
-        )}
-      </QueryContent>
-    </Column>
+    <QueryContent query={businessQuery}>
+      {(business) => (
+        <QueryContent query={staffQuery}>
+          {(staff) => <CalendarContent business={business} staff={staff} />}
+        </QueryContent>
+      )}
+    </QueryContent>
   );
 }
 
@@ -56,7 +53,7 @@ function CalendarContent({ business, staff }: { business: Business; staff: Staff
 
   const options = useMemo(() => {
     const hasTeam = activeStaff.length > 1;
-    const weekStaffMember = hasTeam ? activeStaff.find(({ id }) => id === filterStaffId) : activeStaff[0];
+    const weekStaffMember = selectWeekStaffMember(staff, filterStaffId);
     return { view, business, staff, hasTeam, weekStaffMember, pageWidth };
   }, [view, business, staff, activeStaff, filterStaffId, pageWidth]);
   const hasStaffFilter = view === 'week' && options.hasTeam;

@@ -4,10 +4,11 @@ import type { LocalDate } from '@salon/domain/local-date';
 import type { DateTimeString } from '@salon/domain/wall-clock';
 import { Button } from '@salon/ui/components/button';
 import { useColors } from '@salon/ui/theme/colors';
-import { useMutation } from '@tanstack/react-query';
+import { FLOATING_SHADOW } from '@salon/ui/theme/metrics';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useActionRunner } from '../../components/use-action-runner';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
@@ -18,7 +19,8 @@ export function CompleteDayButton({ date, now }: { date: LocalDate; now: DateTim
   const { t } = useLingui();
   const colors = useColors();
   const askConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToasts();
+  const { showSuccess } = useToasts();
+  const { runAction, isRunning } = useActionRunner();
   const enqueueWrite = useEnqueueWrite();
   const { data: calendar } = useCalendarWeek(date);
   const appointmentIds = calendar ? listFinishedAppointments(calendar, date, now).map(({ id }) => id) : [];
@@ -36,21 +38,19 @@ export function CompleteDayButton({ date, now }: { date: LocalDate; now: DateTim
     showSuccess(t`${plural(appointmentCount, { one: '# appointment completed', other: '# appointments completed' })}`);
   }
 
-  const completion = useMutation({ mutationFn: confirmAndComplete, onError: showError });
-
   if (appointmentCount === 0) return null;
   return (
     <Button
       variant="plain"
       icon={CheckCheck}
       label={label}
-      disabled={completion.isPending}
-      onPress={() => completion.mutate()}
+      disabled={isRunning}
+      onPress={() => runAction(confirmAndComplete)}
       style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.separator }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, borderWidth: 1, borderRadius: 24, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' },
+  button: { flexShrink: 1, borderWidth: 1, borderRadius: 24, boxShadow: FLOATING_SHADOW },
 });

@@ -5,26 +5,30 @@ import { IconButton } from '@salon/ui/components/icon-button';
 import { Column, Row } from '@salon/ui/components/layout';
 import { ListRow } from '@salon/ui/components/list-row';
 import { Text } from '@salon/ui/components/text';
-import { spacing } from '@salon/ui/theme/metrics';
+import { FLOATING_SHADOW, spacing } from '@salon/ui/theme/metrics';
 import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useClients } from '../clients/client-queries';
 import { useServices } from '../services/service-queries';
 import { useChecklistDismissal } from './use-checklist-dismissal';
 
 export function SetupChecklist({ business }: { business: Business }): ReactNode {
   const { t } = useLingui();
   const { data: services } = useServices();
+  const { data: clients } = useClients();
   const { isDismissed = true, dismissChecklist } = useChecklistDismissal(business.id);
 
-  if (isDismissed || !services) return null;
+  if (isDismissed || !services || !clients) return null;
   const hasService = services.length > 0;
+  const isBookable = hasService && business.published;
+  if (isBookable && clients.length > 0) return null;
 
   function openLastStep(): void {
-    if (hasService && business.published) dismissChecklist();
+    if (isBookable) dismissChecklist();
     router.push('/booking-page');
   }
 
@@ -62,6 +66,6 @@ function Step({ title, isDone, onPress }: { title: string; isDone: boolean; onPr
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, padding: 0, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' },
+  card: { flexShrink: 1, padding: 0, boxShadow: FLOATING_SHADOW },
   header: { paddingTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
 });

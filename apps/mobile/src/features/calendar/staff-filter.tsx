@@ -12,9 +12,13 @@ interface StaffFilterProps {
   onChange: (staffId: string | null) => void;
 }
 
-export function StaffFilter({ staff, staffId, onChange }: StaffFilterProps): ReactNode {
+export function StaffOrEveryoneChoice({ staff, staffId, onChange }: StaffFilterProps): ReactNode {
   const { t } = useLingui();
   const options = [{ value: null, label: t`Everyone` }, ...staff.map(({ id, name }) => ({ value: id, label: name }))];
+  return <ChoiceGroup label={t`Staff member`} options={options} value={staffId} onChange={onChange} />;
+}
+
+export function StaffFilter(props: StaffFilterProps): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -22,7 +26,7 @@ export function StaffFilter({ staff, staffId, onChange }: StaffFilterProps): Rea
       style={styles.filter}
       contentContainerStyle={styles.content}
     >
-      <ChoiceGroup label={t`Staff member`} options={options} value={staffId} onChange={onChange} />
+      <StaffOrEveryoneChoice {...props} />
     </ScrollView>
   );
 }

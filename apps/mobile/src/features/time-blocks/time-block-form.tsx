@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { ChoiceGroup } from '@salon/ui/components/choice-group';
 import { Field } from '@salon/ui/components/field';
 import { FormTextField } from '@salon/ui/components/form-text-field';
 import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormScreen, type DestructiveAction } from '../../components/form-screen';
+import { StaffOrEveryoneChoice } from '../calendar/staff-filter';
 import { useStaff } from '../staff/staff-queries';
 import { AffectedAppointments } from './affected-appointments';
 import { PeriodFields } from './period-fields';
@@ -21,12 +21,14 @@ interface TimeBlockFormProps {
 
 export function TimeBlockForm({ defaultValues, ...screenProps }: TimeBlockFormProps): ReactNode {
   const { t } = useLingui();
+  const { data: staff = [] } = useStaff();
   const form = useSchemaForm(timeBlockFormSchema, defaultValues);
   const { field: staffField } = useController({ control: form.control, name: 'staffId' });
   const { field: allDayField } = useController({ control: form.control, name: 'isAllDay' });
   const { field: startField } = useController({ control: form.control, name: 'start' });
   const { field: endField, fieldState: endState } = useController({ control: form.control, name: 'end' });
   const staffId = staffField.value ?? null;
+  const selectableStaff = staff.filter(({ id, active }) => active || id === staffId);
   const period = { isAllDay: allDayField.value, start: startField.value, end: endField.value };
 
   function changePeriod({ isAllDay, start, end }: TimeBlockPeriod): void {
@@ -38,32 +40,13 @@ export function TimeBlockForm({ defaultValues, ...screenProps }: TimeBlockFormPr
   return (
     <FormScreen form={form} {...screenProps}>
       <FormTextField form={form} name="reason" label={t`Reason (optional)`} placeholder={t`Break, day off, holiday`} />
-      <StaffField staffId={staffId} onChange={staffField.onChange} />
+      {selectableStaff.length > 1 && (
+        <Field label={t`Staff member`}>
+          <StaffOrEveryoneChoice staff={selectableStaff} staffId={staffId} onChange={staffField.onChange} />
+        </Field>
+      )}
       <PeriodFields period={period} error={endState.error?.message} onChange={changePeriod} />
       <AffectedAppointments timeBlock={{ staffId, ...toBounds(period) }} />
     </FormScreen>
-  );
-}
-
-function StaffField({
-  staffId,
-  onChange,
-}: {
-  staffId: string | null;
-  onChange: (staffId: string | null) => void;
-}): ReactNode {
-  const { t } = useLingui();
-  const { data: staff = [] } = useStaff();
-  const selectableStaff = staff.filter(({ id, active }) => active || id === staffId);
-
-  if (selectableStaff.length < 2) return null;
-  const options = [
-    { value: null, label: t`Everyone` },
-    ...selectableStaff.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return (
-    <Field label={t`Staff member`}>
-      <ChoiceGroup label={t`Staff member`} options={options} value={staffId} onChange={onChange} />
-    </Field>
   );
 }

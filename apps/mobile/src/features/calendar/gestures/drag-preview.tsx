@@ -2,7 +2,7 @@ import type { Appointment } from '@salon/api/routes/appointments';
 import { calculateDurationMinutes } from '@salon/domain/service-timing';
 import { getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
 import { useColors } from '@salon/ui/theme/colors';
-import { spacing } from '@salon/ui/theme/metrics';
+import { FLOATING_SHADOW, spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     marginLeft: TIME_AXIS_WIDTH,
     padding: spacing.xs,
     borderRadius: CARD_RADIUS,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+    boxShadow: FLOATING_SHADOW,
   },
 });

@@ -1,3 +1,4 @@
+import type { AppointmentStatus } from '@salon/domain/appointment-status';
 import { Icon } from '@salon/ui/components/icon';
 import { Row } from '@salon/ui/components/layout';
 import { Touchable } from '@salon/ui/components/touchable';
@@ -15,13 +16,14 @@ import { GridText } from './grid-text';
 
 const MIN_WIDTH_FOR_TEXT = 28;
 const MIN_WIDTH_FOR_TIME = 220;
-const MIN_HEIGHT_FOR_SERVICES = 40;
+const MIN_HEIGHT_FOR_TWO_LINES = 40;
 
 export function AppointmentCard({ card, columnLabel }: { card: CardLayout; columnLabel: string }): ReactNode {
   const { appointment, partIndex, frame } = card;
   const colors = useColors();
   const { summary } = useAppointmentText(appointment);
   const { foreground, fill } = TONES[STATUS_APPEARANCE[appointment.status].tone];
+  const isNarrow = frame.width < NARROW_CARD_WIDTH;
 
   return (
     <Touchable
@@ -31,54 +33,76 @@ export function AppointmentCard({ card, columnLabel }: { card: CardLayout; colum
       style={[
         getCardStyle(frame),
         styles.card,
-        frame.width < NARROW_CARD_WIDTH ? styles.narrowCard : styles.wideCard,
+        isNarrow ? styles.narrowCard : styles.wideCard,
         { backgroundColor: colors[fill], borderLeftColor: colors[foreground] },
       ]}
     >
-      {frame.width >= MIN_WIDTH_FOR_TEXT && <CardText card={card} />}
+      {isNarrow ? <NarrowCardText card={card} /> : <WideCardText card={card} />}
     </Touchable>
   );
 }
 
-function CardText({ card: { appointment, frame } }: { card: CardLayout }): ReactNode {
+function WideCardText({ card: { appointment, frame } }: { card: CardLayout }): ReactNode {
   const { clientName, serviceNames, timeRange } = useAppointmentText(appointment);
-  const { tone, icon } = STATUS_APPEARANCE[appointment.status];
-  const { foreground } = TONES[tone];
-  const isNarrow = frame.width < NARROW_CARD_WIDTH;
-  const hasSecondLine = frame.height >= MIN_HEIGHT_FOR_SERVICES;
-  const isIconOnSecondLine = isNarrow && hasSecondLine;
-  const statusIcon = appointment.status !== 'confirmed' && <Icon icon={icon} color={foreground} size={12} />;
-  // In a narrow card, an ellipsis would replace two of about six letters.
-  const lineProps = { isSmall: isNarrow, ellipsizeMode: isNarrow ? 'clip' : 'tail', style: styles.line } as const;
+  const { foreground } = TONES[STATUS_APPEARANCE[appointment.status].tone];
+  const hasSecondLine = frame.height >= MIN_HEIGHT_FOR_TWO_LINES;
 
   return (
     <>
       <Row gap="xs">
-        <GridText isStrong {...lineProps}>
-          {clientName}
+        <GridText style={styles.flexible}>
+          <GridText isStrong>{clientName}</GridText>
+          {!hasSecondLine && <GridText color={foreground}> · {serviceNames}</GridText>}
         </GridText>
-        {!isIconOnSecondLine && statusIcon}
+        <StatusIcon status={appointment.status} />
         {frame.width >= MIN_WIDTH_FOR_TIME && (
           <GridText color={foreground} isNumeric>
             {timeRange}
           </GridText>
         )}
       </Row>
-      {hasSecondLine && (
-        <Row>
-          {isIconOnSecondLine && statusIcon}
-          <GridText color={foreground} {...lineProps}>
-            {serviceNames}
-          </GridText>
-        </Row>
+      {hasSecondLine && <GridText color={foreground}>{serviceNames}</GridText>}
+    </>
+  );
+}
+
+/** Breaks the name after its first word and clips each line, because an ellipsis would replace two of seven letters. */
+function NarrowCardText({ card: { appointment, frame } }: { card: CardLayout }): ReactNode {
+  const { clientName, serviceNames } = useAppointmentText(appointment);
+  const { foreground } = TONES[STATUS_APPEARANCE[appointment.status].tone];
+  const [firstWord, ...otherWords] = clientName.split(' ');
+  const lineProps = { isSmall: true, ellipsizeMode: 'clip' } as const;
+
+  if (frame.width < MIN_WIDTH_FOR_TEXT) return <StatusIcon status={appointment.status} />;
+  return (
+    <>
+      <GridText isStrong {...lineProps}>
+        {firstWord}
+      </GridText>
+      {frame.height >= MIN_HEIGHT_FOR_TWO_LINES && (
+        <>
+          {otherWords.length > 0 && <GridText {...lineProps}>{otherWords.join(' ')}</GridText>}
+          <Row>
+            <StatusIcon status={appointment.status} />
+            <GridText color={foreground} style={styles.flexible} {...lineProps}>
+              {serviceNames}
+            </GridText>
+          </Row>
+        </>
       )}
     </>
   );
+}
+
+/** Most appointments are confirmed, so only the other statuses have an icon. */
+function StatusIcon({ status }: { status: AppointmentStatus }): ReactNode {
+  const { tone, icon } = STATUS_APPEARANCE[status];
+  return status !== 'confirmed' && <Icon icon={icon} color={TONES[tone].foreground} size={12} />;
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2, borderLeftWidth: 3 },
   narrowCard: { paddingLeft: 2 },
   wideCard: { paddingLeft: 6, paddingRight: spacing.xs },
-  line: { flex: 1 },
+  flexible: { flex: 1 },
 });

@@ -44,6 +44,18 @@ export function listStaffColumns(calendar: Calendar, date: LocalDate, staff: rea
     .filter(({ staffMember, appointments }) => staffMember?.active || appointments.length > 0);
 }
 
+/** Returns whose week to show, or `undefined` for everyone's. */
+export function selectWeekStaffMember(
+  staff: readonly StaffMember[],
+  filterStaffId: string | null,
+): StaffMember | undefined {
+  if (staff.length === 1) return staff[0];
+
+  const activeStaff = staff.filter(({ active }) => active);
+  // With one active staff member there is no filter, so the week must include the archived ones' appointments.
+  return activeStaff.length > 1 ? activeStaff.find(({ id }) => id === filterStaffId) : undefined;
+}
+
 /** Lists when the salon is closed or the column's staff member does not work. */
 export function listClosedRanges({ date, staffMember }: CalendarColumn, schedule: OpeningSchedule): MinuteRange[] {
   const openingRanges = getOpeningHoursOnDate(schedule, date).map(parseTimeRange);
@@ -56,6 +68,12 @@ export function listClosedRanges({ date, staffMember }: CalendarColumn, schedule
 export function getOpeningMinute(schedule: OpeningSchedule, date: LocalDate): number {
   const startTimes = getOpeningHoursOnDate(schedule, date).map(({ start }) => start);
   return toMinuteOfDay(startTimes.sort()[0] ?? CLOSED_DAY_START);
+}
+
+/** Whether `minute` lies between the week's earliest opening time and its latest closing time. */
+export function isWithinBusinessDay({ openingHours }: OpeningSchedule, minute: number): boolean {
+  const ranges = openingHours.map(parseTimeRange);
+  return ranges.some(({ start }) => start <= minute) && ranges.some(({ end }) => minute <= end);
 }
 
 function parseTimeRange({ start, end }: TimeRange): MinuteRange {
