@@ -3,7 +3,7 @@ import type { Appointment } from '@salon/api/routes/appointments';
 import type { Calendar, TimeBlock } from '@salon/api/routes/calendar';
 import type { Client, ClientHistory, NewClient } from '@salon/api/routes/clients';
 import type { DateRange } from '@salon/api/schemas/time';
-import type { QueuedWrite } from './queued-write';
+import type { QueuedWrite, RecordPatches } from './queued-write';
 import { findRecord, overlapsDateRange, replaceRecord, reuseIfUnchanged } from './record-lists';
 
 export function applyWritesToAppointments(appointments: Appointment[], writes: QueuedWrite[]): Appointment[] {
@@ -56,9 +56,13 @@ export function applyWritesToHistory(history: ClientHistory, clientId: string, w
   return isUnchanged ? history : { appointments, redemptions };
 }
 
+export function getPatchedClientName({ clientId }: Appointment, patches: RecordPatches): string | undefined {
+  return clientId ? patches.clients?.[clientId]?.name : undefined;
+}
+
 function patchAppointment(appointment: Appointment, { patches }: QueuedWrite): Appointment {
   const patch = patches.appointments?.[appointment.id];
-  const clientName = appointment.clientId ? patches.clients?.[appointment.clientId]?.name : undefined;
+  const clientName = getPatchedClientName(appointment, patches);
   if (!patch && !clientName) return appointment;
   return { ...appointment, clientName: clientName ?? appointment.clientName, ...patch };
 }

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Icon } from '@salon/ui/components/icon';
-import { Column, Row } from '@salon/ui/components/layout';
+import { Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
 import { Touchable } from '@salon/ui/components/touchable';
 import { TONES, useColors } from '@salon/ui/theme/colors';
@@ -11,22 +11,13 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsServerUnreachable } from '../session/use-user-refresh';
 import { useWriteQueueState } from './write-queue-context';
 
-/** A navigator's `screenLayout` that puts the bar between each screen's header and its content. */
-export function renderWithOfflineBar({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      <OfflineBar />
-      <Column isFlexible>{children}</Column>
-    </>
-  );
-}
-
-function OfflineBar(): ReactNode {
+/** Renders nothing while the phone is online and every write is accepted. */
+export function OfflineBar(): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const isOffline = useIsOffline();

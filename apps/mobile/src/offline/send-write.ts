@@ -1,8 +1,10 @@
 import type { ApiClient } from '@salon/api/client';
 import type { QueryClient } from '@tanstack/react-query';
+import { getPatchedClientName } from './apply-writes';
 import { convertNotFoundToNull, fetchAppointment, fetchClient } from './fetch-records';
 import { CLIENT_HISTORY_KEY } from './query-keys';
 import type { QueuedWrite } from './queued-write';
+import { listCachedAppointments } from './read-cache';
 import { storeAppointment, storeClient, storeTimeBlock } from './store-records';
 
 /** Sends a write and caches every record that it changed, so that nothing flickers when it leaves the queue. */
@@ -19,6 +21,16 @@ export async function sendWrite(api: ApiClient, queryClient: QueryClient, write:
       if (appointment) storeAppointment(queryClient, appointment);
     }),
   ]);
+  storeClientNames(queryClient, write);
+}
+
+/** Each appointment has a copy of its client's name. */
+function storeClientNames(queryClient: QueryClient, { patches }: QueuedWrite): void {
+  for (const appointment of listCachedAppointments(queryClient)) {
+    const clientName = getPatchedClientName(appointment, patches);
+    if (clientName && clientName !== appointment.clientName)
+      storeAppointment(queryClient, { ...appointment, clientName });
+  }
 }
 
 /** Returns the ids of the records that it stored. */

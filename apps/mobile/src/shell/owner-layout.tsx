@@ -1,10 +1,11 @@
+import { Column } from '@salon/ui/components/layout';
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { renderWithOfflineBar } from '../offline/offline-bar';
+import { OfflineBar } from '../offline/offline-bar';
 import { OfflineDataLoader } from './offline-data-loader';
 import { getStackOptions } from './stack-options';
 
-// The tabs have the bar below their own headers, and the bar leads to the other route.
+// The tabs have the bar above their tab bar, and the bar leads to the other route.
 const ROUTES_WITHOUT_OFFLINE_BAR = ['(tabs)', '(modals)/unsent-changes'];
 
 export function OwnerLayout(): ReactNode {
@@ -19,5 +20,11 @@ export function OwnerLayout(): ReactNode {
 }
 
 function renderScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return ROUTES_WITHOUT_OFFLINE_BAR.includes(route.name) ? children : renderWithOfflineBar({ children });
+  if (ROUTES_WITHOUT_OFFLINE_BAR.includes(route.name)) return children;
+  return (
+    <>
+      <OfflineBar />
+      <Column isFlexible>{children}</Column>
+    </>
+  );
 }

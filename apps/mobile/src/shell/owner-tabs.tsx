@@ -8,7 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PlanBanner } from '../features/subscription/plan-banner';
-import { renderWithOfflineBar } from '../offline/offline-bar';
+import { OfflineBar } from '../offline/offline-bar';
 import { createTabOptions } from './tab-options';
 
 export function OwnerTabs(): ReactNode {
@@ -16,11 +16,7 @@ export function OwnerTabs(): ReactNode {
   const colors = useColors();
 
   return (
-    <Tabs
-      screenLayout={renderWithOfflineBar}
-      tabBar={renderTabBar}
-      screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}
-    >
+    <Tabs tabBar={renderTabBar} screenOptions={{ tabBarInactiveTintColor: colors.textMuted }}>
       <Tabs.Screen
         name="calendar"
         options={{ ...createTabOptions(t`Calendar`, CalendarDays), header: renderStatusBarInset }}
@@ -41,6 +37,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
   return (
     <>
       <PlanBanner />
+      <OfflineBar />
       <BottomTabBar {...props} />
     </>
   );
