@@ -12,6 +12,7 @@ import type { DevContext } from './dev-context';
 import { AdjustableClock } from './fakes/adjustable-clock';
 import { FakeBillingProvider } from './fakes/fake-billing-provider';
 import { FakePaymentProvider } from './fakes/fake-payment-provider';
+import { FakePushSender } from './fakes/fake-push-sender';
 import { registerHostedPages } from './fakes/hosted-pages/register-hosted-pages';
 import { openProviderDatabase } from './fakes/provider-database';
 import { ProviderNetwork } from './fakes/provider-network';
@@ -68,6 +69,7 @@ export async function startDevServer({
   const providerNetwork = new ProviderNetwork(providerDatabase, url);
   const fakes = {
     clock,
+    pushSender: new FakePushSender(),
     paymentProvider: new FakePaymentProvider(providerDatabase, providerNetwork),
     billingProvider: new FakeBillingProvider(providerDatabase, providerNetwork, clock),
   };

@@ -10,6 +10,7 @@ import type { Clock } from './providers/clock';
 import type { EmailSender } from './providers/email-sender';
 import type { PageRenderer } from './providers/page-renderer';
 import type { PaymentProvider } from './providers/payment-provider';
+import type { PushSender } from './providers/push-sender';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
   emailSender: EmailSender;
+  pushSender: PushSender;
   paymentProvider: PaymentProvider;
   billingProvider: BillingProvider;
   pageRenderer: PageRenderer;

@@ -1,4 +1,5 @@
 import { BUILD_DIRECTORY, createExpoPageRenderer } from './adapters/expo-page-renderer';
+import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import { createStripeBillingProvider } from './adapters/stripe-billing-provider';
 import { createStripeClient } from './adapters/stripe-client';
@@ -37,6 +38,7 @@ async function runProductionServer(): Promise<void> {
     clock: systemClock,
     pageRenderer: createExpoPageRenderer(BUILD_DIRECTORY),
     emailSender: createSmtpEmailSender({ smtpUrl: settings.SMTP_URL, senderAddress: settings.EMAIL_SENDER_ADDRESS }),
+    pushSender: createExpoPushSender({ logger, accessToken: settings.EXPO_ACCESS_TOKEN }),
     paymentProvider: createStripePaymentProvider({
       stripe,
       isLiveMode,

@@ -20,6 +20,7 @@ import { registerServiceRoutes } from './features/services/routes';
 import { registerStaffRoutes } from './features/staff/routes';
 import { registerTimeBlockRoutes } from './features/time-blocks/routes';
 import { registerUserRoutes } from './features/users/routes';
+import { registerWaitlistRoutes } from './features/waitlist/routes';
 import type { Router } from './http/router';
 
 export function registerRoutes(router: Router, context: ServerContext): void {
@@ -44,4 +45,5 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerStaffRoutes(router, context);
   registerTimeBlockRoutes(router, context);
   registerUserRoutes(router, context);
+  registerWaitlistRoutes(router, context);
 }

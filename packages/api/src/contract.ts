@@ -15,6 +15,7 @@ import { publicBusinessRoutes } from './routes/public-business';
 import { serviceRoutes } from './routes/services';
 import { staffRoutes } from './routes/staff';
 import { userRoutes } from './routes/users';
+import { waitlistRoutes } from './routes/waitlist';
 
 export const contract = {
   ...accountRoutes,
@@ -34,6 +35,7 @@ export const contract = {
   ...serviceRoutes,
   ...staffRoutes,
   ...userRoutes,
+  ...waitlistRoutes,
 };
 
 export type Contract = typeof contract;

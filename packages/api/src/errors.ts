@@ -8,6 +8,7 @@ export const STATUS_BY_ERROR_CODE = {
   business_exists: 409,
   slug_taken: 409,
   slot_taken: 409,
+  slots_available: 409,
   service_not_bookable: 409,
   invalid_transition: 409,
   appointment_not_started: 409,

@@ -108,6 +108,15 @@ pre {
   white-space: pre-wrap;
 }
 
+iframe {
+  box-sizing: border-box;
+  width: 100%;
+  height: 480px;
+  margin-top: 12px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+}
+
 time {
   font-size: 28px;
   font-variant-numeric: tabular-nums;

@@ -7,6 +7,7 @@ import { DEMO_CLIENT, DEMO_SALONS } from '../demo/demo-accounts';
 import type { DevContext } from '../dev-context';
 import { PREVIEW_URL } from '../preview-url';
 import { renderEmailSection } from './render-email-section';
+import { renderPushSection } from './render-push-section';
 
 const CLOCK_STEPS = [
   { label: '+15 minutes', minutes: 15 },
@@ -32,7 +33,7 @@ export function renderConsolePage(context: DevContext): Html {
         </header>
         <main>
           <div>${renderLinkSection(context)} ${renderAccountSection()} ${renderClockSection(context)}</div>
-          <div>${renderEmailSection(context)}</div>
+          <div>${renderEmailSection(context)} ${renderPushSection(context)}</div>
         </main>
       </body>
     </html>`;

@@ -2,7 +2,7 @@ import { html, type Html } from '../../src/html';
 import type { DevContext } from '../dev-context';
 import type { ReceivedEmail } from '../fakes/smtp-inbox';
 
-const MAX_EMAIL_COUNT = 100;
+const MAX_EMAIL_COUNT = 20;
 // The capture group makes `split` keep the URLs.
 const URL_PATTERN = /(https?:\/\/\S+)/;
 
@@ -15,11 +15,21 @@ export function renderEmailSection({ inbox }: DevContext): Html {
   </section>`;
 }
 
-function renderEmail({ to, subject, text }: ReceivedEmail, index: number): Html {
+function renderEmail({ to, subject, text, parsedMail }: ReceivedEmail, index: number): Html {
   return html`<details ${index === 0 && 'open'}>
     <summary><strong>${subject}</strong><small>To ${to}</small></summary>
+    ${parsedMail.html && renderHtmlPart(parsedMail.html)}
     <pre>${renderTextWithLinks(text.trim())}</pre>
   </details>`;
+}
+
+function renderHtmlPart(markup: string): Html {
+  const document = markup.replace('<head>', '<head><base target="_blank">');
+  return html`<iframe
+    title="HTML part"
+    sandbox="allow-popups allow-popups-to-escape-sandbox"
+    srcdoc="${document}"
+  ></iframe>`;
 }
 
 function renderTextWithLinks(text: string): (Html | string)[] {

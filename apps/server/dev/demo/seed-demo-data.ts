@@ -9,9 +9,11 @@ import { seedDemoSalon } from './seed-demo-salon';
 
 /** Creates each demo salon whose owner has no account yet, so a restart keeps what was changed. */
 export async function seedDemoData(context: DevContext): Promise<void> {
+  const earlierJobIds = await listJobIds(context);
   const newSalons = await runTransaction(context, createMissingSalons);
   // Payments call the fake providers, which happens outside transactions.
   for (const { business } of newSalons) await seedDemoPayments(context, business.slug);
+  if (newSalons.length > 0) await discardMessages(context, earlierJobIds);
 }
 
 async function createMissingSalons(context: WriteContext): Promise<DemoSalon[]> {
@@ -23,17 +25,24 @@ async function createMissingSalons(context: WriteContext): Promise<DemoSalon[]> 
     await seedDemoSalon(context, newOwner.id, salon);
     newSalons.push(salon);
   }
-  await discardEnqueuedJobs(context);
   return newSalons;
 }
 
-/** Removes the jobs that this transaction enqueued, so that months of history send no messages. */
-async function discardEnqueuedJobs({ transaction }: WriteContext): Promise<void> {
+async function listJobIds({ database }: DevContext): Promise<number[]> {
+  const { rows } = await sql<{ id: number }>`select id from graphile_worker.jobs`.execute(database);
+  return rows.map(({ id }) => id);
+}
+
+/** Removes the seed's jobs and the reminders that are already due, so that months of history send no messages. */
+async function discardMessages({ database, clock }: DevContext, earlierJobIds: number[]): Promise<void> {
   await sql`
-    select graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs where created_at = transaction_timestamp()
-    ))
-  `.execute(transaction);
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where id <> all(${earlierJobIds})))
+  `.execute(database);
+  await database
+    .updateTable('appointments')
+    .set({ reminderSent: true })
+    .where('reminderDueAt', '<=', clock.getCurrentTime())
+    .execute();
 }
 
 function createUserIfMissing(

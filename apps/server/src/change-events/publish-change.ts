@@ -1,6 +1,6 @@
 import type { ChangeEvent } from '@salon/api/change-events';
 import { sql } from 'kysely';
-import type { BusinessWriteContext } from '../context';
+import type { WriteContext } from '../context';
 
 export const CHANGE_CHANNEL = 'business_changes';
 
@@ -11,7 +11,7 @@ export interface ChangeNotification {
 
 /** Notifies the owner's connected devices, through every server process, when the transaction commits. */
 export async function publishChange(
-  { transaction, business }: BusinessWriteContext,
+  { transaction, business }: Pick<WriteContext, 'transaction'> & { business: { id: string } },
   ...events: ChangeEvent[]
 ): Promise<void> {
   const notification: ChangeNotification = { businessId: business.id, events };

@@ -1,6 +1,14 @@
 import type { ScheduledJob } from './job';
 
-const EXPIRING_TABLES = ['signInCodes', 'sessions', 'refreshTokens', 'idempotencyKeys', 'rateLimitEvents'] as const;
+const EXPIRING_TABLES = [
+  'signInCodes',
+  'sessions',
+  'refreshTokens',
+  'idempotencyKeys',
+  'rateLimitEvents',
+  'pendingPushes',
+  'waitlistEntries',
+] as const;
 
 export const deleteExpiredRecordsJob: ScheduledJob = {
   name: 'delete-expired-records',

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@salon/domain/duration';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext, WriteContext } from '../context';
 
 /** An attempt that takes longer counts as failed. */
@@ -9,7 +9,16 @@ export const JOB_TIMEOUT_MS = MINUTE_MS;
 export interface Job<Payload> {
   name: string;
   maxAttempts: number;
+  /** Such a job is deleted after its last attempt, instead of being kept for the operator to retry. */
+  hasPersonalData?: boolean;
   run(context: ServerContext, payload: Payload): Promise<void>;
+  /** Runs after the last attempt has failed. */
+  handleFailure?(context: ServerContext, payload: Payload): Promise<void>;
+}
+
+export interface JobOptions {
+  /** Lets other due jobs run first. */
+  isLowPriority?: boolean;
 }
 
 /** Periodic work that finds its due rows with the injected clock. */
@@ -20,12 +29,30 @@ export interface ScheduledJob {
 }
 
 /** The job is stored by the caller's transaction, so it exists if and only if the change commits. */
-export async function enqueueJob<Payload>(
-  { transaction }: WriteContext,
+export function enqueueJob<Payload>(context: WriteContext, job: Job<Payload>, payload: Payload): Promise<void> {
+  return enqueueJobs(context, job, [payload]);
+}
+
+export async function enqueueJobs<Payload>(
+  context: WriteContext,
   job: Job<Payload>,
-  payload: Payload,
+  payloads: Payload[],
+  options?: JobOptions,
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await enqueueSelectedJobs(context, job, sql`select json_array_elements(${JSON.stringify(payloads)})`, options);
+}
+
+/** Enqueues one job for each row of `payloadQuery`, whose only column is the JSON payload. */
+export async function enqueueSelectedJobs(
+  { transaction }: WriteContext,
+  { name, maxAttempts }: Job<never>,
+  payloadQuery: RawBuilder<unknown>,
+  { isLowPriority = false }: JobOptions = {},
 ): Promise<void> {
   await sql`
-    select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts})
+    select
+    from (${payloadQuery}) as payloads (payload),
+      graphile_worker.add_job(${name}, payload, max_attempts => ${maxAttempts}, priority => ${isLowPriority ? 1 : 0})
   `.execute(transaction);
 }

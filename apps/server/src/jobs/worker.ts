@@ -5,6 +5,7 @@ import {
   runMigrations,
   type Runner,
   type RunnerOptions,
+  type Task,
   type TaskList,
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
@@ -66,10 +67,7 @@ function startRunner(context: ServerContext, registry: JobRegistry): Promise<Run
 
 export function createRunnerOptions(context: ServerContext, { queuedJobs, scheduledJobs }: JobRegistry): RunnerOptions {
   const taskList: TaskList = {};
-  for (const job of [...queuedJobs, ...scheduledJobs]) {
-    taskList[job.name] = (payload): Promise<void> =>
-      waitWithTimeout(job.run(context, payload), JOB_TIMEOUT_MS, `Job ${job.name}`);
-  }
+  for (const job of [...queuedJobs, ...scheduledJobs]) taskList[job.name] = createTask(context, job);
 
   return {
     pgPool: context.pool,
@@ -78,6 +76,21 @@ export function createRunnerOptions(context: ServerContext, { queuedJobs, schedu
     noHandleSignals: true,
     // Without batching, a runner can stop before it has recorded the results of its jobs.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+}
+
+function createTask(context: ServerContext, job: Omit<Job<unknown>, 'maxAttempts'>): Task {
+  return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
+    try {
+      await waitWithTimeout(job.run(context, payload), JOB_TIMEOUT_MS, `Job ${job.name}`);
+    } catch (error) {
+      if (attempts < maxAttempts) throw error;
+
+      await job.handleFailure?.(context, payload);
+      if (!job.hasPersonalData) throw error;
+      // The task returns normally, which makes the queue delete the job.
+      context.logger.error({ err: error, jobName: job.name, attempts }, 'Job failed permanently');
+    }
   };
 }
 

@@ -1,8 +1,17 @@
+export interface EmailAttachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
 export interface EmailMessage {
   to: string;
   senderName: string;
+  replyTo?: string;
   subject: string;
   text: string;
+  html: string;
+  attachments?: EmailAttachment[];
 }
 
 export interface EmailSender {

@@ -1,7 +1,8 @@
 /** Lists every row of the application's tables and of the job queue, each as one line of text. */
 export async function listDatabaseRows({ pool }): Promise<string[]> {
   const tables = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  const tableNames = [...tables.rows.map(({ tablename }) => tablename), 'graphile_worker.jobs'];
+  // The public view graphile_worker.jobs omits the payload.
+  const tableNames = [...tables.rows.map(({ tablename }) => tablename), 'graphile_worker._private_jobs'];
   const queries = tableNames.map((name) => `select '${name} ' || to_json(record) as line from ${name} as record`);
 
   const { rows } = await pool.query(queries.join(' union all '));

@@ -13,8 +13,9 @@ create index on appointments (reminder_due_at)
 -- One notification that the push service has accepted for a user's devices, until its receipts have been read.
 create table pending_pushes (
   id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references users on delete cascade,
-  appointment_id uuid references appointments on delete cascade,
+  -- These have no foreign keys, because a push can be sent while its user or appointment is being deleted.
+  user_id uuid not null,
+  appointment_id uuid,
   -- [{ pushToken, receiptId }]
   tickets jsonb not null,
   fallback_email jsonb,

@@ -18,6 +18,7 @@ export async function deleteAccount(context: WriteContext, userId: string): Prom
     if (business.ownerId === userId) await deleteBusiness({ ...context, business });
     else await deleteClientData({ ...context, business }, user.email);
   }
+  await transaction.deleteFrom('pendingPushes').where('userId', '=', userId).execute();
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
 }
 

@@ -1,6 +1,6 @@
 import type { BusinessWriteContext } from '../../context';
 import { enqueueJob } from '../../jobs/job';
-import { cancelAppointment } from '../appointments/cancel-appointment';
+import { cancelAppointments } from '../appointments/cancel-appointment';
 import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
 import { endSubscriptionJob } from '../billing/end-subscription';
 
@@ -8,7 +8,11 @@ import { endSubscriptionJob } from '../billing/end-subscription';
 export async function deleteBusiness(context: BusinessWriteContext): Promise<void> {
   const { transaction, business, now } = context;
   const appointments = await listUpcomingAppointments(transaction, business.id, { after: now });
-  for (const { id } of appointments) await cancelAppointment(context, id, { reason: 'by_salon', actor: 'owner' });
+  await cancelAppointments(context, appointments, {
+    reason: 'by_salon',
+    actor: 'owner',
+    eventType: 'business_deleted',
+  });
 
   const { billingCustomerId: customerId } = business;
   if (customerId) await enqueueJob(context, endSubscriptionJob, { customerId });

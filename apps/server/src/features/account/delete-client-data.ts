@@ -1,7 +1,8 @@
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
-import { cancelAppointment } from '../appointments/cancel-appointment';
+import { cancelAppointments } from '../appointments/cancel-appointment';
 import { erasePersonalData } from '../appointments/erase-personal-data';
+import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 import { isAccountAppointment, isAccountClient } from './account-access';
 
 /** Removes from one business what belongs to the verified address `email`. */
@@ -11,19 +12,9 @@ export async function deleteClientData(context: BusinessWriteContext, email: str
   // hasEmailConflict stays set: clearing it would give the record's address access to this person's visits.
   await erasePersonalData(context, () => isAccountAppointment(email));
   await deleteClientRecords(context, email);
-  await transaction
-    .deleteFrom('waitlistEntries')
-    .where('businessId', '=', business.id)
-    .where('email', '=', email)
-    .execute();
+  await deleteEntriesOfAddress(context, email);
 
-  await publishChange(
-    context,
-    { resource: 'clients' },
-    { resource: 'calendar' },
-    { resource: 'payments' },
-    { resource: 'waitlist' },
-  );
+  await publishChange(context, { resource: 'clients' }, { resource: 'calendar' }, { resource: 'payments' });
 }
 
 async function cancelUpcomingAppointments(context: BusinessWriteContext, email: string): Promise<void> {
@@ -35,7 +26,7 @@ async function cancelUpcomingAppointments(context: BusinessWriteContext, email: 
     .where('startAt', '>', context.now)
     .where('status', 'in', ['pending_payment', 'confirmed'])
     .execute();
-  for (const { id } of appointments) await cancelAppointment(context, id, { reason: 'by_client', actor: 'client' });
+  await cancelAppointments(context, appointments, { reason: 'by_client', actor: 'client' });
 }
 
 async function deleteClientRecords({ transaction, business }: BusinessWriteContext, email: string): Promise<void> {

@@ -4,9 +4,10 @@ import { toLocalDate } from '@salon/domain/amsterdam-time';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getMaxOccurrenceCount, isRepeatAllowed, listRepeatStarts, type Recurrence } from '@salon/domain/recurrence';
 import type { BusinessWriteContext } from '../../context';
+import { enqueueAppointmentEvents } from '../appointments/appointment-events';
 import { getAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
 import { loadCalendarSchedule, toAppointmentPeriod } from '../appointments/calendar-schedule';
-import { createManualAppointment } from '../appointments/create-manual-appointment';
+import { insertManualAppointment } from '../appointments/create-manual-appointment';
 import { insertAppointment } from '../appointments/insert-appointment';
 import { hasOverlappingAppointment } from '../appointments/overlap';
 import { calculateTimeColumns } from '../appointments/time-columns';
@@ -26,7 +27,7 @@ export async function createAppointmentSeries(
   const { transaction, business } = context;
   assertAtMostOneYear(newSeries);
 
-  const firstAppointment = await getAppointmentRow(context, await createManualAppointment(context, newSeries));
+  const firstAppointment = await getAppointmentRow(context, await insertManualAppointment(context, newSeries));
   const { freeStarts, skippedDates } = await planRepeats(context, firstAppointment, newSeries);
 
   const { id: seriesId } = await transaction
@@ -38,9 +39,13 @@ export async function createAppointmentSeries(
 
   const services = selectAppointmentServices(await listServices(transaction, business.id), newSeries.serviceIds);
   const { staffId, clientId, notes, status, source } = firstAppointment;
+  const appointmentIds = [firstAppointment.id];
   for (const start of freeStarts) {
-    await insertAppointment(context, { services, start, seriesId, staffId, clientId, notes, status, source });
+    const repeat = { services, start, seriesId, staffId, clientId, notes, status, source };
+    appointmentIds.push(await insertAppointment(context, repeat));
   }
+
+  await enqueueAppointmentEvents(context, appointmentIds, { type: 'confirmed', actor: 'owner' });
   return seriesId;
 }
 

@@ -6,20 +6,49 @@ import { assertExpectedAmount } from '../payments/assert-expected-amount';
 import { failPayment } from '../payments/fail-payment';
 import { findPaymentRow } from '../payments/payment-row';
 import { settlePayment } from '../payments/settle-payment';
-import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
+import { enqueueAppointmentEvents } from './appointment-events';
+import { assertActionAllowed, getAppointmentRow, updateAppointmentRow, type AppointmentRow } from './appointment-row';
 
 export interface Cancellation extends CancellationConfirmation {
   reason: CancellationReason;
   actor: Actor;
+  /** Selects the client's message. The default is `cancelled`. */
+  eventType?: 'cancelled' | 'business_deleted';
 }
 
-/** The only place where an appointment or a hold is cancelled. */
-export async function cancelAppointment(
+export function cancelAppointment(
   context: BusinessWriteContext,
   appointmentId: string,
+  cancellation: Cancellation,
+): Promise<void> {
+  return cancelAppointments(context, [{ id: appointmentId }], cancellation);
+}
+
+/**
+ * The only place where appointments and holds are cancelled. A series gets one message, and a hold gets none.
+ * The expected amounts in `cancellation` apply to the first appointment, which is the one that the user had open.
+ */
+export async function cancelAppointments(
+  context: BusinessWriteContext,
+  appointments: readonly { id: string }[],
+  cancellation: Cancellation,
+): Promise<void> {
+  const { reason, actor, eventType = 'cancelled' } = cancellation;
+  const confirmedIds: string[] = [];
+  for (const [index, { id }] of appointments.entries()) {
+    const appointment = await getAppointmentRow(context, id);
+    if (appointment.status === 'confirmed') confirmedIds.push(id);
+    await applyCancellation(context, appointment, index === 0 ? cancellation : { reason, actor });
+  }
+
+  await enqueueAppointmentEvents(context, confirmedIds, { type: eventType, actor });
+}
+
+async function applyCancellation(
+  context: BusinessWriteContext,
+  appointment: AppointmentRow,
   { reason, actor, expectedRefundCents, expectedKeptCents }: Cancellation,
 ): Promise<void> {
-  const appointment = await getAppointmentRow(context, appointmentId);
   assertActionAllowed('cancel', appointment);
 
   await updateAppointmentRow(context, appointment, {
@@ -30,7 +59,7 @@ export async function cancelAppointment(
     calendarSequence: appointment.calendarSequence + 1,
   });
 
-  const payment = await findPaymentRow(context.transaction, { appointmentId });
+  const payment = await findPaymentRow(context.transaction, { appointmentId: appointment.id });
   if (!payment) return;
   if (!payment.paidAt) return failPayment(context, payment.id);
 

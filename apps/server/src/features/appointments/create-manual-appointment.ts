@@ -7,6 +7,7 @@ import { getClientRow } from '../clients/get-client-row';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
 import { getStaffRow, listStaffRows, type StaffRow } from '../staff/list-staff-rows';
+import { enqueueAppointmentEvents } from './appointment-events';
 import { loadCalendarSchedule, toAppointmentPeriod } from './calendar-schedule';
 import { expireOverdueHolds } from './expire-overdue-holds';
 import { insertAppointment } from './insert-appointment';
@@ -15,6 +16,16 @@ import { calculateTimeColumns, type TimeColumns } from './time-columns';
 
 /** Books for the owner, who may choose any time that does not overlap another appointment. Returns the id. */
 export async function createManualAppointment(
+  context: BusinessWriteContext,
+  newAppointment: NewAppointment,
+): Promise<string> {
+  const appointmentId = await insertManualAppointment(context, newAppointment);
+  await enqueueAppointmentEvents(context, [appointmentId], { type: 'confirmed', actor: 'owner' });
+  return appointmentId;
+}
+
+/** Like `createManualAppointment`, without the confirmation. */
+export async function insertManualAppointment(
   context: BusinessWriteContext,
   newAppointment: NewAppointment,
 ): Promise<string> {

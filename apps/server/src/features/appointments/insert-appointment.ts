@@ -6,9 +6,9 @@ import type { Insertable } from 'kysely';
 import type { BusinessWriteContext } from '../../context';
 import type { Appointments } from '../../database/tables';
 import { createRandomToken } from '../../secrets';
+import { calculateReminderTime } from '../notifications/send-reminders';
 import { toServiceLine } from '../services/service-lines';
 import { publishAppointmentChange } from './publish-appointment-change';
-import { publishConfirmation } from './publish-confirmation';
 import { calculateTimeColumns } from './time-columns';
 
 type AppointmentColumns = Insertable<Appointments>;
@@ -19,7 +19,7 @@ type AppointmentInput = { services: Service[]; start: Date } & Pick<
 > &
   Partial<AppointmentColumns>;
 
-/** Stores an appointment whose time the caller has checked, and returns its id. */
+/** Stores an appointment whose time the caller has checked, and returns its id. It sends no confirmation. */
 export async function insertAppointment(
   context: BusinessWriteContext,
   { services, start, ...columns }: AppointmentInput,
@@ -33,6 +33,7 @@ export async function insertAppointment(
     .with('insertedLines', (creator) => creator.insertInto('appointmentServices').values(serviceLines))
     .insertInto('appointments')
     .values({
+      reminderDueAt: calculateReminderTime(start, now),
       ...columns,
       ...calculateTimeColumns(services, start),
       id: appointmentId,
@@ -44,10 +45,9 @@ export async function insertAppointment(
       createdAt: now,
       updatedAt: now,
     })
-    .returning(['id', 'clientId', 'source'])
+    .returning(['id', 'clientId'])
     .executeTakeFirstOrThrow();
 
-  if (columns.status === 'confirmed') await publishConfirmation(context, appointment);
-  else await publishAppointmentChange(context, appointment);
+  await publishAppointmentChange(context, appointment);
   return appointment.id;
 }

@@ -1,6 +1,8 @@
 import type { Actor } from '@salon/domain/appointment-status';
 import { calculateCancellationDeadline, calculateDeadlineAfterOwnerMove } from '@salon/domain/cancellation';
 import type { BusinessWriteContext } from '../../context';
+import { calculateReminderTime } from '../notifications/send-reminders';
+import { enqueueAppointmentEvents } from './appointment-events';
 import { updateAppointmentRow, type AppointmentRow } from './appointment-row';
 import { calculateTimeColumns } from './time-columns';
 
@@ -27,5 +29,9 @@ export async function rescheduleAppointment(
     cancellationDeadline,
     calendarSequence: appointment.calendarSequence + 1,
     reminderSent: false,
+    reminderDueAt: calculateReminderTime(start, context.now),
   });
+
+  const previousStartAt = appointment.startAt.toISOString();
+  await enqueueAppointmentEvents(context, [appointment.id], { type: 'moved', actor, previousStartAt });
 }

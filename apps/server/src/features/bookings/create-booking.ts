@@ -1,19 +1,16 @@
-import { ApiError, createNotFoundError, createValidationError } from '@salon/api/errors';
+import { createValidationError } from '@salon/api/errors';
 import type { NewBooking } from '@salon/api/routes/bookings';
-import type { Service } from '@salon/api/routes/services';
 import { addMilliseconds, MINUTE_MS } from '@salon/domain/duration';
 import { calculateCheckoutCents, canPayOnline, PAYMENT_HOLD_MINUTES } from '@salon/domain/payment-option';
 import { sumBy } from '@salon/domain/sum-by';
-import type { BusinessWriteContext, WriteContext } from '../../context';
-import { lockBusiness } from '../../database/locks';
+import type { WriteContext } from '../../context';
+import { enqueueAppointmentEvents } from '../appointments/appointment-events';
 import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
 import { insertAppointment } from '../appointments/insert-appointment';
 import { getOfferedSlot } from '../availability/get-offered-slot';
-import { isOnlineBookingAvailable } from '../billing/booking-usage';
 import { matchBookingClient } from '../clients/match-booking-client';
 import { insertPayment } from '../payments/insert-payment';
-import { listServices } from '../services/list-services';
-import { selectAppointmentServices } from '../services/select-appointment-services';
+import { createUnavailableError, getBookableServices, lockBookableBusiness } from '../public-business/online-booking';
 import { toServiceLine } from '../services/service-lines';
 import { enforceBookingLimits } from './enforce-booking-limits';
 
@@ -24,10 +21,9 @@ interface BookingRequest extends NewBooking {
 
 /** Books an appointment for a client, or holds its slot if a payment is due. Returns its id. */
 export async function createBooking(writeContext: WriteContext, booking: BookingRequest): Promise<string> {
-  const context = await lockPublishedBusiness(writeContext, booking.slug);
-  const { transaction, business, now } = context;
+  const context = await lockBookableBusiness(writeContext, booking.slug);
+  const { business, now } = context;
   await expireOverdueHolds(context);
-  if (!(await isOnlineBookingAvailable(transaction, business, now))) throw createUnavailableError(booking.slug);
 
   const services = await getBookableServices(context, booking.serviceIds);
   const priceCents = sumBy(services, (service) => service.priceCents);
@@ -66,33 +62,6 @@ export async function createBooking(writeContext: WriteContext, booking: Booking
     bookedInApp: booking.bookedInApp,
   });
   if (isPaymentDue) await insertPayment(context, { appointmentId, amountCents: checkoutCents });
+  else await enqueueAppointmentEvents(context, [appointmentId], { type: 'confirmed', actor: 'client' });
   return appointmentId;
-}
-
-/** The error is the same for a paused plan and a blocked client, so it reveals neither. */
-function createUnavailableError(slug: string): ApiError {
-  return new ApiError('booking_unavailable', `Online booking is unavailable at ${slug}`);
-}
-
-async function lockPublishedBusiness(context: WriteContext, slug: string): Promise<BusinessWriteContext> {
-  const { id } = await context.transaction
-    .selectFrom('businesses')
-    .select('id')
-    .where('slug', '=', slug)
-    .where('published', '=', true)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Business', slug));
-  return { ...context, business: await lockBusiness(context.transaction, id) };
-}
-
-async function getBookableServices(
-  { transaction, business }: BusinessWriteContext,
-  serviceIds: string[],
-): Promise<Service[]> {
-  const services = selectAppointmentServices(await listServices(transaction, business.id), serviceIds);
-
-  const restrictedService = services.find((service) => service.bookingRestriction !== null);
-  if (restrictedService) {
-    throw new ApiError('service_not_bookable', `Service ${restrictedService.id} cannot be booked online`);
-  }
-  return services;
 }

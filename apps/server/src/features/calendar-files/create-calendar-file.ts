@@ -1,10 +1,9 @@
-import { ApiError } from '@salon/api/errors';
 import type { AppointmentStatus } from '@salon/domain/appointment-status';
+import type { Locale } from '@salon/domain/locale';
 import { PRODUCT_NAME } from '@salon/domain/product';
 import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import type { ServerContext } from '../../context';
+import type { ServerConfig } from '../../config';
 import { getManagementUrl } from '../../public-urls';
-import { serviceLinesJson } from '../services/service-lines';
 
 const EVENT_STATUSES: Record<AppointmentStatus, ICalEventStatus> = {
   pending_payment: ICalEventStatus.TENTATIVE,
@@ -14,46 +13,53 @@ const EVENT_STATUSES: Record<AppointmentStatus, ICalEventStatus> = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
-interface CalendarFile {
+export interface CalendarFile {
   filename: string;
   contentType: string;
   content: string;
 }
 
-/** Creates the client's iCalendar file. A later file has the same UID and a higher SEQUENCE, and replaces this one. */
-export async function createCalendarFile(
-  { database, config }: ServerContext,
-  managementToken: string,
-): Promise<CalendarFile> {
-  const appointment = await database
-    .selectFrom('appointments')
-    .innerJoin('businesses', 'businesses.id', 'appointments.businessId')
-    .selectAll('appointments')
-    .select(['businesses.name as businessName', 'addressText', serviceLinesJson.as('services')])
-    .where('managementToken', '=', managementToken)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'No appointment has this managementToken'));
-  const managementUrl = getManagementUrl(config, managementToken);
+interface CalendarAppointment {
+  id: string;
+  managementToken: string;
+  status: AppointmentStatus;
+  calendarSequence: number;
+  startAt: Date | string;
+  endAt: Date | string;
+  updatedAt: Date | string;
+  services: { name: string }[];
+  business: { name: string; addressText: string };
+}
 
+/** Creates the client's iCalendar file. An event in a later file has the same UID and a higher SEQUENCE. */
+export function createCalendarFile(
+  config: ServerConfig,
+  appointments: CalendarAppointment[],
+  locale: Locale,
+): CalendarFile {
   const calendar = new ICalCalendar({
     prodId: { company: PRODUCT_NAME, product: PRODUCT_NAME },
     method: ICalCalendarMethod.PUBLISH,
   });
-  calendar.createEvent({
-    id: appointment.id,
-    sequence: appointment.calendarSequence,
-    stamp: appointment.updatedAt,
-    status: EVENT_STATUSES[appointment.status],
-    start: appointment.startAt,
-    end: appointment.endAt,
-    summary: `${appointment.services.map(({ name }) => name).join(' + ')} – ${appointment.businessName}`,
-    location: appointment.addressText,
-    // Google Calendar does not show the URL property.
-    description: managementUrl,
-    url: managementUrl,
-  });
+  for (const { services, business, ...appointment } of appointments) {
+    const managementUrl = getManagementUrl(config, appointment.managementToken);
+    calendar.createEvent({
+      id: appointment.id,
+      sequence: appointment.calendarSequence,
+      stamp: new Date(appointment.updatedAt),
+      status: EVENT_STATUSES[appointment.status],
+      start: new Date(appointment.startAt),
+      end: new Date(appointment.endAt),
+      summary: `${services.map(({ name }) => name).join(' + ')} – ${business.name}`,
+      location: business.addressText,
+      // Google Calendar does not show the URL property.
+      description: managementUrl,
+      url: managementUrl,
+    });
+  }
 
   return {
-    filename: appointment.contactLocale === 'en' ? 'appointment.ics' : 'afspraak.ics',
+    filename: locale === 'en' ? 'appointment.ics' : 'afspraak.ics',
     contentType: 'text/calendar; charset=utf-8',
     content: calendar.toString(),
   };

@@ -1,7 +1,8 @@
 import type { BusinessWriteContext } from '../../context';
+import { enqueueAppointmentEvents } from '../appointments/appointment-events';
 import { getAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
 import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
-import { publishConfirmation } from '../appointments/publish-confirmation';
+import { publishAppointmentChange } from '../appointments/publish-appointment-change';
 import { findOfferedSlot } from '../availability/get-offered-slot';
 import { listStaffRows } from '../staff/list-staff-rows';
 
@@ -26,7 +27,8 @@ export async function confirmPaidAppointment(context: BusinessWriteContext, appo
     })
     .where('id', '=', appointmentId)
     .execute();
-  await publishConfirmation(context, appointment);
+  await publishAppointmentChange(context, appointment);
+  await enqueueAppointmentEvents(context, [appointmentId], { type: 'confirmed', actor: 'client' });
   return true;
 }
 

@@ -1,3 +1,4 @@
+import { enqueueAppointmentEvents } from '../appointments/appointment-events';
 import {
   publishPaymentChange,
   updatePaymentRow,
@@ -31,6 +32,9 @@ export async function recordPayment(
 }
 
 /** The only place where a payment is returned because it arrived after its appointment was gone. */
-function refundLatePayment(context: PaymentWriteContext, payment: PaymentRow): Promise<void> {
-  return requestRefund(context, payment, { amountCents: payment.amountCents, requestedBy: 'system' });
+async function refundLatePayment(context: PaymentWriteContext, payment: PaymentRow): Promise<void> {
+  const { appointmentId, amountCents } = payment;
+  await requestRefund(context, payment, { amountCents, requestedBy: 'system' });
+  if (appointmentId)
+    await enqueueAppointmentEvents(context, [appointmentId], { type: 'late_payment', actor: 'system' });
 }

@@ -1,30 +1,24 @@
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
-import { cancelAppointment } from '../appointments/cancel-appointment';
+import { cancelAppointments } from '../appointments/cancel-appointment';
+import { erasePersonalData } from '../appointments/erase-personal-data';
 import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
 import { getClientRow } from '../clients/get-client-row';
+import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 
 /** Cancels the client's upcoming appointments. All appointments stay in the calendar, without personal data. */
 export async function deleteClient(context: BusinessWriteContext, clientId: string): Promise<void> {
   const { transaction, business, now } = context;
   const client = await getClientRow(context, clientId);
 
-  for (const { id } of await listUpcomingAppointments(transaction, business.id, { clientId, after: now })) {
-    await cancelAppointment(context, id, { reason: 'by_salon', actor: 'owner' });
-  }
+  const upcomingAppointments = await listUpcomingAppointments(transaction, business.id, { clientId, after: now });
+  await cancelAppointments(context, upcomingAppointments, { reason: 'by_salon', actor: 'owner' });
 
+  await erasePersonalData(context, (expression) => expression('clientId', '=', client.id));
+  if (client.email) await deleteEntriesOfAddress(context, client.email);
   await transaction
     .updateTable('appointments')
-    .set({
-      clientId: null,
-      contactName: null,
-      contactPhone: null,
-      contactEmail: null,
-      attendeeName: null,
-      hasEmailConflict: false,
-      notes: '',
-      updatedAt: now,
-    })
+    .set({ clientId: null, hasEmailConflict: false })
     .where('clientId', '=', client.id)
     .execute();
   await transaction.deleteFrom('clients').where('id', '=', client.id).execute();

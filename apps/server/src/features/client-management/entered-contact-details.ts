@@ -17,11 +17,13 @@ export async function resolveEmailConflict(
   appointmentId: string,
   emailSource: EmailSource,
 ): Promise<void> {
-  const { clientId, email } = await getEnteredContactDetails(context, appointmentId);
   if (emailSource === 'booking') {
+    const { clientId, email } = await getEnteredContactDetails(context, appointmentId);
     await updateClient(context, clientId, { email });
   } else {
-    await clearEmailConflicts(context, clientId, email);
+    // contactEmail is null if the account with that address has been deleted.
+    const { clientId, contactEmail } = await getAppointmentRow(context, appointmentId);
+    if (clientId) await clearEmailConflicts(context, clientId, contactEmail);
   }
 }
 

@@ -5,13 +5,13 @@ import type { BusinessWriteContext } from '../../context';
 export async function clearEmailConflicts(
   context: BusinessWriteContext,
   clientId: string,
-  contactEmail: string,
+  contactEmail: string | null,
 ): Promise<void> {
   const { numUpdatedRows } = await context.transaction
     .updateTable('appointments')
     .set({ hasEmailConflict: false })
     .where('clientId', '=', clientId)
-    .where('contactEmail', '=', contactEmail)
+    .where('contactEmail', 'is not distinct from', contactEmail)
     .where('hasEmailConflict', '=', true)
     .executeTakeFirstOrThrow();
 

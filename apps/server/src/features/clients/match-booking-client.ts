@@ -1,5 +1,9 @@
 import { findMatchingClient, type BookingContact } from '@salon/domain/client-matching';
+import type { Selectable } from 'kysely';
 import type { BusinessWriteContext } from '../../context';
+import type { Clients } from '../../database/tables';
+
+type Candidate = Pick<Selectable<Clients>, 'id' | 'name' | 'phone' | 'email' | 'blocked'>;
 
 interface ClientMatch {
   clientId: string;
@@ -9,18 +13,10 @@ interface ClientMatch {
 }
 
 /** Finds or creates the client of an online booking. Typed details are unverified, so no record is changed. */
-export async function matchBookingClient(
-  { transaction, business, now }: BusinessWriteContext,
-  contact: BookingContact,
-): Promise<ClientMatch> {
+export async function matchBookingClient(context: BusinessWriteContext, contact: BookingContact): Promise<ClientMatch> {
+  const { transaction, business, now } = context;
   const { name, phone, email, attendeeName } = contact;
-  const candidates = await transaction
-    .selectFrom('clients')
-    .select(['id', 'name', 'phone', 'email', 'blocked'])
-    .where('businessId', '=', business.id)
-    .where((expression) => expression.or({ email, phone }))
-    .orderBy('sequenceNumber')
-    .execute();
+  const candidates = await listCandidates(context, contact);
 
   const client = findMatchingClient(candidates, contact);
   // A blocked client cannot book under an attendee's name either.
@@ -36,4 +32,21 @@ export async function matchBookingClient(
     .returning('id')
     .executeTakeFirstOrThrow();
   return { clientId: newClient.id, isBlocked, hasEmailConflict: false };
+}
+
+export async function isContactBlocked(context: BusinessWriteContext, contact: BookingContact): Promise<boolean> {
+  return findMatchingClient(await listCandidates(context, contact), contact)?.blocked ?? false;
+}
+
+function listCandidates(
+  { transaction, business }: BusinessWriteContext,
+  { email, phone }: BookingContact,
+): Promise<Candidate[]> {
+  return transaction
+    .selectFrom('clients')
+    .select(['id', 'name', 'phone', 'email', 'blocked'])
+    .where('businessId', '=', business.id)
+    .where((expression) => expression.or({ email, phone }))
+    .orderBy('sequenceNumber')
+    .execute();
 }

@@ -1,7 +1,14 @@
 import { REFUND_STATUSES, type RefundStatus } from '@salon/domain/payment-summary';
 import type { ServerContext } from '../../context';
 import type { ProviderRefund } from '../../providers/payment-provider';
-import { publishPaymentChange, runPaymentTransaction, type PaymentRow, type PaymentWriteContext } from './payment-row';
+import { notifyOwnerOfFailedRefund } from '../notifications/notify-owner';
+import {
+  getPaymentRow,
+  publishPaymentChange,
+  runPaymentTransaction,
+  type PaymentRow,
+  type PaymentWriteContext,
+} from './payment-row';
 import { insertRefundRow, listRefundRows } from './refund-row';
 
 /** Stores what the provider reports about a refund, which the owner may have made in the provider's dashboard. */
@@ -49,5 +56,15 @@ async function advanceRefundStatus(
     .where('status', 'in', earlierStatuses)
     .returningAll()
     .executeTakeFirst();
-  if (changedRefund) await publishPaymentChange(context, payment);
+  if (!changedRefund) return;
+
+  await publishPaymentChange(context, payment);
+  if (status === 'failed') await reportFailedRefund(context, payment.id);
+}
+
+async function reportFailedRefund(context: PaymentWriteContext, paymentId: string): Promise<void> {
+  const { appointmentId, failedRefundCents } = await getPaymentRow(context.transaction, paymentId);
+  // Nothing is owed if the refund was rejected as a duplicate of one from the provider's dashboard.
+  if (appointmentId && failedRefundCents > 0)
+    await notifyOwnerOfFailedRefund(context, appointmentId, failedRefundCents);
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { WriteContext } from '../../context';
 import { lockKey } from '../../database/locks';
 
@@ -14,4 +15,14 @@ export async function registerPushToken(
 
 export async function removePushToken({ transaction }: WriteContext, sessionId: string): Promise<void> {
   await transaction.updateTable('sessions').set({ pushToken: null }).where('id', '=', sessionId).execute();
+}
+
+/** Removes tokens that the push service has reported as unregistered. */
+export async function clearPushTokens({ transaction }: WriteContext, pushTokens: string[]): Promise<void> {
+  if (pushTokens.length === 0) return;
+  await transaction
+    .updateTable('sessions')
+    .set({ pushToken: null })
+    .where('pushToken', '=', sql<string>`any(${pushTokens})`)
+    .execute();
 }

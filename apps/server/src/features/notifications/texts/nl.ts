@@ -1,0 +1,65 @@
+import type { Texts } from './en';
+
+export const nl: Texts = {
+  labels: {
+    client: 'Klant',
+    services: 'Behandeling',
+    staff: 'Bij',
+    attendee: 'Voor',
+    price: 'Prijs',
+    paid: 'Online betaald',
+    due: 'Te betalen in de salon',
+    refund: 'Terugbetaling',
+    kept: 'Aanbetaling behouden',
+    previousTime: 'Was',
+    furtherDates: 'Ook op',
+  },
+  formatFromPrice: (price) => `vanaf ${price}`,
+  formatFurtherCount: (count) => `en nog ${count}`,
+  client: {
+    titles: {
+      confirmed: 'Je afspraak is bevestigd',
+      moved: 'Je afspraak is verzet',
+      cancelled: 'Je afspraak is geannuleerd',
+      business_deleted: 'Je afspraak is geannuleerd',
+      late_payment: 'Je krijgt je betaling terug',
+      reminder: 'Herinnering aan je afspraak',
+    },
+    manageButton: 'Bekijk, verzet of annuleer',
+    rebookButton: 'Bekijk of boek opnieuw',
+    cancelledBySalon: 'De salon heeft deze afspraak helaas moeten annuleren.',
+    cancelledByClient: 'Deze afspraak is op jouw verzoek geannuleerd.',
+    businessDeleted: 'De salon is gestopt met dit boekingssysteem. Daarom zijn alle komende afspraken geannuleerd.',
+    latePayment: 'Je betaling kwam binnen toen je reservering al was vervallen. Deze afspraak is dus niet geboekt.',
+    describeRefund: (amount) => `Je krijgt ${amount} terug op je rekening, meestal binnen een paar werkdagen.`,
+    describeMissingRefund: (phone) => `Ontvang je het bedrag niet? Bel de salon op ${phone}.`,
+    describeRebookingByPhone: (phone) => `Wil je een nieuwe afspraak maken? Bel ${phone}.`,
+    describeKeptDeposit: (amount) =>
+      `De annuleringstermijn was verstreken, dus de salon houdt je aanbetaling van ${amount}.`,
+    describeDeadline: (deadline) => `Gratis verzetten of annuleren kan tot ${deadline}.`,
+    describePassedDeadline: (phone) =>
+      `De annuleringstermijn is verstreken. Wil je de afspraak verzetten? Bel ${phone}.`,
+    describeDepositTerms: (amount) =>
+      `Annuleer je te laat of kom je niet, dan houdt de salon je aanbetaling van ${amount}.`,
+  },
+  owner: {
+    titles: {
+      confirmed: 'Nieuwe boeking',
+      moved: 'Afspraak verzet',
+      cancelled: 'Afspraak geannuleerd',
+      refund_failed: 'Terugbetaling mislukt',
+    },
+    describeFailedRefund: (amount) =>
+      `De terugbetaling van ${amount} is mislukt. Open de afspraak in de app om het opnieuw te proberen.`,
+    fallbackNote:
+      'Je krijgt deze e-mail omdat er geen melding op je telefoon kon aankomen. Kijk in de app bij Instellingen.',
+  },
+  waitlist: {
+    titles: { joined: 'Je staat op de wachtlijst', slot_opened: 'Er is een plek vrijgekomen' },
+    joined: 'Komt er op deze dag een plek vrij, dan krijg je één bericht met een link om te boeken.',
+    slotOpened: 'De plek is niet voor je gereserveerd: wie het eerst boekt, heeft hem.',
+    firstTime: 'Eerste vrije tijd',
+    bookButton: 'Kies een tijd',
+    leaveLink: 'Afmelden voor de wachtlijst',
+  },
+};
