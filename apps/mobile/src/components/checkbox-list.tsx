@@ -1,9 +1,6 @@
 import { ListCard } from '@salon/ui/components/card';
-import { Icon } from '@salon/ui/components/icon';
-import { ListRow } from '@salon/ui/components/list-row';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
+import { SelectableRow } from './selectable-row';
 
 interface CheckboxListProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -16,23 +13,21 @@ export function CheckboxList<Value extends string | number>({
   values,
   onChange,
 }: CheckboxListProps<Value>): ReactNode {
+  function toggleValue(value: Value): void {
+    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
+  }
+
   return (
     <ListCard>
-      {options.map(({ value, label }) => {
-        const isChecked = values.includes(value);
-        return (
-          <ListRow
-            key={value}
-            role="checkbox"
-            aria-checked={isChecked}
-            title={label}
-            trailing={
-              <Icon icon={isChecked ? SquareCheck : Square} color={isChecked ? 'primary' : 'outline'} size={24} />
-            }
-            onPress={() => onChange(isChecked ? values.filter((other) => other !== value) : [...values, value])}
-          />
-        );
-      })}
+      {options.map(({ value, label }) => (
+        <SelectableRow
+          key={value}
+          role="checkbox"
+          title={label}
+          isSelected={values.includes(value)}
+          onPress={() => toggleValue(value)}
+        />
+      ))}
     </ListCard>
   );
 }

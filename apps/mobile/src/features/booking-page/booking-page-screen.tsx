@@ -13,6 +13,7 @@ import { useSalonData, type SalonData } from '../salon/use-salon-data';
 import { PlanBanner } from '../subscription/plan-banner';
 import { LinkCard } from './link-card';
 import { PublishSwitch } from './publish-switch';
+import { QrCodeCard } from './qr-code-card';
 import { ServiceWarningNotice } from './service-warning-notice';
 import { listServiceWarnings } from './service-warnings';
 
@@ -47,6 +48,7 @@ function BookingPageContent({ business, services, staff }: SalonData): ReactNode
         <ServiceWarningNotice key={warning.message.id} warning={warning} />
       ))}
       <LinkCard url={business.bookingPageUrl} />
+      <QrCodeCard business={business} />
     </Column>
   );
 }

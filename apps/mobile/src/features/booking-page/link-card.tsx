@@ -1,40 +1,41 @@
 import { useLingui } from '@lingui/react/macro';
+import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
-import { Column } from '@salon/ui/components/layout';
+import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
-import { lightColors } from '@salon/ui/theme/colors';
-import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
+import { useToasts } from '../../components/use-toasts';
+import { useDependencies } from '../../dependencies';
 import { formatPageAddress } from '../business/format-page-address';
-import { LinkActions } from './link-actions';
-
-const QR_CODE_SIZE = 176;
 
 export function LinkCard({ url }: { url: string }): ReactNode {
   const { t } = useLingui();
-  const address = formatPageAddress(url);
+  const { copyText, shareText } = useDependencies();
+  const { showSuccess, showError } = useToasts();
 
   return (
-    <Card gap="lg">
-      <Column gap="xs" align="center">
-        <View accessible role="img" aria-label={t`QR code for ${address}`} style={styles.qrCode}>
-          <QRCode value={url} size={QR_CODE_SIZE} color={lightColors.text} backgroundColor={lightColors.surface} />
-        </View>
-        <Text isStrong isCentered selectable>
-          {address}
+    <Card gap="md">
+      <Column gap="xs">
+        <Text isStrong selectable>
+          {formatPageAddress(url)}
         </Text>
-        <Text variant="detail" color="textMuted" isCentered>
-          {t`Put the link on Instagram and Google, and the QR code in your window.`}
-        </Text>
+        <Text variant="detail" color="textMuted">{t`Put this link on Instagram, Google and WhatsApp.`}</Text>
       </Column>
-      <LinkActions url={url} />
+      <Row gap="sm" canWrap>
+        <Button
+          variant="secondary"
+          icon={Copy}
+          label={t`Copy link`}
+          onPress={() => copyText(url).then(() => showSuccess(t`Link copied`), showError)}
+          style={styles.button}
+        />
+        <Button icon={Share2} label={t`Share`} onPress={() => shareText(url).catch(showError)} style={styles.button} />
+      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  // Scanners need a dark code inside a light margin, also in the dark theme.
-  qrCode: { padding: spacing.lg, borderRadius: BORDER_RADIUS, backgroundColor: lightColors.surface },
-});
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NoticeAction } from '../../components/notice-action';
 import type { ServiceWarning } from './service-warnings';
@@ -16,7 +15,7 @@ export function ServiceWarningNotice({ warning }: { warning: ServiceWarning }): 
           {serviceNames.join(', ')}
         </Text>
       )}
-      <NoticeAction label={t(action.label)} onPress={() => router.navigate(action.href)} />
+      <NoticeAction label={t(action.label)} onPress={action.openScreen} />
     </Notice>
   );
 }

@@ -4,25 +4,25 @@ import type { Service } from '@salon/api/routes/services';
 import type { StaffMember } from '@salon/api/routes/staff';
 import { BOOKING_RESTRICTIONS, type BookingRestriction } from '@salon/domain/booking-restriction';
 import { performsServices } from '@salon/domain/staff-services';
-import type { Href } from 'expo-router';
+import { router } from 'expo-router';
 import { BOOKING_RESTRICTION_MESSAGES } from '../services/booking-restriction-messages';
 
 export interface ServiceWarning {
   message: MessageDescriptor;
   serviceNames: string[];
   /** Opens the screen on which the owner resolves the warning. */
-  action: { label: MessageDescriptor; href: Href };
+  action: { label: MessageDescriptor; openScreen: () => void };
 }
 
 const ACTION_BY_RESTRICTION: Record<BookingRestriction, ServiceWarning['action']> = {
-  payout_not_ready: { label: msg`Go to Payments`, href: '/payments' },
-  plan_limit: { label: msg`See Pro`, href: '/subscription' },
+  payout_not_ready: { label: msg`Go to Payments`, openScreen: () => router.dismissTo('/payments') },
+  plan_limit: { label: msg`See Pro`, openScreen: () => router.push('/subscription') },
 };
 
 const NO_SERVICES_WARNING: ServiceWarning = {
   message: msg`Clients can't book until you add a service.`,
   serviceNames: [],
-  action: { label: msg`Add service`, href: '/services/new' },
+  action: { label: msg`Add service`, openScreen: () => router.push('/services/new') },
 };
 
 /** Lists why clients cannot book some or all of `services` online, with one warning per cause. */
@@ -37,10 +37,10 @@ export function listServiceWarnings(services: Service[], staff: StaffMember[]): 
   const unstaffedServices = services.filter(
     ({ id }) => !staff.some((member) => member.active && performsServices(member, [id])),
   );
-  const staffWarning = {
+  const staffWarning: ServiceWarning = {
     message: msg`Not bookable online: nobody in your team does this`,
     serviceNames: unstaffedServices.map(({ name }) => name),
-    action: { label: msg`Go to Team`, href: '/team' },
+    action: { label: msg`Go to Team`, openScreen: () => router.push('/team') },
   };
   return [...restrictionWarnings, staffWarning].filter(({ serviceNames }) => serviceNames.length > 0);
 }

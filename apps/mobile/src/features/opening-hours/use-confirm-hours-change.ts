@@ -1,18 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
-import type { DateRange } from '@salon/api/schemas/time';
-import { toLocalDate } from '@salon/domain/amsterdam-time';
-import { addDays } from '@salon/domain/local-date';
 import { listAffectedAppointments, type CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useDependencies } from '../../dependencies';
 import { useApi } from '../../session/session-context';
+import { getComingYear } from '../business/get-coming-year';
 import { useFetchCalendarRange } from '../schedule/calendar-queries';
-
-// The calendar route returns at most 366 days, which include today.
-const CHECKED_DAYS_AHEAD = 365;
 
 type GetChanges = (schedule: Omit<CalendarSchedule, 'timeBlocks'>) => Partial<CalendarSchedule>;
 
@@ -48,9 +43,4 @@ export function useConfirmHoursChange(): (getChanges: GetChanges) => Promise<boo
       confirmLabel: t`Save anyway`,
     });
   };
-}
-
-export function getComingYear(now: Date): DateRange {
-  const today = toLocalDate(now);
-  return { from: today, to: addDays(today, CHECKED_DAYS_AHEAD) };
 }

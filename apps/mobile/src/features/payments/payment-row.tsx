@@ -23,7 +23,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   return (
     <ListRow
       title={clientName ?? t`Deleted client`}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join('\n')}
       trailing={
         <Text
           isStrong

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormScreen } from '../../components/form-screen';
 import { useBusiness, useUpdateBusiness } from '../business/business-queries';
-import { PresetField } from './preset-field';
+import { RuleField } from './rule-field';
 
 const rulesSchema = newBusinessSchema
   .pick('minNoticeMinutes', 'bookingHorizonDays', 'cancelCutoffHours', 'slotStepMinutes')
@@ -41,7 +41,7 @@ function BookingRulesForm({ business }: { business: Business }): ReactNode {
   return (
     <FormScreen title={t`Booking rules`} form={form} onSubmit={updateBusiness.mutateAsync}>
       <Column gap="xl">
-        <PresetField
+        <RuleField
           label={t`Minimum notice`}
           hint={t`How long before the start a client can still book online.`}
           presets={[0, 30, 60, 120, 240, 720, 1440, 2880]}
@@ -49,7 +49,7 @@ function BookingRulesForm({ business }: { business: Business }): ReactNode {
           value={notice.value}
           onChange={notice.onChange}
         />
-        <PresetField
+        <RuleField
           label={t`Book ahead`}
           hint={t`How far ahead your calendar is open to clients.`}
           presets={[7, 14, 30, 60, 90, 120, 180, 365]}
@@ -57,7 +57,7 @@ function BookingRulesForm({ business }: { business: Business }): ReactNode {
           value={horizon.value}
           onChange={horizon.onChange}
         />
-        <PresetField
+        <RuleField
           label={t`Cancellation period`}
           hint={t`You keep the deposit when a client cancels later than this. Existing appointments keep their period.`}
           presets={[0, 2, 4, 8, 12, 24, 48, 72]}
@@ -65,7 +65,7 @@ function BookingRulesForm({ business }: { business: Business }): ReactNode {
           value={cutoff.value}
           onChange={cutoff.onChange}
         />
-        <PresetField
+        <RuleField
           label={t`Start times every`}
           hint={t`Clients choose from ${exampleTimes} and so on.`}
           presets={[5, 10, 15, 20, 30]}

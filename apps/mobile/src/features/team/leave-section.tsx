@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { TimeBlock } from '@salon/api/routes/calendar';
 import type { Formatters } from '@salon/domain/formatters';
-import { addDays } from '@salon/domain/local-date';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { ListCard } from '@salon/ui/components/card';
 import { ListRow } from '@salon/ui/components/list-row';
@@ -11,6 +10,7 @@ import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { toPeriod } from '../time-blocks/time-block-period';
 import { useUpcomingLeave } from './team-queries';
 
 export function LeaveSection({ staffId }: { staffId: string }): ReactNode {
@@ -48,14 +48,11 @@ function LeaveRow({ timeBlock }: { timeBlock: TimeBlock }): ReactNode {
   );
 }
 
-function formatPeriod({ start, end }: TimeBlock, { formatDateTime, formatShortDate }: Formatters): string {
-  const firstDate = getDatePart(start);
-  const coversWholeDays = getTimePart(start) === '00:00' && getTimePart(end) === '00:00';
-  if (coversWholeDays) {
-    const lastDate = addDays(getDatePart(end), -1);
-    return firstDate === lastDate
-      ? formatShortDate(firstDate)
-      : `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`;
-  }
-  return `${formatDateTime(start)} – ${getDatePart(end) === firstDate ? getTimePart(end) : formatDateTime(end)}`;
+function formatPeriod(timeBlock: TimeBlock, { formatDateTime, formatShortDate }: Formatters): string {
+  const { start, end, isAllDay } = toPeriod(timeBlock);
+  const isSingleDay = getDatePart(start) === getDatePart(end);
+  if (!isAllDay) return `${formatDateTime(start)} – ${isSingleDay ? getTimePart(end) : formatDateTime(end)}`;
+
+  const firstDay = formatShortDate(getDatePart(start));
+  return isSingleDay ? firstDay : `${firstDay} – ${formatShortDate(getDatePart(end))}`;
 }

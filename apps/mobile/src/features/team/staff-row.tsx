@@ -27,7 +27,7 @@ export function StaffRow({ member, onPress }: { member: StaffMember; onPress?: (
   return (
     <ListRow
       title={member.name}
-      subtitle={member.active ? [servicesText, hoursText || t`No working hours`].join(' · ') : t`Archived`}
+      subtitle={member.active ? [servicesText, hoursText || t`No working hours`].join('\n') : t`Archived`}
       leading={<StaffAvatar member={member} />}
       onPress={onPress}
     />

@@ -11,7 +11,7 @@ import {
 import { useDependencies } from '../../dependencies';
 import { useApi } from '../../session/session-context';
 import { useIdempotencyKey } from '../../session/use-idempotency-key';
-import { getComingYear } from '../opening-hours/use-confirm-hours-change';
+import { getComingYear } from '../business/get-coming-year';
 import { useFetchCalendarRange } from '../schedule/calendar-queries';
 
 export function useUpcomingAppointments(staffId: string): UseQueryResult<Appointment[]> {
