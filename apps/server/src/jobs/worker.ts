@@ -80,10 +80,11 @@ export function createRunnerOptions(context: ServerContext, { queuedJobs, schedu
 }
 
 function createTask(context: ServerContext, job: Omit<Job<unknown>, 'maxAttempts'>): Task {
-  return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
+  return async (payload, helpers) => {
     try {
       await waitWithTimeout(job.run(context, payload), JOB_TIMEOUT_MS, `Job ${job.name}`);
     } catch (error) {
+      const { attempts, max_attempts: maxAttempts } = helpers.job;
       if (attempts < maxAttempts) throw error;
 
       await job.handleFailure?.(context, payload);

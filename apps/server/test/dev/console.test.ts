@@ -37,6 +37,18 @@ test('turns a URL in an e-mail into a link', async () => {
   expect((await server.app.inject('/dev')).body).toContain('href="http://localhost/appointment/abc"');
 });
 
+test('shows the HTML part of an e-mail in a sandboxed frame', async () => {
+  await sendEmail({ html: '<p>Tot dan</p>' });
+
+  expect((await server.app.inject('/dev')).body).toMatch(/sandbox="[^"]*"\s+srcdoc="&lt;p&gt;Tot dan/);
+});
+
+test('shows a push', async () => {
+  await server.pushSender.sendPushes([{ to: 'ExponentPushToken[device]', title: 'Nieuwe boeking', body: 'Knippen' }]);
+
+  expect((await server.app.inject('/dev')).body).toContain('Nieuwe boeking');
+});
+
 test('advances the clock', async () => {
   await submitForm('/dev/clock/advance', 'minutes=60');
 

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { seedDemoData } from '../../dev/demo/seed-demo-data';
+import { deliverEmails } from '../notifications/sent-messages';
 import { createTestApi, DEFAULT_TEST_TIME, signInUser } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
 import { startTestServer } from '../support/test-server';
@@ -64,6 +65,10 @@ test('has paid, refunded and kept payments', async () => {
   const { items } = await api.request('GET /api/payments', { query: {} });
 
   expect(new Set(items.map(({ paymentStatus }) => paymentStatus))).toEqual(new Set(['paid', 'refunded', 'kept']));
+});
+
+test('sends no messages', async () => {
+  expect(await deliverEmails(server)).toEqual([]);
 });
 
 test('changes nothing when it runs again', async () => {

@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 import { runDueJobs, runQueuedJobs } from '../../dev/run-due-jobs';
 
-/** Runs the due jobs and lists the e-mails to `recipient`, without sign-in codes. */
-export async function deliverEmails(server, recipient) {
+/** Runs the due jobs and lists the e-mails, optionally for one `recipient`, without sign-in codes. */
+export async function deliverEmails(server, recipient?: string) {
   await runDueJobs(server);
   return server.inbox.listEmails(recipient).filter(({ subject }) => !/^\d{6} /.test(subject));
 }
