@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { DEFAULT_TEST_TIME } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
 import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
@@ -13,32 +14,38 @@ function listIds(text) {
   return text.match(UUID_PATTERN) ?? [];
 }
 
-describe.each(listRouteKeys())('%s', (routeKey) => {
-  test("neither returns nor changes another business's records", async () => {
-    await createSampleRequest(server, routeKey);
-    const foreignRows = await listDatabaseRows(server);
-    const foreignIds = new Set(listIds(foreignRows.join()));
+// Each route is checked against the records of all samples, which no test may change.
+server.clock.setTime(DEFAULT_TEST_TIME);
+const foreignRequests = Object.fromEntries(
+  await Promise.all(listRouteKeys().map(async (routeKey) => [routeKey, await createSampleRequest(server, routeKey)])),
+);
+const foreignRows = await listDatabaseRows(server);
+const foreignIds = new Set(listIds(foreignRows.join()));
 
-    const response = await sendRequest(server, routeKey, await createSampleRequest(server, routeKey));
+function listForeignIdFields(routeKey) {
+  return listRequestFields(foreignRequests[routeKey]).filter(({ value }) => foreignIds.has(value));
+}
 
-    const currentRows = new Set(await listDatabaseRows(server));
-    expect(response.error).toBeUndefined();
-    expect(listIds(response.text).filter((id) => foreignIds.has(id))).toEqual([]);
-    expect(foreignRows.filter((row) => !currentRows.has(row))).toEqual([]);
-  });
+test.each(listRouteKeys())("%s neither returns nor changes another business's records", async (routeKey) => {
+  const response = await sendRequest(server, routeKey, await createSampleRequest(server, routeKey));
 
-  test('answers 404 to each id of another business, and stores nothing', async () => {
-    const foreignRequest = await createSampleRequest(server, routeKey);
+  const currentRows = new Set(await listDatabaseRows(server));
+  expect(response.error).toBeUndefined();
+  expect(listIds(response.text).filter((id) => foreignIds.has(id))).toEqual([]);
+  expect(foreignRows.filter((row) => !currentRows.has(row))).toEqual([]);
+});
+
+test.each(listRouteKeys().filter((routeKey) => listForeignIdFields(routeKey).length > 0))(
+  '%s answers 404 to each id of another business, and stores nothing',
+  async (routeKey) => {
     const ownRequest = await createSampleRequest(server, routeKey);
     const initialRows = await listDatabaseRows(server);
-    const storedIds = new Set(listIds(initialRows.join()));
-    const foreignIdFields = listRequestFields(foreignRequest).filter(({ value }) => storedIds.has(value));
 
-    for (const { path, value } of foreignIdFields) {
+    for (const { path, value } of listForeignIdFields(routeKey)) {
       const response = await sendRequest(server, routeKey, replaceField(ownRequest, path, value));
 
       expect.soft(response.status, path.join('.')).toBe(404);
     }
     expect(await listDatabaseRows(server)).toEqual(initialRows);
-  });
-});
+  },
+);
