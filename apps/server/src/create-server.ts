@@ -1,5 +1,6 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { ApiError } from '@salon/api/errors';
+import { FILE_CONTENT_TYPE } from '@salon/api/route-definition';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerChangeEventsRoute } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
@@ -7,6 +8,7 @@ import { clonePool, createDatabase, NO_QUERY_TIMEOUTS } from './database/connect
 import { migrateDatabase } from './database/migrate';
 import { registerAppAssociationRoutes } from './features/app-association/routes';
 import { registerBookingPages } from './features/booking-pages/routes';
+import { registerFeedFileRoute } from './features/calendar-feed/routes';
 import { registerCalendarFileRoute } from './features/calendar-files/routes';
 import { registerReturnPages } from './features/return-pages/return-pages';
 import { registerWebhookRoutes } from './features/webhooks/routes';
@@ -47,6 +49,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
     done();
   });
+  app.addContentTypeParser(FILE_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(({ method }) => {
     throw new ApiError('not_found', `No ${method} route matches the URL`);
@@ -58,6 +61,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerRoutes(new Router(app, context), context);
   registerChangeEventsRoute(app, context);
   registerCalendarFileRoute(app, context);
+  registerFeedFileRoute(app, context);
   registerAppAssociationRoutes(app, context.config);
   registerReturnPages(app);
   await registerWebhookRoutes(app, context);

@@ -2,9 +2,11 @@ import { createFetch, FetchError } from 'ofetch';
 // A type-only import keeps arktype out of the booking page's first load.
 import type { RouteKey, RouteRequest, RouteResponse } from './contract';
 import { ApiError, NetworkError, type ErrorResponse } from './errors';
-import { parseRouteKey } from './route-definition';
+import { FILE_CONTENT_TYPE, parseRouteKey } from './route-definition';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// The largest file takes 160 seconds at 500 kbit/s.
+const UPLOAD_TIMEOUT_MS = 180_000;
 const RETRY_COUNT = 2;
 const FIRST_RETRY_DELAY_MS = 250;
 // ofetch treats a network error as status 500.
@@ -33,13 +35,13 @@ interface UntypedRequest extends RequestOptions {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: Record<string, unknown>;
+  file?: Uint8Array;
 }
 
 /** Creates a client whose requests reject with `ApiError` or `NetworkError`. */
 export function createApiClient({ baseUrl, fetch, createIdempotencyKey }: ApiClientOptions): ApiClient {
   const fetchJson = createFetch({ fetch }).create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     retry: RETRY_COUNT,
     retryStatusCodes: RETRY_STATUS_CODES,
     retryDelay: ({ options }) => FIRST_RETRY_DELAY_MS * 2 ** (RETRY_COUNT - Number(options.retry)),
@@ -51,16 +53,24 @@ export function createApiClient({ baseUrl, fetch, createIdempotencyKey }: ApiCli
 
   return {
     async request<Key extends RouteKey>(routeKey: Key, request: RouteRequest<Key> & RequestOptions) {
-      const { params = {}, query, body, accessToken, idempotencyKey } = request as UntypedRequest;
+      const { params = {}, query, body, file, accessToken, idempotencyKey } = request as UntypedRequest;
       const { method, path } = parseRouteKey(routeKey);
       const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
 
       const headers: Record<string, string> = {};
       if (accessToken) headers.authorization = `Bearer ${accessToken}`;
       if (method !== 'GET') headers['idempotency-key'] = idempotencyKey ?? createIdempotencyKey();
+      if (file) headers['content-type'] = FILE_CONTENT_TYPE;
+      const timeout = file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 
       try {
-        const response = await fetchJson<RouteResponse<Key>>(url, { method, headers, query, body });
+        const response = await fetchJson<RouteResponse<Key>>(url, {
+          method,
+          headers,
+          query,
+          body: file ?? body,
+          timeout,
+        });
         // A captive portal or a proxy can answer 200 with its own page, which must not count as a successful write.
         if (typeof response === 'string') throw new TypeError('The response body is not JSON');
         return response;

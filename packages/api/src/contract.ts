@@ -8,7 +8,10 @@ import { businessRoutes } from './routes/business';
 import { calendarRoutes } from './routes/calendar';
 import { clientRoutes } from './routes/clients';
 import { dateHoursRoutes } from './routes/date-hours';
+import { exportRoutes } from './routes/exports';
 import { healthRoutes } from './routes/health';
+import { importRoutes } from './routes/imports';
+import { insightsRoutes } from './routes/insights';
 import { paymentRoutes } from './routes/payments';
 import { payoutRoutes } from './routes/payouts';
 import { publicBusinessRoutes } from './routes/public-business';
@@ -28,7 +31,10 @@ export const contract = {
   ...calendarRoutes,
   ...clientRoutes,
   ...dateHoursRoutes,
+  ...exportRoutes,
   ...healthRoutes,
+  ...importRoutes,
+  ...insightsRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
   ...publicBusinessRoutes,
@@ -41,7 +47,7 @@ export const contract = {
 export type Contract = typeof contract;
 export type RouteKey = keyof Contract;
 
-type RequestPart<Key extends RouteKey> = keyof Contract[Key] & ('params' | 'query' | 'body');
+type RequestPart<Key extends RouteKey> = keyof Contract[Key] & ('params' | 'query' | 'body' | 'file');
 type InputOf<Schema> = Schema extends { inferIn: infer Input } ? Input : never;
 type OutputOf<Schema> = Schema extends { infer: infer Output } ? Output : never;
 

@@ -1,6 +1,8 @@
 export const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   invalid_code: 400,
+  invalid_client_file: 400,
+  invalid_calendar_file: 400,
   unauthenticated: 401,
   business_required: 403,
   booking_unavailable: 403,
@@ -25,6 +27,7 @@ export const STATUS_BY_ERROR_CODE = {
   already_subscribed: 409,
   not_subscribed: 409,
   payload_too_large: 413,
+  file_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,
   too_many_bookings: 429,

@@ -1,11 +1,15 @@
 import type { Type } from 'arktype';
 
+export const FILE_CONTENT_TYPE = 'application/octet-stream';
+
 export interface RouteDefinition {
   /** `user` needs an access token; `owner` also needs that user to have a business. */
   access: 'public' | 'user' | 'owner';
   params?: Type;
   query?: Type;
   body?: Type;
+  /** An upload, which is sent in place of a JSON `body`. */
+  file?: Type;
   /** A route without a response schema answers 204. */
   response?: Type;
 }

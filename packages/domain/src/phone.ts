@@ -4,11 +4,15 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 const SEPARATORS = /[\s()./\-\u200e-\u2015\u202a-\u202e]/g;
 const VALID_DIGITS = /^\+?\d{9,15}$/;
 
+export function hasValidDigitCount(text: string): boolean {
+  return VALID_DIGITS.test(text.replace(SEPARATORS, ''));
+}
+
 /** Converts a typed number to E.164, with NL as the default region. Returns `null` unless it has 9 to 15 digits. */
 export function parsePhone(text: string): string | null {
-  const digits = text.replace(SEPARATORS, '');
-  if (!VALID_DIGITS.test(digits)) return null;
+  if (!hasValidDigitCount(text)) return null;
 
+  const digits = text.replace(SEPARATORS, '');
   const dutchNumber = parsePhoneNumberFromString(digits, 'NL');
   const digitsWithPlus = digits.startsWith('+') ? digits : `+${digits}`;
   const internationalNumber = dutchNumber?.isValid() ? undefined : parsePhoneNumberFromString(digitsWithPlus);
@@ -18,6 +22,11 @@ export function parsePhone(text: string): string | null {
   // itself. Each parse removes only one leading 0 from an invalid number.
   const phone = parsedNumber && VALID_DIGITS.test(parsedNumber.number) ? parsedNumber.number : digitsWithPlus;
   return phone === digits ? phone : parsePhone(phone);
+}
+
+/** Tells whether an E.164 number fits its country's numbering plan, which `parsePhone` does not require. */
+export function isAssignablePhone(phone: string): boolean {
+  return parsePhoneNumberFromString(phone)?.isValid() ?? false;
 }
 
 /** Formats an E.164 number for display: national notation for a Dutch number, international for others. */

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@salon/domain/duration';
 import type { FastifyRequest } from 'fastify';
 import type { ServerConfig } from '../config';
@@ -69,5 +69,6 @@ export function createProviderIdempotencyKey(config: ServerConfig, write: Idempo
 
 function hashRequest(config: ServerConfig, { request, userId }: IdempotentRequest): Buffer {
   const { headers, method, url, body } = request;
-  return createKeyedHash(config, [headers['idempotency-key'], userId, method, url, body]);
+  const content = Buffer.isBuffer(body) ? createHash('sha256').update(body).digest('hex') : body;
+  return createKeyedHash(config, [headers['idempotency-key'], userId, method, url, content]);
 }

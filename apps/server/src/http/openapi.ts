@@ -1,5 +1,5 @@
 import { contract } from '@salon/api/contract';
-import { parseRouteKey, type RouteDefinition } from '@salon/api/route-definition';
+import { FILE_CONTENT_TYPE, parseRouteKey, type RouteDefinition } from '@salon/api/route-definition';
 import { PRODUCT_NAME } from '@salon/domain/product';
 import type { JsonSchema, Type } from 'arktype';
 
@@ -19,11 +19,11 @@ export function createOpenApiDocument(): object {
   };
 }
 
-function describeOperation({ access, params, query, body, response }: RouteDefinition): object {
+function describeOperation({ access, params, query, body, file, response }: RouteDefinition): object {
   return {
     security: access === 'public' ? [] : [{ accessToken: [] }],
     parameters: [...describeParameters(params, 'path'), ...describeParameters(query, 'query')],
-    requestBody: body && { content: describeContent(body) },
+    requestBody: file ? { content: { [FILE_CONTENT_TYPE]: {} } } : body && { content: describeContent(body) },
     responses: {
       [response ? 200 : 204]: { description: 'Success', content: response && describeContent(response) },
       default: { description: 'An error, as { error: { code, message, fields? } }' },

@@ -5,7 +5,9 @@ import {
   type RouteKey,
   type RouteResponse,
 } from '@salon/api/contract';
-import { parseRouteKey, type RouteDefinition } from '@salon/api/route-definition';
+import { createValidationError } from '@salon/api/errors';
+import { FILE_CONTENT_TYPE, parseRouteKey, type RouteDefinition } from '@salon/api/route-definition';
+import { MAX_FILE_BYTES } from '@salon/domain/import-limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import {
   runBusinessTransaction,
@@ -33,11 +35,15 @@ type RouteInput<Key extends RouteKey> = ParsedRouteRequest<Key> & {
 
 type RouteHandler<Key extends RouteKey> = (input: RouteInput<Key>) => Promise<RouteResponse<Key>>;
 
-interface WriteHandlers<Key extends RouteKey, ResourceId> {
+type WriteInput<Key extends RouteKey, Prepared> = RouteInput<Key> & { prepared: Prepared };
+
+interface WriteHandlers<Key extends RouteKey, ResourceId, Prepared> {
+  /** Does slow work, such as parsing a file, before the transaction. Its result is the input's `prepared`. */
+  prepare?: (input: RouteInput<Key>) => Promise<Prepared>;
   /** Runs in the transaction, and not on a replay. A write that creates a resource returns its id. */
-  execute: (context: AccessTypes<Key>['writeContext'], input: RouteInput<Key>) => Promise<ResourceId>;
+  execute: (context: AccessTypes<Key>['writeContext'], input: WriteInput<Key, Prepared>) => Promise<ResourceId>;
   /** Builds the response after the commit, also on a replay. */
-  respond?: (input: RouteInput<Key>, resourceId: ResourceId) => Promise<RouteResponse<Key>>;
+  respond?: (input: WriteInput<Key, Prepared>, resourceId: ResourceId) => Promise<RouteResponse<Key>>;
 }
 
 /** Connects the routes of the contract to their handlers, with authentication and validation in both directions. */
@@ -61,6 +67,11 @@ export class Router {
     this.app.route({
       method,
       url: path,
+      ...(definition.file && {
+        bodyLimit: MAX_FILE_BYTES,
+        // Refuses an anonymous upload before its body is read.
+        onRequest: (request) => this.authenticateCaller(definition, request),
+      }),
       handler: async (request, reply) => {
         const input = {
           request,
@@ -68,6 +79,7 @@ export class Router {
           params: paramsSchema && parseInput(paramsSchema, request.params, 'params'),
           query: querySchema && parseInput(querySchema, request.query, 'query'),
           body: bodySchema && parseInput(bodySchema, request.body ?? {}, 'body'),
+          file: definition.file && getUploadedFile(request),
         };
         const response = await handle(input as RouteInput<Key>);
 
@@ -78,13 +90,14 @@ export class Router {
   }
 
   /** Adds a write that commits together with its `Idempotency-Key`. An owner's write holds the business lock. */
-  addWriteRoute<Key extends RouteKey, ResourceId>(
+  addWriteRoute<Key extends RouteKey, ResourceId, Prepared = undefined>(
     routeKey: Key,
-    { execute, respond }: WriteHandlers<NoInfer<Key>, ResourceId>,
+    { prepare, execute, respond }: WriteHandlers<NoInfer<Key>, ResourceId, Prepared>,
   ): void {
     const { access }: RouteDefinition = contract[routeKey];
 
-    this.addRoute(routeKey, async (input) => {
+    this.addRoute(routeKey, async (routeInput) => {
+      const input = { ...routeInput, prepared: (await prepare?.(routeInput)) as Prepared };
       const caller: UserCaller | undefined = input.caller;
       const executeWrite = (context: WriteContext): Promise<unknown> =>
         executeOnce(context, {
@@ -113,4 +126,9 @@ export class Router {
       ? authenticateOwner(this.context, accessToken)
       : authenticateUser(this.context, accessToken);
   }
+}
+
+function getUploadedFile({ body }: FastifyRequest): Buffer {
+  if (!Buffer.isBuffer(body)) throw createValidationError({ file: `must be sent as ${FILE_CONTENT_TYPE}` });
+  return body;
 }

@@ -9,6 +9,8 @@ const UNEXPECTED_ERROR_MESSAGE = msg`Something went wrong. Try again.`;
 const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, MessageDescriptor> = {
   validation_failed: msg`Check what you entered and try again.`,
   invalid_code: msg`That code is wrong or has expired. Try again or ask for a new one.`,
+  invalid_client_file: msg`This file isn't a client list. Choose a CSV or Excel (.xlsx) file.`,
+  invalid_calendar_file: msg`This file isn't a readable calendar. Choose an .ics file, and unpack a ZIP file first.`,
   unauthenticated: msg`Sign in again to continue.`,
   business_required: msg`Set up your salon first.`,
   booking_unavailable: msg`Online booking isn't possible right now. Please call the salon.`,
@@ -33,6 +35,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, MessageDescriptor> = {
   already_subscribed: msg`You already have Pro.`,
   not_subscribed: msg`You don't have a subscription yet.`,
   payload_too_large: msg`This is too large to send.`,
+  file_too_large: msg`This file is too large. Split it into files of at most 10 MB and 50,000 rows.`,
   unsupported_media_type: msg`This type of file isn't supported.`,
   rate_limited: msg`Too many attempts. Try again later.`,
   too_many_bookings: msg`You have the maximum number of upcoming appointments here. Please call the salon.`,

@@ -1,0 +1,42 @@
+import type { Appointment } from '@salon/api/routes/appointments';
+import type { DateRange } from '@salon/api/schemas/time';
+import { toInstantRange } from '@salon/domain/amsterdam-time';
+import { addDays } from '@salon/domain/local-date';
+import type { Database } from '../../database/connection';
+import { listAppointments } from '../appointments/read-appointments';
+
+// Converting a large salon's whole year in one step would block the event loop.
+const DAYS_PER_QUERY = 14;
+
+export interface ExportedAppointment {
+  appointment: Appointment;
+  staffName: string;
+  serviceNames: string;
+}
+
+/** Lists the appointments that start in the date range, earliest first. */
+export async function listPeriodAppointments(
+  database: Database,
+  businessId: string,
+  dateRange: DateRange,
+): Promise<ExportedAppointment[]> {
+  const staff = await database
+    .selectFrom('staffMembers')
+    .select(['id', 'name'])
+    .where('businessId', '=', businessId)
+    .execute();
+
+  const rows: ExportedAppointment[] = [];
+  for (let from = dateRange.from; from <= dateRange.to; from = addDays(from, DAYS_PER_QUERY)) {
+    const lastDate = addDays(from, DAYS_PER_QUERY - 1);
+    const { start, end } = toInstantRange({ from, to: lastDate < dateRange.to ? lastDate : dateRange.to });
+    const appointments = await listAppointments(database, businessId, (expression) =>
+      expression('startAt', '>=', start).and('startAt', '<', end),
+    );
+    for (const appointment of appointments) {
+      const staffName = staff.find(({ id }) => id === appointment.staffId)?.name ?? '';
+      rows.push({ appointment, staffName, serviceNames: appointment.services.map(({ name }) => name).join(' + ') });
+    }
+  }
+  return rows;
+}

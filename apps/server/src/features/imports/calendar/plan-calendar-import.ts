@@ -1,0 +1,99 @@
+import type { CalendarImportOptions, EventConflict } from '@salon/api/routes/imports';
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { listScheduleConflicts, type CalendarSchedule } from '@salon/domain/schedule-conflicts';
+import { performsServices } from '@salon/domain/staff-services';
+import { mapInBatches } from '../../../batches';
+import type { BusinessWriteContext } from '../../../context';
+import { loadCalendarSchedule } from '../../appointments/calendar-schedule';
+import { expireOverdueHolds } from '../../appointments/expire-overdue-holds';
+import { getStaffRow, listStaffRows, type StaffRow } from '../../staff/list-staff-rows';
+import { BusyTimes, loadBusyTimes } from './busy-times';
+import { classifyEvents, type ClassifiedEvent } from './classify-events';
+import { SUPPORTED_YEARS, type CalendarEvent, type Occurrence } from './parse-calendar-file';
+
+interface EventOccurrence extends Occurrence {
+  event: ClassifiedEvent;
+}
+
+interface Assignment {
+  /** Who would get the occurrence as an appointment. `null` if nobody is free. */
+  staffId: string | null;
+  conflict: EventConflict['reason'] | undefined;
+}
+
+export type PlannedOccurrence = EventOccurrence & Assignment;
+
+interface PlanningState {
+  staff: StaffRow[];
+  schedule: CalendarSchedule;
+  storedTimes: BusyTimes;
+  plannedTimes: BusyTimes;
+}
+
+/** Plans the occurrences that were not imported before, earliest first. The preview and the import both call this. */
+export async function planCalendarImport(
+  context: BusinessWriteContext,
+  events: CalendarEvent[],
+  options: CalendarImportOptions,
+): Promise<PlannedOccurrence[]> {
+  const { transaction, business, now } = context;
+  await expireOverdueHolds(context);
+  const state: PlanningState = {
+    staff: options.staffId
+      ? [await getStaffRow(transaction, business.id, options.staffId)]
+      : await listStaffRows(transaction, business.id),
+    schedule: await loadCalendarSchedule(context, { start: now, end: new Date(SUPPORTED_YEARS.endMs) }),
+    storedTimes: await loadBusyTimes(context),
+    plannedTimes: new BusyTimes(),
+  };
+
+  const occurrences = await listNewOccurrences(context, await classifyEvents(context, events, options));
+  return mapInBatches(occurrences, (occurrence) => {
+    const { staffId, conflict } = assignStaff(occurrence, state);
+    if (staffId && occurrence.event.kind === 'appointment') state.plannedTimes.addInterval(staffId, occurrence);
+    return { ...occurrence, staffId, conflict };
+  });
+}
+
+async function listNewOccurrences(
+  { transaction, business }: BusinessWriteContext,
+  events: ClassifiedEvent[],
+): Promise<EventOccurrence[]> {
+  const previousImports = await transaction
+    .selectFrom('calendarImports')
+    .select(['appointmentKeys', 'timeBlockKeys'])
+    .where('businessId', '=', business.id)
+    .execute();
+  const importedKeys = new Set(previousImports.flatMap((row) => [...row.appointmentKeys, ...row.timeBlockKeys]));
+
+  return events
+    .flatMap((event) => event.occurrences.map((occurrence) => ({ ...occurrence, event })))
+    .filter(({ key }) => !importedKeys.has(key))
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+/** Prefers a free staff member who performs the service, and among those one who is at work. */
+function assignStaff(
+  occurrence: EventOccurrence,
+  { staff, schedule, storedTimes, plannedTimes }: PlanningState,
+): Assignment {
+  const { kind, service, canBeAppointment } = occurrence.event;
+  const unbookedStaff = staff.filter(({ id }) => storedTimes.isFree(id, occurrence));
+  const requiredStaffCount = kind === 'timeBlock' ? staff.length : 1;
+  if (unbookedStaff.length < requiredStaffCount) return { staffId: null, conflict: 'overlaps_appointment' };
+  if (!canBeAppointment) return { staffId: null, conflict: undefined };
+
+  const freeStaff = unbookedStaff.filter(({ id }) => plannedTimes.isFree(id, occurrence));
+  const qualifiedStaff = freeStaff.filter((staffMember) => !service || performsServices(staffMember, [service.id]));
+  const [start, end] = [toDateTimeString(occurrence.startMs), toDateTimeString(occurrence.endMs)];
+  // Comparing text spares `listScheduleConflicts` from parsing every time block for every occurrence.
+  const timeBlocks = schedule.timeBlocks.filter((timeBlock) => timeBlock.start < end && start < timeBlock.end);
+
+  const assignments = (qualifiedStaff.length > 0 ? qualifiedStaff : freeStaff).map(({ id: staffId }) => ({
+    staffId,
+    conflict: listScheduleConflicts({ staffId, start, end }, { ...schedule, timeBlocks })[0],
+  }));
+  return (
+    assignments.find(({ conflict }) => !conflict) ?? assignments[0] ?? { staffId: null, conflict: 'overlaps_event' }
+  );
+}

@@ -1,0 +1,51 @@
+import type { ClientField, ColumnMapping } from '@salon/api/routes/imports';
+import { normalizeText } from '@salon/domain/normalize-text';
+
+/** In order of preference. */
+const HEADERS_BY_FIELD: Record<ClientField, string[]> = {
+  fullName: parseHeaders('Full name, Volledige naam, Klantnaam, Name, Naam, Client name, Customer name, Klant, Client'),
+  firstName: parseHeaders('First name, Given name, Voornaam, Roepnaam'),
+  middleName: parseHeaders('Tussenvoegsel, Tussenvoegsels, Middle name, Additional name, Middelste naam'),
+  lastName: parseHeaders('Last name, Family name, Achternaam, Surname'),
+  phone: parseHeaders(
+    `Mobile phone, Mobile number, Mobiele telefoon, Mobiel, Mobiel nummer, Mobile, GSM, Phone 1 - Value, Phone,
+    Phone number, Telephone, Telefoon, Telefoonnummer, Tel, Tel nr, Home phone, Telefoon thuis`,
+  ),
+  email: parseHeaders('E-mail, E-mail address, E-mailadres, E-mail 1 - Value, Mail, Mailadres'),
+  notes: parseHeaders(
+    'Alert notes, Note, Notes, Staff alert, Customer notes, Notities, Opmerkingen, Notitie, Opmerking',
+  ),
+};
+
+const KNOWN_HEADERS = new Set(Object.values(HEADERS_BY_FIELD).flat());
+
+export function countKnownHeaders(cells: readonly string[]): number {
+  return cells.filter((cell) => KNOWN_HEADERS.has(normalizeHeader(cell))).length;
+}
+
+export function detectColumnMapping(headerCells: readonly string[]): ColumnMapping {
+  const headers = headerCells.map(normalizeHeader);
+  const findColumns = (names: string[]): number[] =>
+    names.flatMap((name) => headers.flatMap((header, columnIndex) => (header === name ? [columnIndex] : [])));
+
+  const firstName = findColumns(HEADERS_BY_FIELD.firstName);
+  // Beside a first name, "Naam" is the last name.
+  const surnameColumns = firstName.length > 0 ? findColumns(['naam']) : [];
+  return {
+    fullName: findColumns(HEADERS_BY_FIELD.fullName).filter((columnIndex) => !surnameColumns.includes(columnIndex)),
+    firstName,
+    middleName: findColumns(HEADERS_BY_FIELD.middleName),
+    lastName: [...findColumns(HEADERS_BY_FIELD.lastName), ...surnameColumns],
+    phone: findColumns(HEADERS_BY_FIELD.phone),
+    email: findColumns(HEADERS_BY_FIELD.email),
+    notes: findColumns(HEADERS_BY_FIELD.notes),
+  };
+}
+
+function parseHeaders(commaSeparatedHeaders: string): string[] {
+  return commaSeparatedHeaders.split(',').map(normalizeHeader);
+}
+
+function normalizeHeader(header: string): string {
+  return normalizeText(header).replace(/[ _.:*-]/g, '');
+}

@@ -1,0 +1,36 @@
+import type { ImportedClient } from '@salon/api/routes/imports';
+import { normalizeText } from '@salon/domain/normalize-text';
+import { mapInBatches } from '../../../batches';
+import type { Database } from '../../../database/connection';
+import type { ClientRow } from './parse-client-row';
+
+/** Returns the numbers of the `rows` that repeat a stored client or an earlier row. */
+export async function findDuplicateRows(
+  database: Database,
+  businessId: string,
+  rows: readonly ClientRow[],
+): Promise<Set<number>> {
+  const storedClients = await database
+    .selectFrom('clients')
+    .select(['name', 'phone', 'email'])
+    .where('businessId', '=', businessId)
+    .execute();
+
+  const knownKeys = new Set<string>();
+  await mapInBatches(storedClients, (client) => listIdentityKeys(client).forEach((key) => knownKeys.add(key)));
+
+  const duplicateRowNumbers = new Set<number>();
+  await mapInBatches(rows, (row) => {
+    const keys = listIdentityKeys(row);
+    if (keys.some((key) => knownKeys.has(key))) duplicateRowNumbers.add(row.rowNumber);
+    else keys.forEach((key) => knownKeys.add(key));
+  });
+  return duplicateRowNumbers;
+}
+
+/** Each key includes the name, so relatives who share a phone number stay separate. */
+function listIdentityKeys({ name, phone, email }: Omit<ImportedClient, 'notes'>): string[] {
+  const normalizedName = normalizeText(name);
+  const contactDetails = [phone, email].filter(Boolean);
+  return contactDetails.length > 0 ? contactDetails.map((detail) => `${normalizedName}\n${detail}`) : [normalizedName];
+}

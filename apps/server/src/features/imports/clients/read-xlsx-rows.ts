@@ -1,0 +1,52 @@
+import { ApiError } from '@salon/api/errors';
+import { MAX_DECOMPRESSED_BYTES } from '@salon/domain/import-limits';
+import { unzipSync } from 'fflate';
+// Unlike the Node.js entry point, this one inflates an entry only up to its declared size.
+import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
+import { cleanText } from '../file-text';
+import { findBestItem, scoreHeaders, type TableRow } from './table';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+
+export function isZipFile(file: Uint8Array): boolean {
+  return ZIP_SIGNATURE.equals(file.subarray(0, ZIP_SIGNATURE.length));
+}
+
+/** Reads the sheet with the most known headers. */
+export async function readXlsxRows(file: Uint8Array): Promise<TableRow[]> {
+  const tables = (await readSheets(file)).map(toTableRows).filter((rows) => rows.length > 0);
+  return findBestItem(tables, (rows) => scoreHeaders(rows.map(({ cells }) => cells))) ?? [];
+}
+
+async function readSheets(file: Uint8Array): Promise<Sheet[]> {
+  try {
+    if (getDecompressedByteCount(file) <= MAX_DECOMPRESSED_BYTES) return await readXlsxFile(file);
+  } catch {
+    throw new ApiError('invalid_client_file', 'file is a ZIP archive but not a readable XLSX workbook');
+  }
+  throw new ApiError('file_too_large', `file exceeds the limit of ${MAX_DECOMPRESSED_BYTES} decompressed bytes`);
+}
+
+/** Reads only the archive's directory. */
+function getDecompressedByteCount(file: Uint8Array): number {
+  let byteCount = 0;
+  unzipSync(file, {
+    filter({ originalSize }) {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+function toTableRows({ data }: Sheet): TableRow[] {
+  return data
+    .map((values, rowIndex) => ({ rowNumber: rowIndex + 1, cells: values.map(formatCell) }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
+
+function formatCell(value: unknown): string {
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
+  return typeof value === 'string' ? cleanText(value) : '';
+}
