@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { BUILD_DIRECTORY, createExpoPageRenderer } from './adapters/expo-page-renderer';
 import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
@@ -12,10 +13,12 @@ import { jobRegistry } from './job-registry';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import { shutDownServer, waitForShutdownSignal } from './shutdown';
-import { exitWithError } from './startup-error';
+import { exitWithError, StartupError } from './startup-error';
 
 async function runProductionServer(): Promise<void> {
   const settings = parseEnvironment(process.env);
+  if (!existsSync(BUILD_DIRECTORY)) throw new StartupError(`${BUILD_DIRECTORY} is missing. Run "npm run build" first.`);
+
   const logger = createLogger(settings.LOG_LEVEL);
   const stripe = createStripeClient(settings.STRIPE_SECRET_KEY);
   const isLiveMode = settings.STRIPE_SECRET_KEY.includes('_live_');

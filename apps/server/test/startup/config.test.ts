@@ -21,6 +21,14 @@ test('defaults to loopback and 8 bookings a day per IP address', () => {
   expect(parseSettings({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, MAX_DAILY_BOOKINGS_PER_IP: 8 });
 });
 
+test('trusts no proxy by default', () => {
+  expect(parseSettings({})).not.toHaveProperty('TRUSTED_PROXIES');
+});
+
+test('splits TRUSTED_PROXIES', () => {
+  expect(parseSettings({ TRUSTED_PROXIES: '10.0.0.0/8, ::1' }).TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
+});
+
 test('reduces PUBLIC_URL to its origin', () => {
   expect(parseSettings({ PUBLIC_URL: 'https://Example.com/' }).PUBLIC_URL).toBe('https://example.com');
 });
@@ -29,6 +37,9 @@ test.each([
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['MAX_DAILY_BOOKINGS_PER_IP', '0'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['PUBLIC_URL', 'example.com'],
   ['PUBLIC_URL', 'example.com:3000'],
   ['SMTP_URL', 'mail.example.com:587'],
