@@ -1,15 +1,21 @@
 import type { ApiClient } from '@salon/api/client';
 import { NetworkError } from '@salon/api/errors';
+import { SECOND_MS } from '@salon/domain/duration';
 import { replaceEqualDeep, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useSession } from './session-context';
 import type { SessionStore } from './session-store';
 
 export const USER_REFRESH_KEY = ['user-refresh'];
+const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Updates `session.user` from the server on start-up, foreground and reconnect. */
 export function useUserRefresh(): void {
   const { api, sessionStore } = useSession();
-  useQuery({ ...getQueryOptions(api, sessionStore), notifyOnChangeProps: [] });
+  useQuery({
+    ...getQueryOptions(api, sessionStore),
+    notifyOnChangeProps: [],
+    refetchInterval: ({ state }) => state.error !== null && RETRY_INTERVAL_MS,
+  });
 }
 
 /** Whether the last refresh got no response, as on Wi-Fi without internet. */

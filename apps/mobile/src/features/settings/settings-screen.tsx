@@ -7,6 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen';
+import { OfflineBar } from '../../offline/offline-bar';
 import { useSignOut } from '../../offline/use-sign-out';
 import { useSession } from '../../session/session-context';
 
@@ -16,13 +17,16 @@ export function SettingsScreen(): ReactNode {
   const signOut = useSignOut();
 
   return (
-    <Screen title={t`Settings`}>
-      <Section title={t`Account`}>
-        <ListCard>
-          <ListRow icon={Mail} title={t`E-mail address`} subtitle={user?.email} />
-        </ListCard>
-      </Section>
-      <Button variant="secondary" icon={LogOut} label={t`Sign out`} onPress={signOut} />
-    </Screen>
+    <>
+      {user?.role === 'owner' && <OfflineBar />}
+      <Screen title={t`Settings`}>
+        <Section title={t`Account`}>
+          <ListCard>
+            <ListRow icon={Mail} title={t`E-mail address`} subtitle={user?.email} />
+          </ListCard>
+        </Section>
+        <Button variant="secondary" icon={LogOut} label={t`Sign out`} onPress={signOut} />
+      </Screen>
+    </>
   );
 }

@@ -1,0 +1,66 @@
+import { DEMO_OWNER, type Scene, type SceneContext } from '../scene';
+
+const UNSAVED_BAR_NAME = /not saved|niet opgeslagen/;
+
+async function createClientUrl({ api }: SceneContext): Promise<string> {
+  const { id } = await api.request('POST /api/clients', { body: { name: 'Fleur Bakker', notes: 'Kleur 6.1' } });
+  return `/clients/${id}`;
+}
+
+/** Returns the id of the client. */
+async function editNotesOffline({ page }: SceneContext): Promise<string> {
+  const clientId = new URL(page.url()).pathname.replace('/clients/', '');
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /Kleur 6\.1/ }).click();
+  await page.getByRole('textbox').fill('Kleur 7.3 met 6%, 35 minuten');
+  await page.getByRole('button', { name: /^(Save|Opslaan)$/ }).click();
+  await page.getByRole('textbox').waitFor({ state: 'hidden' });
+  return clientId;
+}
+
+async function openRejectedWrites({ page }: SceneContext): Promise<void> {
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: UNSAVED_BAR_NAME }).click();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'offline-bar',
+    account: DEMO_OWNER,
+    url: '/calendar',
+    interact: ({ page }) => page.context().setOffline(true),
+  },
+  { name: 'offline-bar-unsent', account: DEMO_OWNER, url: createClientUrl, interact: editNotesOffline },
+  {
+    name: 'offline-pending-write',
+    account: DEMO_OWNER,
+    url: createClientUrl,
+    async interact(context) {
+      await editNotesOffline(context);
+      await context.page.getByRole('button', { name: /^Offline/ }).click();
+    },
+  },
+  {
+    name: 'offline-notes-conflict',
+    account: DEMO_OWNER,
+    url: createClientUrl,
+    async interact(context) {
+      const id = await editNotesOffline(context);
+      await context.api.request('PATCH /api/clients/:id', {
+        params: { id },
+        body: { notes: 'Allergisch voor ammoniak' },
+      });
+      await openRejectedWrites(context);
+    },
+  },
+  {
+    name: 'offline-rejected-write',
+    account: DEMO_OWNER,
+    url: createClientUrl,
+    async interact(context) {
+      const id = await editNotesOffline(context);
+      await context.api.request('DELETE /api/clients/:id', { params: { id } });
+      await openRejectedWrites(context);
+    },
+  },
+];
