@@ -5,6 +5,18 @@ import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.APPLICATION_ID ?? 'nl.kappersagenda.app';
 
+const permissionTexts = {
+  nl: {
+    NSContactsUsageDescription: 'Kies welke contacten je als klant toevoegt.',
+    // Required for "Save Image" in the share sheet.
+    NSPhotoLibraryAddUsageDescription: 'Bewaar de QR-code van je boekingspagina bij je foto’s.',
+  },
+  en: {
+    NSContactsUsageDescription: 'Choose which contacts to add as clients.',
+    NSPhotoLibraryAddUsageDescription: 'Save the QR code of your booking page to your photos.',
+  },
+};
+
 const config: ExpoConfig = {
   name: PRODUCT_NAME,
   slug: APP_SCHEME,
@@ -14,20 +26,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { nl: { ios: permissionTexts.nl }, en: { ios: permissionTexts.en } },
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
-    // Required for "Save Image" in the share sheet.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Bewaar de QR-code van je boekingspagina bij je foto’s.' },
+    infoPlist: { ...permissionTexts.nl },
   },
   android: {
     package: applicationId,
     // The cache holds clients' personal data.
     allowBackup: false,
+    // expo-contacts and expo-file-system declare these, and the app does not use them.
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: lightColors.primary },
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-contacts', { contactsPermission: permissionTexts.nl.NSContactsUsageDescription }],
     ['expo-localization', { supportedLocales: ['nl', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -7,7 +7,9 @@ import SqliteStorage from 'expo-sqlite/kv-store';
 import type { ReactNode } from 'react';
 import { Linking, Share } from 'react-native';
 import { nativeConnectivity } from './src/adapters/native-connectivity';
+import { listNativeContacts } from './src/adapters/native-contacts';
 import { showNativeDialog } from './src/adapters/native-dialog';
+import { pickNativeFile, shareNativeCsvFile } from './src/adapters/native-files';
 import { nativeHaptics } from './src/adapters/native-haptics';
 import { openNativeHostedPage } from './src/adapters/native-hosted-page';
 import { shareNativePngImage } from './src/adapters/native-image-sharing';
@@ -32,6 +34,10 @@ const dependencies: AppDependencies = {
   copyText: setStringAsync,
   shareText: (message) => Share.share({ message }),
   sharePngImage: shareNativePngImage,
+  shareCsvFile: shareNativeCsvFile,
+  pickFile: pickNativeFile,
+  listContacts: listNativeContacts,
+  openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
   openHostedPage: openNativeHostedPage,
   createUuid: randomUUID,

@@ -6,10 +6,12 @@ import { AppRoot } from '../src/app-root';
 import type { AppDependencies } from '../src/dependencies';
 import { browserConnectivity } from './stand-ins/browser-connectivity';
 import { showBrowserDialog } from './stand-ins/browser-dialog';
+import { downloadCsvFile, pickBrowserFile } from './stand-ins/browser-files';
 import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
 import { downloadPngImage } from './stand-ins/browser-image-download';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
 import { browserStorage } from './stand-ins/browser-storage';
+import { sampleContacts } from './stand-ins/sample-contacts';
 import { cancelClicksAfterDrags } from './stand-ins/browser-touch-cancellation';
 
 const dependencies: AppDependencies = {
@@ -25,6 +27,10 @@ const dependencies: AppDependencies = {
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (message) => showBrowserDialog({ title: 'Share sheet', message, actions: [], cancelLabel: 'Close' }),
   sharePngImage: downloadPngImage,
+  shareCsvFile: downloadCsvFile,
+  pickFile: pickBrowserFile,
+  listContacts: () => Promise.resolve(sampleContacts),
+  openSettings: () => showBrowserDialog({ title: 'System settings', actions: [], cancelLabel: 'Close' }),
   openUrl: (url) => Promise.resolve(window.open(url)),
   openHostedPage: openBrowserHostedPage,
   createUuid: () => crypto.randomUUID(),

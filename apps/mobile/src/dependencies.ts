@@ -34,6 +34,20 @@ export interface PickerDialogProps {
   onCancel: () => void;
 }
 
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Can be called once. */
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface DeviceContact {
+  id: string;
+  name: string;
+  phone: string | null;
+  email: string | null;
+}
+
 /** Everything that the app needs from the device. An entry point hands it to `AppRoot`. */
 export interface AppDependencies {
   apiUrl: string;
@@ -50,6 +64,13 @@ export interface AppDependencies {
   copyText: (text: string) => Promise<unknown>;
   shareText: (text: string) => Promise<unknown>;
   sharePngImage: (fileName: string, base64: string) => Promise<void>;
+  shareCsvFile: (file: { filename: string; content: string }) => Promise<void>;
+  /** Resolves to `null` when cancelled. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Asks for permission first, and resolves to `null` without it. */
+  listContacts: () => Promise<DeviceContact[] | null>;
+  /** Opens this app's page in the system settings. */
+  openSettings: () => Promise<unknown>;
   /** Opens a URL in the app that handles it, such as the dialer or WhatsApp. */
   openUrl: (url: string) => Promise<unknown>;
   /** Shows a provider's page and resolves when the user is back. Only the server knows the outcome. */

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Service } from '@salon/api/routes/services';
-import { calculateCancellationDeadline } from '@salon/domain/cancellation';
-import { sumBy } from '@salon/domain/sum-by';
 import type { Insertable } from 'kysely';
 import type { BusinessWriteContext } from '../../context';
 import type { Appointments } from '../../database/tables';
-import { createRandomToken } from '../../secrets';
-import { calculateReminderTime } from '../notifications/send-reminders';
 import { toServiceLine } from '../services/service-lines';
+import { createAppointmentColumns } from './appointment-columns';
 import { publishAppointmentChange } from './publish-appointment-change';
-import { calculateTimeColumns } from './time-columns';
 
 type AppointmentColumns = Insertable<Appointments>;
 
@@ -24,27 +20,14 @@ export async function insertAppointment(
   context: BusinessWriteContext,
   { services, start, ...columns }: AppointmentInput,
 ): Promise<string> {
-  const { transaction, business, now } = context;
   const appointmentId = columns.id ?? randomUUID();
   const serviceLines = services.map((service, lineIndex) => ({ ...toServiceLine(service), appointmentId, lineIndex }));
 
   // One statement for both tables saves a round trip while the business lock is held.
-  const appointment = await transaction
+  const appointment = await context.transaction
     .with('insertedLines', (creator) => creator.insertInto('appointmentServices').values(serviceLines))
     .insertInto('appointments')
-    .values({
-      reminderDueAt: calculateReminderTime(start, now),
-      ...columns,
-      ...calculateTimeColumns(services, start),
-      id: appointmentId,
-      businessId: business.id,
-      priceCents: sumBy(services, (service) => service.priceCents),
-      managementToken: createRandomToken(),
-      cancelCutoffHours: business.cancelCutoffHours,
-      cancellationDeadline: calculateCancellationDeadline(start, business.cancelCutoffHours),
-      createdAt: now,
-      updatedAt: now,
-    })
+    .values({ ...createAppointmentColumns(context, services, start), ...columns, id: appointmentId })
     .returning(['id', 'clientId'])
     .executeTakeFirstOrThrow();
 
