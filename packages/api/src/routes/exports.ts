@@ -3,7 +3,7 @@ import type { RouteDefinitions } from '../route-definition';
 import { dateRangeSchema } from '../schemas/time';
 
 /** `content` starts with a byte order mark, and is to be saved as UTF-8. */
-const csvFileSchema = type({ filename: 'string', content: 'string', rowCount: 'number' });
+const csvFileSchema = type({ filename: 'string', content: 'string' });
 
 /** `url` is `null` while the feed is off. */
 const calendarFeedSchema = type({ url: 'string | null' });

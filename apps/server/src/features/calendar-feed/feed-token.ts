@@ -1,5 +1,4 @@
 import type { CalendarFeed } from '@salon/api/routes/exports';
-import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext, ServerContext } from '../../context';
 import { createRandomToken } from '../../secrets';
 
@@ -24,5 +23,4 @@ export async function replaceFeedToken(context: BusinessWriteContext): Promise<v
 
 export async function revokeFeedToken(context: BusinessWriteContext): Promise<void> {
   await context.transaction.deleteFrom('calendarFeeds').where('businessId', '=', context.business.id).execute();
-  await publishChange(context, { resource: 'business' });
 }

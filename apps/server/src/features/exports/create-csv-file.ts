@@ -35,7 +35,6 @@ export async function createCsvFile<Row>(locale: Locale, { baseName, columns, ro
   return {
     filename: `${baseName[locale]}.csv`,
     content: BYTE_ORDER_MARK + headerLine + lines.join(''),
-    rowCount: rows.length,
   };
 }
 

@@ -16,7 +16,7 @@ export function isAssigned(occurrence: PlannedOccurrence): occurrence is Assigne
   return occurrence.staffId !== null;
 }
 
-/** Stores confirmed appointments in bulk, without the confirmations that `insertAppointment` sends. */
+/** Stores confirmed appointments in batches: one `insertAppointment` each would hold the business lock too long. */
 export async function insertImportedAppointments(
   context: BusinessWriteContext,
   occurrences: AssignedOccurrence[],
