@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createTestBusiness, createUniqueSlug } from '@salon/server/test/factories';
+import { createTestBooking, createTestBusiness, createUniqueSlug } from '@salon/server/test/factories';
 import { fillConfirmForm, followLink, getMainHeading, openPage } from './support/client-actions';
 import { test } from './support/fixtures';
 
@@ -47,6 +47,31 @@ test("keeps markup in a salon's text as text", async ({ page, server }) => {
   await expect(getMainHeading(page)).toHaveText(name);
   await expect(page).toHaveTitle(`${name} · Book an appointment`);
   await expect(page.locator('meta[property="og:description"]')).toHaveAttribute('content', name);
+});
+
+test('ignores tracking, repeated and malformed query parameters', async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+
+  await openPage(
+    page,
+    `${business.bookingPageUrl}/time?fbclid=a+b%&date=1&date=2&staffId=3&serviceIds=${business.service.id}`,
+  );
+
+  await expect(page.getByRole('link', { name: 'Tuesday 1 June, selected' })).toBeVisible();
+});
+
+test("renders concurrent requests without mixing up their clients' tokens", async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+  const starts = ['10', '11', '12', '13', '14', '15'].map((hour) => `2027-06-08T${hour}:00`);
+  const bookings = await Promise.all(starts.map((start) => createTestBooking(business, { start })));
+  const tokens = bookings.map(({ managementToken }) => managementToken);
+
+  const documents = await Promise.all(
+    bookings.map(async ({ managementUrl }) => (await page.request.get(managementUrl)).text()),
+  );
+
+  const tokensByDocument = documents.map((document) => tokens.filter((token) => document.includes(token)));
+  expect(tokensByDocument).toEqual(tokens.map((token) => [token]));
 });
 
 test('compresses the HTML', async ({ page, server }) => {

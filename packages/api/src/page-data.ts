@@ -3,6 +3,7 @@ import type { Locale } from '@salon/domain/locale';
 import type { RouteRequest } from './contract';
 import type { Booking } from './routes/bookings';
 import type { Availability, PublicBusiness } from './routes/public-business';
+import type { PublicWaitlistEntry } from './routes/waitlist';
 
 /** The header of the render request that holds `PageData`, as URI-encoded JSON. */
 export const PAGE_DATA_HEADER = 'x-page-data';
@@ -17,6 +18,8 @@ export interface PreloadedData {
   business?: PublicBusiness;
   availability?: { request: RouteRequest<'GET /api/public/businesses/:slug/availability'>; response: Availability };
   booking?: Booking;
+  /** `entry` is `null` once it has ended. */
+  waitlist?: { token: string; entry: PublicWaitlistEntry | null };
 }
 
 export interface PageData extends PreloadedData {

@@ -37,6 +37,10 @@ export function getMoveHref(managementToken: string): string {
   return `${getAppointmentHref(managementToken)}/move`;
 }
 
+export function getWaitlistHref(token: string): string {
+  return `/waitlist/${token}`;
+}
+
 /** Opens Pick Time for the same services and, in a salon with a team, the same staff member. */
 export function getRebookHref(businessHref: string, { services, staffId, staffName }: Booking['appointment']): string {
   const serviceIds = services.map(({ serviceId }) => serviceId).join(',');

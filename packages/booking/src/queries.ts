@@ -1,7 +1,9 @@
 import type { ApiClient } from '@salon/api/client';
 import type { RouteRequest } from '@salon/api/contract';
+import { hasErrorCode } from '@salon/api/errors';
 import type { Booking } from '@salon/api/routes/bookings';
 import type { Availability, PublicBusiness } from '@salon/api/routes/public-business';
+import type { PublicWaitlistEntry } from '@salon/api/routes/waitlist';
 import type { DatePage } from '@salon/domain/date-pages';
 import { SECOND_MS } from '@salon/domain/duration';
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
@@ -44,6 +46,19 @@ export function createBookingQuery(api: ApiClient, managementToken: string): Use
   return {
     queryKey: getBookingQueryKey(managementToken),
     queryFn: () => api.request('GET /api/public/bookings/:managementToken', { params: { managementToken } }),
+    staleTime,
+  };
+}
+
+/** The data is `null` once the entry has ended. */
+export function createWaitlistEntryQuery(api: ApiClient, token: string): UseQueryOptions<PublicWaitlistEntry | null> {
+  return {
+    queryKey: ['public-waitlist', token],
+    queryFn: () =>
+      api.request('GET /api/public/waitlist/:token', { params: { token } }).catch((error: unknown) => {
+        if (hasErrorCode(error, 'not_found')) return null;
+        throw error;
+      }),
     staleTime,
   };
 }

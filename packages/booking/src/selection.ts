@@ -27,8 +27,13 @@ export function parseSelection(business: PublicBusiness, params: StepParams): Se
   return { business, services, staffMember: business.staff.length > 1 ? staffMember : undefined };
 }
 
-export function toStepParams({ services, staffMember }: Selection): { serviceIds: string; staffId?: string } {
-  return { serviceIds: services.map(({ id }) => id).join(','), staffId: staffMember?.id };
+export function toStepParams(selection: Selection): { serviceIds: string; staffId?: string } {
+  const { serviceIds, staffId } = toRequestFields(selection);
+  return { serviceIds: serviceIds.join(','), staffId };
+}
+
+export function toRequestFields({ services, staffMember }: Selection): { serviceIds: string[]; staffId?: string } {
+  return { serviceIds: services.map(({ id }) => id), staffId: staffMember?.id };
 }
 
 export function listQualifiedStaff({ staff }: PublicBusiness, services: PublicService[]): StaffMember[] {

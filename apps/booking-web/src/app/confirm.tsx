@@ -1,5 +1,5 @@
-import type { ConfirmFormProps } from '@salon/booking/confirm/confirm-form';
 import { ConfirmScreen } from '@salon/booking/confirm/confirm-screen';
+import type { FormProps } from '@salon/booking/forms/form-step';
 import type { ReactNode } from 'react';
 import { FormLoader } from '../forms/form-loader';
 import { useSlug } from '../page-data';
@@ -8,6 +8,6 @@ export default function ConfirmRoute(): ReactNode {
   return <ConfirmScreen slug={useSlug()} Form={LazyConfirmForm} />;
 }
 
-function LazyConfirmForm(props: ConfirmFormProps): ReactNode {
+function LazyConfirmForm(props: FormProps): ReactNode {
   return <FormLoader {...props}>{({ ConfirmForm }) => <ConfirmForm {...props} />}</FormLoader>;
 }

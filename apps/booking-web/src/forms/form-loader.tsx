@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { FormStepProps } from '@salon/booking/forms/form-step';
+import type { FormProps } from '@salon/booking/forms/form-step';
 import { Notice } from '@salon/ui/components/notice';
 import { QueryContent } from '@salon/ui/components/query-content';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { PageContainer } from '../shell/page-container';
 import type { forms } from './form-chunk';
 import { useForms } from './use-forms';
 
-interface FormLoaderProps extends FormStepProps {
+interface FormLoaderProps extends FormProps {
   children: (loadedForms: typeof forms) => ReactNode;
 }
 

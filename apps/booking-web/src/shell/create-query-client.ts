@@ -1,10 +1,18 @@
 import type { ApiClient } from '@salon/api/client';
 import type { PreloadedData } from '@salon/api/page-data';
-import { createAvailabilityQuery, createBookingQuery, createBusinessQuery } from '@salon/booking/queries';
+import {
+  createAvailabilityQuery,
+  createBookingQuery,
+  createBusinessQuery,
+  createWaitlistEntryQuery,
+} from '@salon/booking/queries';
 import { QueryClient } from '@tanstack/react-query';
 
 /** Creates a cache that starts with the responses that the server preloaded. */
-export function createQueryClient(api: ApiClient, { business, availability, booking }: PreloadedData): QueryClient {
+export function createQueryClient(
+  api: ApiClient,
+  { business, availability, booking, waitlist }: PreloadedData,
+): QueryClient {
   const queryClient = new QueryClient({
     // The API client already retries, and a write without a connection fails at once.
     defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
@@ -12,6 +20,7 @@ export function createQueryClient(api: ApiClient, { business, availability, book
 
   if (business) queryClient.setQueryData(createBusinessQuery(api, business.slug).queryKey, business);
   if (booking) queryClient.setQueryData(createBookingQuery(api, booking.managementToken).queryKey, booking);
+  if (waitlist) queryClient.setQueryData(createWaitlistEntryQuery(api, waitlist.token).queryKey, waitlist.entry);
   if (availability) {
     queryClient.setQueryData(createAvailabilityQuery(api, availability.request).queryKey, availability.response);
   }

@@ -20,6 +20,9 @@ export function createExpoPageRenderer(buildDirectory: string): PageRenderer {
     async renderPage(url, pageData) {
       const headers = { [PAGE_DATA_HEADER]: encodeURIComponent(JSON.stringify(pageData)) };
       const response = await handleRequest(new Request(pageData.homeUrl + url, { headers }));
+      if (response.headers.get('content-type') !== 'text/html') {
+        throw new Error(`${buildDirectory} has no build of the booking page. Run npm run build.`);
+      }
       return response.text();
     },
   };

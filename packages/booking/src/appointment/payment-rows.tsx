@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@salon/api/routes/bookings';
 import { Notice } from '@salon/ui/components/notice';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ReactNode } from 'react';
-import { usePriceLabel } from '../components/use-price-label';
 import { ValueRow } from '../components/value-row';
 
 export function PaymentRows({ appointment }: Pick<Booking, 'appointment'>): ReactNode {
   const { t } = useLingui();
   const { formatPrice } = useFormatters();
-  const getPriceLabel = usePriceLabel();
+  const describeTotalPrice = useDescribeTotalPrice();
   const { status, services, dueCents, failedRefundCents } = appointment;
   const isFromPrice = services.some((service) => service.isFromPrice);
   const amounts = [
@@ -27,7 +27,7 @@ export function PaymentRows({ appointment }: Pick<Booking, 'appointment'>): Reac
       {status === 'confirmed' && dueCents > 0 && (
         <ValueRow
           label={t`To pay at the salon`}
-          value={getPriceLabel({ priceCents: dueCents, isFromPrice })}
+          value={describeTotalPrice([{ priceCents: dueCents, isFromPrice }])}
           isStrong
         />
       )}

@@ -2,17 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { capitalizeText } from '@salon/domain/formatters';
 import type { LocalDate } from '@salon/domain/local-date';
 import { calculateDurationMinutes } from '@salon/domain/service-timing';
-import { sumBy } from '@salon/domain/sum-by';
 import { getDatePart, getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
 import { Card, Separator } from '@salon/ui/components/card';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useColors } from '@salon/ui/theme/colors';
 import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePriceLabel } from './use-price-label';
 import { ValueRow } from './value-row';
 
 interface BookingSummaryProps {
@@ -28,17 +27,13 @@ interface BookingSummaryProps {
 export function BookingSummary({ start, services, staffName, attendeeName, children }: BookingSummaryProps): ReactNode {
   const { t } = useLingui();
   const { formatLongDate, formatDuration } = useFormatters();
-  const getPriceLabel = usePriceLabel();
+  const describeTotalPrice = useDescribeTotalPrice();
   const details = [
     getTimePart(start),
     formatDuration(calculateDurationMinutes(services)),
     staffName && t`with ${staffName}`,
     attendeeName && t`for ${attendeeName}`,
   ];
-  const total = {
-    priceCents: sumBy(services, (service) => service.priceCents),
-    isFromPrice: services.some((service) => service.isFromPrice),
-  };
 
   return (
     <Card gap="md">
@@ -53,9 +48,9 @@ export function BookingSummary({ start, services, staffName, attendeeName, child
       </Row>
       <Separator />
       {services.map((service, index) => (
-        <ValueRow key={index} label={service.name} value={getPriceLabel(service)} />
+        <ValueRow key={index} label={service.name} value={describeTotalPrice([service])} />
       ))}
-      {services.length > 1 && <ValueRow label={t`Total`} value={getPriceLabel(total)} isStrong />}
+      {services.length > 1 && <ValueRow label={t`Total`} value={describeTotalPrice(services)} isStrong />}
       {children}
     </Card>
   );

@@ -4,12 +4,12 @@ import { Icon } from '@salon/ui/components/icon';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
 import { Touchable, type TouchableProps } from '@salon/ui/components/touchable';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { spacing } from '@salon/ui/theme/metrics';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePriceLabel } from './use-price-label';
 
 interface ServiceRowProps extends TouchableProps {
   service: PublicService;
@@ -21,18 +21,18 @@ interface ServiceRowProps extends TouchableProps {
 export function ServiceRow({ service, icon, children, ...props }: ServiceRowProps): ReactNode {
   const { t } = useLingui();
   const { formatDuration, formatPrice } = useFormatters();
-  const getPriceLabel = usePriceLabel();
+  const describeTotalPrice = useDescribeTotalPrice();
   const duration = formatDuration(service.durationMin);
   const deposit = formatPrice(service.depositCents);
 
   const content = (
     <Row gap="sm" style={styles.row}>
       <Column gap="xs" isFlexible>
-        <Row canWrap style={styles.titleRow}>
+        <Row align="flex-start" canWrap style={styles.titleRow}>
           <Text isStrong style={styles.name}>
             {service.name}
           </Text>
-          <Text isNumeric>{getPriceLabel(service)}</Text>
+          <Text isNumeric>{describeTotalPrice([service])}</Text>
         </Row>
         {service.description ? <Text variant="detail">{service.description}</Text> : null}
         <Text variant="detail" color="textMuted">
@@ -48,6 +48,7 @@ export function ServiceRow({ service, icon, children, ...props }: ServiceRowProp
 
 const styles = StyleSheet.create({
   row: { padding: spacing.lg },
-  titleRow: { justifyContent: 'space-between', columnGap: spacing.md },
-  name: { flexShrink: 1 },
+  titleRow: { columnGap: spacing.md },
+  // With large text, the price wraps to its own line.
+  name: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@salon/api/errors';
 import { calculateCheckoutCents, listPaymentOptions } from '@salon/domain/payment-option';
 import { sumBy } from '@salon/domain/sum-by';
-import type { DateTimeString } from '@salon/domain/wall-clock';
 import { Button } from '@salon/ui/components/button';
 import { Column } from '@salon/ui/components/layout';
 import type { ReactNode } from 'react';
@@ -10,18 +9,14 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useBookingContext } from '../booking-provider';
 import { ErrorNotice } from '../components/notices';
 import { ContactFields } from '../forms/contact-fields';
-import type { FormStepProps } from '../forms/form-step';
+import type { FormProps } from '../forms/form-step';
 import { AttendeeField } from './attendee-field';
 import { CancellationTerms } from './cancellation-terms';
 import { PaymentChoice } from './payment-choice';
 import { useConfirmForm } from './use-confirm-form';
 import { useCreateBooking } from './use-create-booking';
 
-export interface ConfirmFormProps extends FormStepProps {
-  start: DateTimeString;
-}
-
-export function ConfirmForm({ selection, start, containerProps, summary }: ConfirmFormProps): ReactNode {
+export function ConfirmForm({ selection, start, containerProps, summary }: FormProps): ReactNode {
   const { t } = useLingui();
   const { ScreenContainer } = useBookingContext();
   const { business, services } = selection;

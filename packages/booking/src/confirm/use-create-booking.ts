@@ -8,7 +8,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useBookingContext, type BookingDraft } from '../booking-provider';
 import { getAppointmentHref, getStepHref } from '../hrefs';
 import { resetAvailability, storeBooking } from '../queries';
-import { toStepParams, type Selection } from '../selection';
+import { toRequestFields, toStepParams, type Selection } from '../selection';
 
 /** Books, and continues to the checkout and the appointment. If the slot is taken, it returns to Pick Time. */
 export function useCreateBooking(
@@ -20,20 +20,13 @@ export function useCreateBooking(
   const locale = useLocale();
   // One key per form, so that submitting again after a lost response creates no second booking.
   const [idempotencyKey] = useState(createIdempotencyKey);
-  const { business, services, staffMember } = selection;
+  const { business } = selection;
 
   const mutation = useMutation({
     mutationFn: (values: BookingDraft) =>
       api.request('POST /api/public/businesses/:slug/bookings', {
         params: { slug: business.slug },
-        body: {
-          ...values,
-          serviceIds: services.map(({ id }) => id),
-          staffId: staffMember?.id,
-          start,
-          locale,
-          bookedInApp: isPhoneApp,
-        },
+        body: { ...values, ...toRequestFields(selection), start, locale, bookedInApp: isPhoneApp },
         idempotencyKey,
       }),
     onSuccess: (booking) => storeBooking(queryClient, booking),

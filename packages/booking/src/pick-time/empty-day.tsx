@@ -1,12 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getOpeningHoursOnDate } from '@salon/domain/opening-hours';
+import { Button } from '@salon/ui/components/button';
 import { Text } from '@salon/ui/components/text';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import type { Selection } from '../selection';
+import { useBookingContext } from '../booking-provider';
+import { getStepHref } from '../hrefs';
+import { createLinkProps } from '../link-props';
+import { toStepParams, type Selection } from '../selection';
 
+/** Says that the salon is closed on `date`, or offers the waitlist if the day is full. */
 export function EmptyDay({ selection, date }: { selection: Selection; date: LocalDate }): ReactNode {
   const { t } = useLingui();
-  if (getOpeningHoursOnDate(selection.business, date).length > 0) return null;
-  return <Text variant="detail" color="textMuted" isCentered>{t`The salon is closed.`}</Text>;
+  const { getBusinessHref } = useBookingContext();
+
+  if (getOpeningHoursOnDate(selection.business, date).length === 0) {
+    return <Text variant="detail" color="textMuted" isCentered>{t`The salon is closed.`}</Text>;
+  }
+  const href = getStepHref(getBusinessHref(selection.business), 'join-waitlist', { ...toStepParams(selection), date });
+  return <Button variant="secondary" icon={BellRing} label={t`Join the waitlist`} {...createLinkProps(href)} />;
 }

@@ -5,13 +5,13 @@ import { ListCard } from '@salon/ui/components/card';
 import { IconButton } from '@salon/ui/components/icon-button';
 import { ListRow } from '@salon/ui/components/list-row';
 import type { TouchableProps } from '@salon/ui/components/touchable';
+import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ServiceRow } from '../components/service-row';
-import { usePriceLabel } from '../components/use-price-label';
 import type { StepParams } from '../hrefs';
 import { listAddableServices, toStepParams, type Selection } from '../selection';
 
@@ -23,7 +23,7 @@ interface SelectedServicesProps {
 export function SelectedServices({ selection, getChangeProps }: SelectedServicesProps): ReactNode {
   const { t } = useLingui();
   const { formatDuration } = useFormatters();
-  const getPriceLabel = usePriceLabel();
+  const describeTotalPrice = useDescribeTotalPrice();
   const [isExpanded, setIsExpanded] = useState(false);
   const { services } = selection;
   const addableServices = listAddableServices(selection);
@@ -38,7 +38,7 @@ export function SelectedServices({ selection, getChangeProps }: SelectedServices
         <ListRow
           key={service.id}
           title={service.name}
-          subtitle={`${formatDuration(service.durationMin)} · ${getPriceLabel(service)}`}
+          subtitle={`${formatDuration(service.durationMin)} · ${describeTotalPrice([service])}`}
           trailing={
             services.length > 1 && (
               <IconButton

@@ -39,6 +39,11 @@ export async function loadAppointmentPage({ api, token }: PageRequest): Promise<
   return booking && { booking };
 }
 
+export async function loadWaitlistPage({ api, token }: PageRequest): Promise<PreloadedData> {
+  const entry = await api.request('GET /api/public/waitlist/:token', { params: { token } }).catch(ignoreClientError);
+  return { waitlist: { token, entry } };
+}
+
 function ignoreClientError(error: unknown): null {
   if (error instanceof ApiError && error.status < 500 && error.code !== 'rate_limited') return null;
   throw error;

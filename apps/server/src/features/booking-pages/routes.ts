@@ -8,6 +8,7 @@ import {
   loadBusinessPage,
   loadIndexPage,
   loadPickTimePage,
+  loadWaitlistPage,
   type PageLoader,
 } from './page-loaders';
 import { sendBookingPage } from './send-booking-page';
@@ -19,6 +20,8 @@ const LOADER_BY_PATH: Record<string, PageLoader> = {
   '/confirm': loadBusinessPage,
   '/appointment/:token': loadAppointmentPage,
   '/appointment/:token/move': loadAppointmentPage,
+  '/join-waitlist': loadBusinessPage,
+  '/waitlist/:token': loadWaitlistPage,
 };
 
 export async function registerBookingPages(app: FastifyInstance, context: ServerContext): Promise<void> {

@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import type { PublicWaitlistEntry } from '@salon/api/routes/waitlist';
+import { capitalizeText } from '@salon/domain/formatters';
+import { Button } from '@salon/ui/components/button';
+import { Card } from '@salon/ui/components/card';
+import { Column } from '@salon/ui/components/layout';
+import { Notice } from '@salon/ui/components/notice';
+import { Text } from '@salon/ui/components/text';
+import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+import { useBookingContext } from '../booking-provider';
+import { QueryScreen } from '../components/query-screen';
+import { ResultHeader } from '../components/result-header';
+import { getStepHref } from '../hrefs';
+import { createLinkProps } from '../link-props';
+import { createWaitlistEntryQuery } from '../queries';
+
+export function WaitlistEntryScreen(): ReactNode {
+  const { t } = useLingui();
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const { api, ScreenContainer } = useBookingContext();
+  const query = useQuery(createWaitlistEntryQuery(api, token));
+  const endedTitle = t`You're no longer on the waitlist`;
+
+  return (
+    <QueryScreen query={query} title={t`Waitlist`} notFoundTitle={endedTitle}>
+      {(entry) => (
+        <ScreenContainer title={t`Waitlist`} hasOwnHeading>
+          {entry ? (
+            <ActiveEntry entry={entry} />
+          ) : (
+            <ResultHeader
+              icon={BellOff}
+              tone="neutral"
+              title={endedTitle}
+              message={t`You won't get any more messages about this day.`}
+            />
+          )}
+        </ScreenContainer>
+      )}
+    </QueryScreen>
+  );
+}
+
+function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
+  const { t } = useLingui();
+  const { formatLongDate } = useFormatters();
+  const { api, getBusinessHref } = useBookingContext();
+  const queryClient = useQueryClient();
+  const { token, business, date, serviceIds, staffId, staffName } = entry;
+  const pickTimeHref = getStepHref(getBusinessHref(business), 'time', {
+    serviceIds: serviceIds.join(','),
+    staffId: staffId ?? undefined,
+    date,
+  });
+  const details = [business.name, entry.serviceNames.join(' + '), staffName && t`with ${staffName}`];
+  const leaveWaitlist = useMutation({
+    mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),
+    onSuccess: () => queryClient.setQueryData(createWaitlistEntryQuery(api, token).queryKey, null),
+  });
+
+  return (
+    <>
+      <ResultHeader
+        icon={BellRing}
+        tone="primary"
+        title={t`You're on the waitlist`}
+        message={
+          entry.notifiedAt
+            ? t`A time opened up. Check whether it's still free.`
+            : t`You get one message if a time opens up. Whoever books first has it.`
+        }
+      />
+      <Card>
+        <Text isStrong>{capitalizeText(formatLongDate(date))}</Text>
+        <Text color="textMuted">{details.filter(Boolean).join(' · ')}</Text>
+      </Card>
+      <Column gap="sm">
+        {leaveWaitlist.error && <Notice tone="danger" message={t(getErrorMessage(leaveWaitlist.error))} />}
+        <Button label={t`View free times`} {...createLinkProps(pickTimeHref)} />
+        <Button
+          variant="secondary"
+          label={t`Leave the waitlist`}
+          isLoading={leaveWaitlist.isPending}
+          onPress={() => leaveWaitlist.mutate()}
+        />
+      </Column>
+    </>
+  );
+}
