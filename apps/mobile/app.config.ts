@@ -1,9 +1,9 @@
 import 'tsx/cjs';
-import { APP_SCHEME, PRODUCT_NAME } from '@salon/domain/product';
+import { APP_SCHEME, DEFAULT_APPLICATION_ID, PRODUCT_NAME } from '@salon/domain/product';
 import { darkColors, lightColors } from '@salon/ui/theme/colors';
 import type { ExpoConfig } from 'expo/config';
 
-const applicationId = process.env.APPLICATION_ID ?? 'nl.kappersagenda.app';
+const applicationId = process.env.APPLICATION_ID ?? DEFAULT_APPLICATION_ID;
 
 const permissionTexts = {
   nl: {

@@ -22,7 +22,7 @@ export class SmtpInbox extends EventEmitter<{ email: [ReceivedEmail] }> {
     closeTimeout: 100,
     onMailFrom: (_address, _session, done): void => done(this.isAcceptingEmail ? null : new Error('Simulated outage')),
     onData: (stream, { envelope }, done): void => {
-      simpleParser(stream).then((parsedMail) => {
+      simpleParser(stream, { skipTextToHtml: true, skipImageLinks: true }).then((parsedMail) => {
         for (const { address } of envelope.rcptTo) this.storeEmail(address, parsedMail);
         done();
       }, done);

@@ -47,7 +47,7 @@ test('states what was paid and what is due', async () => {
   await payCheckout(checkoutUrl);
 
   const [{ text }] = await deliverEmails(server, email);
-  expect(text).toContain('Price: €25.00\nPaid online: €5.00\nTo pay at the salon: €20.00');
+  expect(text).toContain('Price: €25.00\nPaid online: €5.00\nStill to pay: €20.00');
 });
 
 test('sends one confirmation and one push when the webhook is lost', async () => {

@@ -7,7 +7,6 @@ import { isAccountAppointment, isAccountClient } from './account-access';
 
 /** Removes from one business what belongs to the verified address `email`. */
 export async function deleteClientData(context: BusinessWriteContext, email: string): Promise<void> {
-  const { transaction, business } = context;
   await cancelUpcomingAppointments(context, email);
   // hasEmailConflict stays set: clearing it would give the record's address access to this person's visits.
   await erasePersonalData(context, () => isAccountAppointment(email));

@@ -6,7 +6,7 @@ export const en = {
     attendee: 'For',
     price: 'Price',
     paid: 'Paid online',
-    due: 'To pay at the salon',
+    due: 'Still to pay',
     refund: 'Refund',
     kept: 'Deposit kept',
     previousTime: 'Was',

@@ -8,7 +8,7 @@ export const nl: Texts = {
     attendee: 'Voor',
     price: 'Prijs',
     paid: 'Online betaald',
-    due: 'Te betalen in de salon',
+    due: 'Nog te betalen',
     refund: 'Terugbetaling',
     kept: 'Aanbetaling behouden',
     previousTime: 'Was',
