@@ -223,9 +223,10 @@ describe('a rejected write', () => {
     await answerDialog(device, 'Redeem');
     await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: false } });
     await setOnline(device, true);
-    await pressButton('1 change not saved');
+    await screen.findByText('1 change not saved');
     await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: true } });
 
+    await pressButton('1 change not saved');
     await pressButton('Try again');
     await waitForEmptyQueue(device, session);
 

@@ -28,7 +28,10 @@ export const scenes: Scene[] = [
     name: 'offline-bar',
     account: DEMO_OWNER,
     url: '/calendar',
-    interact: ({ page }) => page.context().setOffline(true),
+    async interact({ page }) {
+      await page.getByText('12:00').first().waitFor({ state: 'attached' });
+      await page.context().setOffline(true);
+    },
   },
   { name: 'offline-bar-unsent', account: DEMO_OWNER, url: createClientUrl, interact: editNotesOffline },
   {
