@@ -329,12 +329,13 @@ describe('time blocks', () => {
   test('names an appointment in the blocked afternoon, and cancels nothing', async () => {
     const business = await createTestBusiness(server);
     await createTestBooking(business, { name: 'Sanne de Vries', start: '2027-06-08T16:00' });
-    await openNewTimeBlock(business);
+    const { device } = await openNewTimeBlock(business);
 
     await pickValue(/^Start time/, '13:00');
     await pickValue(/^End time/, '17:00');
     expect(await screen.findByText('Tue 8 Jun 16:00–16:30')).toBeOnTheScreen();
     await pressButton('Save');
+    await answerDialog(device, 'Save anyway');
 
     await expectStoredTimeBlocks(business, [{ start: '2027-06-08T13:00:00+02:00' }]);
     expect(await listAppointments(business)).toMatchObject([{ status: 'confirmed' }]);

@@ -1,7 +1,7 @@
-import { plural } from '@lingui/core/macro';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
-import type { TimeBlock } from '@salon/api/routes/calendar';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { Column } from '@salon/ui/components/layout';
 import { Notice } from '@salon/ui/components/notice';
@@ -9,28 +9,27 @@ import { Text } from '@salon/ui/components/text';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ReactNode } from 'react';
 import { useAppointmentText } from '../calendar/use-appointment-text';
-import { useAffectedAppointments } from './use-affected-appointments';
+import type { AffectedAppointmentsResult } from './use-affected-appointments';
 
-export function AffectedAppointments({ timeBlock }: { timeBlock: Omit<TimeBlock, 'id' | 'reason'> }): ReactNode {
+export function AffectedAppointments({ appointments, isError }: AffectedAppointmentsResult): ReactNode {
   const { t } = useLingui();
-  const { appointments, isError } = useAffectedAppointments(timeBlock);
-  const appointmentCount = appointments.length;
 
   if (isError) return <Notice tone="warning" message={t`We couldn't check this period for appointments.`} />;
-  if (appointmentCount === 0) return null;
+  if (appointments.length === 0) return null;
   return (
-    <Notice
-      tone="warning"
-      message={t`${plural(appointmentCount, {
-        one: 'There is # appointment in this period. It stays booked until you move or cancel it.',
-        other: 'There are # appointments in this period. They stay booked until you move or cancel them.',
-      })}`}
-    >
+    <Notice tone="warning" message={t(getAffectedMessage(appointments.length))}>
       {appointments.map((appointment) => (
         <AppointmentSummary key={appointment.id} appointment={appointment} />
       ))}
     </Notice>
   );
+}
+
+export function getAffectedMessage(appointmentCount: number): MessageDescriptor {
+  return msg`${plural(appointmentCount, {
+    one: 'There is # appointment in this period. It stays booked until you move or cancel it.',
+    other: 'There are # appointments in this period. They stay booked until you move or cancel them.',
+  })}`;
 }
 
 function AppointmentSummary({ appointment }: { appointment: Appointment }): ReactNode {

@@ -11,10 +11,12 @@ import { useFetchCalendarRange } from '../schedule/calendar-queries';
 /** The limit of `GET /api/calendar`. */
 const MAX_RANGE_DAY_COUNT = 366;
 
-export function useAffectedAppointments(timeBlock: Omit<TimeBlock, 'id' | 'reason'>): {
+export interface AffectedAppointmentsResult {
   appointments: Appointment[];
   isError: boolean;
-} {
+}
+
+export function useAffectedAppointments(timeBlock: Omit<TimeBlock, 'id' | 'reason'>): AffectedAppointmentsResult {
   const now = useCurrentTime();
   const fetchCalendarRange = useFetchCalendarRange();
   const from = getDatePart(timeBlock.start);
