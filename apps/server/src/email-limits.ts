@@ -16,6 +16,6 @@ export function getEmailLimits(config: ServerConfig, email: string, ipAddress: s
 }
 
 /** `name+tag@example.com` reaches the mailbox of `name@example.com`. */
-function removeSubaddress(email: string): string {
+export function removeSubaddress(email: string): string {
   return email.replace(/\+[^@]*/, '');
 }

@@ -39,6 +39,15 @@ export async function consumeRateLimit(context: WriteContext, ...limits: RateLim
   assertBelowMaxCounts(rows, limits);
 }
 
+/** Returns `false` and records nothing if a limit has been reached, so the transaction can continue. */
+export async function tryConsumeRateLimit(context: WriteContext, ...limits: RateLimit[]): Promise<boolean> {
+  const { rows } = await buildCountQuery(context, limits).execute(context.transaction);
+  if (findReachedLimit(rows, limits)) return false;
+
+  await buildInsertQuery(context, limits).execute(context.transaction);
+  return true;
+}
+
 /** Deletes the latest event of each limit, for an attempt that failed through no fault of the caller. */
 export async function releaseRateLimit({ transaction, config }: WriteContext, ...limits: RateLimit[]): Promise<void> {
   for (const limit of limits) {
@@ -69,13 +78,16 @@ function buildInsertQuery({ config, now }: WriteContext, limits: RateLimit[]): R
   return sql`insert into rate_limit_events (key_hash, expires_at) values ${sql.join(rows)}`;
 }
 
-function assertBelowMaxCounts([row]: EventCountRow[], limits: RateLimit[]): void {
-  for (const [index, { name, maxCount, windowMs }] of limits.entries()) {
-    const eventCount = row?.eventCounts[index] ?? 0;
-    if (eventCount >= maxCount) {
-      throw new ApiError('rate_limited', `Reached the limit of ${maxCount} ${name} in ${windowMs / HOUR_MS} h`);
-    }
-  }
+function findReachedLimit([row]: EventCountRow[], limits: RateLimit[]): RateLimit | undefined {
+  return limits.find(({ maxCount }, index) => (row?.eventCounts[index] ?? 0) >= maxCount);
+}
+
+function assertBelowMaxCounts(rows: EventCountRow[], limits: RateLimit[]): void {
+  const reachedLimit = findReachedLimit(rows, limits);
+  if (!reachedLimit) return;
+
+  const { name, maxCount, windowMs } = reachedLimit;
+  throw new ApiError('rate_limited', `Reached the limit of ${maxCount} ${name} in ${windowMs / HOUR_MS} h`);
 }
 
 function hashLimitKey(config: ServerConfig, { name, subject }: RateLimit): Buffer {

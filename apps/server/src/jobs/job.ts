@@ -9,6 +9,8 @@ export const JOB_TIMEOUT_MS = MINUTE_MS;
 export interface Job<Payload> {
   name: string;
   maxAttempts: number;
+  /** The delay before each retry, in place of the default of e, e², e³, … seconds. */
+  retryDelaysMs?: number[];
   /** Such a job is deleted after its last attempt, instead of being kept for the operator to retry. */
   hasPersonalData?: boolean;
   run(context: ServerContext, payload: Payload): Promise<void>;

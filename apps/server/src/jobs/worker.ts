@@ -5,14 +5,13 @@ import {
   runMigrations,
   type Runner,
   type RunnerOptions,
-  type Task,
   type TaskList,
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { clonePool, createDatabase } from '../database/connection';
 import { lockKey } from '../database/locks';
-import { waitWithTimeout } from '../wait-with-timeout';
-import { JOB_TIMEOUT_MS, type Job, type ScheduledJob } from './job';
+import { createTask } from './create-task';
+import type { Job, ScheduledJob } from './job';
 import { superviseRunner } from './supervise-runner';
 
 const WORKER_CONCURRENCY = 5;
@@ -76,22 +75,6 @@ export function createRunnerOptions(context: ServerContext, { queuedJobs, schedu
     noHandleSignals: true,
     // Without batching, a runner can stop before it has recorded the results of its jobs.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  };
-}
-
-function createTask(context: ServerContext, job: Omit<Job<unknown>, 'maxAttempts'>): Task {
-  return async (payload, helpers) => {
-    try {
-      await waitWithTimeout(job.run(context, payload), JOB_TIMEOUT_MS, `Job ${job.name}`);
-    } catch (error) {
-      const { attempts, max_attempts: maxAttempts } = helpers.job;
-      if (attempts < maxAttempts) throw error;
-
-      await job.handleFailure?.(context, payload);
-      if (!job.hasPersonalData) throw error;
-      // The task returns normally, which makes the queue delete the job.
-      context.logger.error({ err: error, jobName: job.name, attempts }, 'Job failed permanently');
-    }
   };
 }
 

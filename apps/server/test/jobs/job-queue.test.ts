@@ -59,6 +59,21 @@ test('retries a failing job until maxAttempts', async () => {
   expect(job.run).toHaveBeenCalledTimes(3);
 });
 
+test("waits for the job's own delay before each retry", async () => {
+  const run = vi.fn().mockRejectedValue(new Error('Simulated failure'));
+  const job = createTestJob({ maxAttempts: 3, retryDelaysMs: [60_000, 3_600_000], run });
+  await commitJob(job);
+  const delayQuery = 'select (run_at - created_at)::text as delay from graphile_worker.jobs where task_identifier = $1';
+
+  const rows = [];
+  for (let runIndex = 0; runIndex < 2; runIndex++) {
+    await runQueue(job);
+    rows.push(...(await server.pool.query(delayQuery, [job.name])).rows);
+  }
+
+  expect(rows).toEqual([{ delay: '00:01:00' }, { delay: '01:00:00' }]);
+});
+
 test('hands a new job to a running worker', async () => {
   const job = createTestJob();
   const receivedPayload = new Promise((resolve) => job.run.mockImplementation((_context, payload) => resolve(payload)));
@@ -75,7 +90,7 @@ test('fails an attempt that exceeds the timeout', async () => {
   const { taskList } = createRunnerOptions(server, { queuedJobs: [job], scheduledJobs: [] });
   vi.useFakeTimers();
 
-  const attempt = taskList[job.name](PAYLOAD);
+  const attempt = taskList[job.name](PAYLOAD, { job: { attempts: 1, max_attempts: 3 } });
   vi.advanceTimersByTime(JOB_TIMEOUT_MS).useRealTimers();
 
   await expect(attempt).rejects.toThrow('timed out');

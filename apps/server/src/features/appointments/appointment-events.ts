@@ -5,6 +5,7 @@ import { enqueueSelectedJobs, type Job } from '../../jobs/job';
 import { appointmentSnapshotJson, type AppointmentGroup } from '../notifications/appointment-snapshot';
 import { notifyClient } from '../notifications/notify-client';
 import { notifyOwner } from '../notifications/notify-owner';
+import { tryConsumeOwnerMessageLimits } from '../notifications/owner-message-limits';
 import { endBookedEntries } from '../waitlist/end-waitlist-entries';
 
 interface AppointmentEvent {
@@ -25,6 +26,10 @@ export const processAppointmentEventJob: Job<{ event: AppointmentEvent; appointm
       if (type === 'confirmed' || type === 'moved') await endBookedEntries(context, appointments);
       if (type === 'confirmed' || type === 'moved' || type === 'cancelled') {
         await notifyOwner(context, { ...event, type, appointments });
+      }
+      const [appointment] = appointments;
+      if (event.actor === 'owner' && !(await tryConsumeOwnerMessageLimits(context, appointment))) {
+        return serverContext.logger.warn({ businessId: appointment.business.id }, 'Message limit reached');
       }
       await notifyClient(context, { ...event, appointments });
     }),
