@@ -3,7 +3,7 @@
 import { memoize } from '@salon/domain/memoize';
 import { PostgresDialect, PostgresQueryCompiler, type KyselyPlugin, type QueryCompiler, type UnknownRow } from 'kysely';
 
-const toSnakeCase = memoize((name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+export const toSnakeCase = memoize((name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 const toCamelCase = memoize((name: string) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
 
 class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
