@@ -15,8 +15,11 @@ export const GLOBAL_CSS = `
   @media (hover: hover) { a:hover, button:enabled:hover { opacity: 0.85; } }
 `;
 
-/** React sends a large Suspense boundary as a hidden element, which an inline script then moves into position. */
-export const NO_SCRIPT_CSS = 'div[hidden] { display: block; }';
+/**
+ * React sends a large Suspense boundary, which every route has, as a hidden element that a script moves into position
+ * up to 300 ms later. Showing that element puts the content in the first paint, also without JavaScript.
+ */
+export const STREAMED_CONTENT_CSS = "div[hidden][id^='S:'] { display: block; }";
 
 function declareVariables(colors: Colors): string {
   return Object.entries(colors)

@@ -2,7 +2,7 @@ import { darkColors, lightColors } from '@salon/ui/theme/colors';
 import { useServerDocumentContext } from 'expo-router/html';
 import type { ReactNode } from 'react';
 import { readPageData } from '../page-data';
-import { GLOBAL_CSS, NO_SCRIPT_CSS } from '../theme';
+import { GLOBAL_CSS, STREAMED_CONTENT_CSS } from '../theme';
 
 /** The HTML around the app. It renders only on the server. */
 export function Document({ children }: { children: ReactNode }): ReactNode {
@@ -22,9 +22,7 @@ export function Document({ children }: { children: ReactNode }): ReactNode {
         <link rel="apple-touch-icon" href="/icons/icon.png" />
         {headNodes}
         <style>{GLOBAL_CSS}</style>
-        <noscript>
-          <style>{NO_SCRIPT_CSS}</style>
-        </noscript>
+        <style>{STREAMED_CONTENT_CSS}</style>
       </head>
       <body data-page={JSON.stringify(pageData)}>
         {children}

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react';
 import { createLocaleCookie, LOCALE_PARAMETER } from '@salon/api/page-data';
 import { formatQuery } from '@salon/booking/hrefs';
 import { createLinkProps } from '@salon/booking/link-props';
+import type { Locale } from '@salon/domain/locale';
 import { Button } from '@salon/ui/components/button';
 import { useLocale } from '@salon/ui/i18n/use-formatters';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,8 +23,7 @@ export function LanguageLink(): ReactNode {
 
   function switchLanguage(): void {
     i18n.activate(otherLocale);
-    document.documentElement.lang = otherLocale;
-    document.cookie = createLocaleCookie(otherLocale, homeUrl);
+    setDocumentLocale(otherLocale, homeUrl);
     if (params[LOCALE_PARAMETER]) router.setParams({ [LOCALE_PARAMETER]: otherLocale });
   }
 
@@ -35,4 +35,9 @@ export function LanguageLink(): ReactNode {
       {...createLinkProps(href, switchLanguage)}
     />
   );
+}
+
+function setDocumentLocale(locale: Locale, homeUrl: string): void {
+  document.documentElement.lang = locale;
+  document.cookie = createLocaleCookie(locale, homeUrl);
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { capitalizeText } from '@salon/domain/formatters';
 import type { LocalDate } from '@salon/domain/local-date';
 import { calculateDurationMinutes } from '@salon/domain/service-timing';
-import { getDatePart, getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
+import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { Card, Separator } from '@salon/ui/components/card';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
@@ -15,8 +15,8 @@ import { StyleSheet } from 'react-native';
 import { ValueRow } from './value-row';
 
 interface BookingSummaryProps {
-  /** A waitlist entry has only a date. */
-  start: DateTimeString | LocalDate;
+  /** A start time, or only its date for the waitlist. */
+  start: string;
   services: { name: string; durationMin: number; priceCents: number; isFromPrice: boolean }[];
   staffName?: string | null;
   attendeeName?: string | null;
