@@ -1,5 +1,6 @@
 // Saves a phone-size screenshot of each scene in scenes/.
 // Options: --filter <regular expression for scene names>, and --variant <nl|en>-<light|dark>-<320|390>, repeatable.
+import { execSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
@@ -27,6 +28,8 @@ const { values: options } = parseArgs({
 });
 const variants = options.variant.map(parseVariant);
 const scenes = (await loadScenes()).filter(({ name }) => new RegExp(options.filter).test(name));
+
+if (scenes.some(({ name }) => name.startsWith('web-'))) execSync('npm run --silent build', { stdio: 'inherit' });
 
 const browser = await chromium.launch({ executablePath: findChromiumPath() });
 try {

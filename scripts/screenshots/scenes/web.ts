@@ -1,4 +1,4 @@
-// These scenes show the last build of the booking page.
+// A name that starts with `web-` makes the script build the booking page first.
 import type { Page } from '@playwright/test';
 import type { Scene, SceneContext } from '../scene';
 
