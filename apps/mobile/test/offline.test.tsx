@@ -14,7 +14,7 @@ import storedQueue from './fixtures/write-queue-v1.json';
 import {
   createObservedDevice,
   editClientNotes,
-  listRequests,
+  listAuthorizationHeaders,
   listStoredQueryKeys,
   loseNextWriteResponse,
   readStoredCache,
@@ -135,15 +135,15 @@ describe('a queued write', () => {
     await addStamp();
     await revokeSession(business);
     await setOnline(device, true);
-    await screen.findByRole('button', { name: 'Send code' });
-    device.dependencies.fetch.mockClear();
 
     await signIn(otherBusiness.ownerEmail);
     await waitForStoredCache(device, otherBusiness.session);
     await navigateTo('/unsent-changes');
 
     expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
-    expect(listRequests(device)).not.toContain(`POST /api/clients/${client.id}/adjust-stamps`);
+    expect(listAuthorizationHeaders(device, `/api/clients/${client.id}/adjust-stamps`)).toEqual([
+      `Bearer ${session.accessToken}`,
+    ]);
     expect(readStoredWrites(device, session)).toMatchObject([{ rejection: null }]);
   });
 

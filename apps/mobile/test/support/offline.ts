@@ -10,9 +10,10 @@ export function createObservedDevice() {
   return device;
 }
 
-/** Lists the device's requests as `METHOD /path`. */
-export function listRequests(device) {
-  return device.dependencies.fetch.mock.calls.map(([url, { method }]) => `${method} ${new URL(url).pathname}`);
+/** Lists the distinct `Authorization` headers of the device's requests to `path`. */
+export function listAuthorizationHeaders(device, path) {
+  const calls = device.dependencies.fetch.mock.calls.filter(([url]) => url.endsWith(path));
+  return [...new Set(calls.map(([, { headers }]) => headers.get('authorization')))];
 }
 
 /** Lets the server apply the next write to a client, and gives the app `getResponse()` instead of the response. */
