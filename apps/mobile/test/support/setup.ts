@@ -24,6 +24,12 @@ jest.mock('react-native-reanimated/mock', () => {
   };
 });
 
+// Each Modal mounts this, and it sets state from a timer, outside act().
+jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from the real server arrive at any time, also outside Testing Library's own act() scopes.
