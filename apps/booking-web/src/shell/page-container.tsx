@@ -16,7 +16,7 @@ import { LanguageLink } from './language-link';
 /** A centred column in the document's own scroll area, where the browser keeps the focused field visible. */
 export function PageContainer({ title, hasOwnHeading, backLink, footer, children }: ScreenContainerProps): ReactNode {
   const { t } = useLingui();
-  const { business, booking } = usePageData();
+  const { business, booking, homeUrl } = usePageData();
   const siteName = (business ?? booking?.business)?.name ?? PRODUCT_NAME;
 
   return (
@@ -35,9 +35,11 @@ export function PageContainer({ title, hasOwnHeading, backLink, footer, children
         {footer ? <Column gap="md">{footer}</Column> : null}
       </Column>
       <Row role="contentinfo" canWrap style={styles.pageFooter}>
-        <Text variant="caption" color="textMuted">
-          {PRODUCT_NAME}
-        </Text>
+        <Touchable style={styles.privacyLink} {...createLinkProps(`${homeUrl}/privacy`)}>
+          <Text variant="caption" color="textMuted">
+            {PRODUCT_NAME} · {t`Privacy`}
+          </Text>
+        </Touchable>
         <LanguageLink />
       </Row>
     </Column>
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginLeft: -spacing.xs,
   },
+  privacyLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pageFooter: { justifyContent: 'space-between' },
 });

@@ -6,6 +6,10 @@ import type { PageRequest } from './page-request';
 /** Resolves to `null` if the page does not exist. */
 export type PageLoader = (request: PageRequest) => Promise<PreloadedData | null>;
 
+export function loadStaticPage(): Promise<PreloadedData> {
+  return Promise.resolve({});
+}
+
 export async function loadIndexPage(request: PageRequest): Promise<PreloadedData | null> {
   return request.slug === null ? {} : loadBusinessPage(request);
 }

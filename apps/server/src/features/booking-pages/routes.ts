@@ -8,6 +8,7 @@ import {
   loadBusinessPage,
   loadIndexPage,
   loadPickTimePage,
+  loadStaticPage,
   loadWaitlistPage,
   type PageLoader,
 } from './page-loaders';
@@ -22,6 +23,8 @@ const LOADER_BY_PATH: Record<string, PageLoader> = {
   '/appointment/:token/move': loadAppointmentPage,
   '/join-waitlist': loadBusinessPage,
   '/waitlist/:token': loadWaitlistPage,
+  '/privacy': loadStaticPage,
+  '/delete-account': loadStaticPage,
 };
 
 export async function registerBookingPages(app: FastifyInstance, context: ServerContext): Promise<void> {

@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+import {
+  createTestBooking,
+  createTestBusiness,
+  createUniqueEmail,
+  listAppointments,
+  readSignInCode,
+} from '@salon/server/test/factories';
+import { followLink, getMainHeading, openPage, pressButton } from './support/client-actions';
+import { test } from './support/fixtures';
+
+async function verifyEmail(page, server, email) {
+  await openPage(page, `${server.url}/delete-account`);
+  await page.getByLabel('E-mail address').fill(email);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Code').waitFor();
+  await page.getByLabel('Code').fill(await readSignInCode(server, email));
+  await pressButton(page, 'Continue');
+}
+
+test("links from a salon's page to what is stored", async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+  await openPage(page, business.bookingPageUrl);
+
+  await followLink(page, 'Privacy');
+
+  await expect(getMainHeading(page)).toHaveText('What we store');
+});
+
+test("deletes a guest's data after the e-mailed code", async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+  const email = createUniqueEmail();
+  await createTestBooking(business, { email });
+  await verifyEmail(page, server, email);
+
+  await pressButton(page, 'Delete permanently');
+
+  await expect(getMainHeading(page)).toHaveText('Your account has been deleted');
+  expect(await listAppointments(business)).toMatchObject([{ status: 'cancelled', clientId: null, contactEmail: null }]);
+});
+
+test('warns an owner that the salon is deleted too', async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+
+  await verifyEmail(page, server, business.ownerEmail);
+
+  await expect(page.getByText('Your salon is deleted too')).toBeVisible();
+});
