@@ -47,8 +47,8 @@ export function createClientMessage({ config, now }: WriteContext, recipient: Re
     button: createButton(wording, event, getManagementUrl(config, managementToken)),
     notes: isCancelled ? [] : [describeTerms(wording, appointment, now)],
   });
-  // After a late payment, the client has no calendar entry to update.
-  const attachments = type === 'late_payment' ? [] : [createCalendarFile(config, appointments, recipient.locale)];
+  const changesCalendar = type !== 'reminder' && type !== 'late_payment';
+  const attachments = changesCalendar ? [createCalendarFile(config, appointments, recipient.locale)] : [];
 
   return {
     email: { ...email, attachments },
