@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 250;
+const ITEMS_PER_EVENT_LOOP_TURN = 50;
 
-export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
-    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
   );
 }
 
@@ -14,7 +14,7 @@ export async function mapInBatches<Item, Result>(
   transform: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const batch of splitIntoBatches(items)) {
+  for (const batch of splitIntoBatches(items, ITEMS_PER_EVENT_LOOP_TURN)) {
     results.push(...batch.map(transform));
     await setImmediate();
   }

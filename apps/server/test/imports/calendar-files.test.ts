@@ -28,6 +28,12 @@ test('reads a time in a zone that the file defines', () => {
   expect(listStarts(file)).toEqual(['2027-06-08T10:00']);
 });
 
+test.each(['\n', '\r', '  \r\n'])('reads a file whose lines end in %j', (lineEnding) => {
+  const text = Buffer.from(createCalendarFile(createEventLines('Bram'))).toString();
+
+  expect(listStarts(createTextFile(text.replaceAll('\r\n', lineEnding)))).toEqual(['2027-06-08T10:00']);
+});
+
 test('leaves out past and cancelled events', () => {
   const pastEvent = ['DTSTART:20270531T100000', 'DURATION:PT30M'];
   const cancelledEvent = createEventLines('Bram', { properties: ['STATUS:CANCELLED'] });

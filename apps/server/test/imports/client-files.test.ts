@@ -45,6 +45,7 @@ test.each([
   ['a byte order mark', `\ufeff${TEXT}`],
   ['Windows-1252', Buffer.from(TEXT.replace('€', '\x80'), 'latin1')],
   ['decomposed accents', TEXT.normalize('NFD')],
+  ['a stray control character', TEXT.replace('Bram', 'Bram\0')],
   ['mixed line endings', `${LINES[0]}\r\n${LINES[1]}\r${LINES[2]}\n`],
   ['upper-case headers', TEXT.replace(LINES[0], LINES[0].toUpperCase())],
   ['empty rows', `\n${LINES.join('\n;;;\n\n')}\n\n`],
@@ -131,6 +132,7 @@ describe('row problems', () => {
 
   test.each([
     ['missing_name', ';0612345678;;'],
+    ['missing_name', '-----;-----'],
     ['invalid_name', 'x'.repeat(101)],
     ['unbalanced_quotes', 'Bram;;;"kleur 6\nChloë;;;'],
   ])('skips a row for %s', async (reason, line) => {

@@ -1,9 +1,9 @@
 import type { CalendarImportOptions, CalendarImportResult } from '@salon/api/routes/imports';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
-import { splitIntoBatches } from '../../../batches';
 import { publishChange } from '../../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../../context';
 import type { Database } from '../../../database/connection';
+import { insertRows } from '../insert-rows';
 import { insertImportedAppointments, isAssigned } from './insert-imported-appointments';
 import type { CalendarFile } from './parse-calendar-file';
 import { planCalendarImport } from './plan-calendar-import';
@@ -21,16 +21,14 @@ export async function importCalendar(
   const assignedAppointments = appointments.filter(isAssigned);
 
   await insertImportedAppointments(context, assignedAppointments);
-  for (const batch of splitIntoBatches(timeBlocks)) {
-    const rows = batch.map(({ event, startMs, endMs }) => ({
-      businessId: business.id,
-      staffId: options.staffId ?? null,
-      startAt: new Date(startMs),
-      endAt: new Date(endMs),
-      reason: event.title || null,
-    }));
-    await transaction.insertInto('timeBlocks').values(rows).execute();
-  }
+  const timeBlockRows = timeBlocks.map(({ event, startMs, endMs }) => ({
+    businessId: business.id,
+    staffId: options.staffId ?? null,
+    startAt: new Date(startMs),
+    endAt: new Date(endMs),
+    reason: event.title || null,
+  }));
+  await insertRows(transaction, 'timeBlocks', timeBlockRows);
   await publishChange(context, { resource: 'calendar' }, { resource: 'clients' });
 
   const { id } = await transaction

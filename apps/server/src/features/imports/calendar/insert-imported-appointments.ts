@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { ServiceLine } from '@salon/api/routes/appointments';
 import { MINUTE_MS } from '@salon/domain/duration';
-import { splitIntoBatches } from '../../../batches';
+import { mapInBatches } from '../../../batches';
 import type { BusinessWriteContext } from '../../../context';
 import { createAppointmentColumns } from '../../appointments/appointment-columns';
 import { getUser } from '../../users/get-user';
+import { insertRows } from '../insert-rows';
 import type { PlannedOccurrence } from './plan-calendar-import';
 
 const FALLBACK_SERVICE_NAMES = { nl: 'Geïmporteerde afspraak', en: 'Imported appointment' };
@@ -23,32 +24,33 @@ export async function insertImportedAppointments(
 ): Promise<void> {
   const fallbackService = await ensureFallbackService(context);
 
-  for (const batch of splitIntoBatches(occurrences)) {
-    const rows = batch.map((occurrence) => {
-      const { event, staffId, startMs } = occurrence;
-      const appointmentId = randomUUID();
-      const serviceLine = createServiceLine(occurrence, event.service ?? fallbackService);
-      return {
-        line: { ...serviceLine, appointmentId, lineIndex: 0 },
-        appointment: {
-          ...createAppointmentColumns(context, [serviceLine], new Date(startMs)),
-          id: appointmentId,
-          staffId,
-          clientId: event.client?.id ?? null,
-          notes: event.notes,
-          status: 'confirmed' as const,
-          source: 'manual' as const,
-        },
-      };
-    });
-    await context.transaction
-      .with('insertedLines', (creator) =>
-        creator.insertInto('appointmentServices').values(rows.map(({ line }) => line)),
-      )
-      .insertInto('appointments')
-      .values(rows.map(({ appointment }) => appointment))
-      .execute();
-  }
+  const rows = await mapInBatches(occurrences, (occurrence) => {
+    const { event, staffId, startMs } = occurrence;
+    const appointmentId = randomUUID();
+    const serviceLine = createServiceLine(occurrence, event.service ?? fallbackService);
+    return {
+      line: { ...serviceLine, appointmentId, lineIndex: 0 },
+      appointment: {
+        ...createAppointmentColumns(context, [serviceLine], new Date(startMs)),
+        id: appointmentId,
+        staffId,
+        clientId: event.client?.id ?? null,
+        notes: event.notes,
+        status: 'confirmed' as const,
+        source: 'manual' as const,
+      },
+    };
+  });
+  await insertRows(
+    context.transaction,
+    'appointments',
+    rows.map(({ appointment }) => appointment),
+  );
+  await insertRows(
+    context.transaction,
+    'appointmentServices',
+    rows.map(({ line }) => line),
+  );
 }
 
 /** The line occupies exactly the event's time, so that consecutive events cannot overlap through a buffer. */

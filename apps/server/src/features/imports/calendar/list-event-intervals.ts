@@ -1,10 +1,14 @@
 import { runInNewContext } from 'node:vm';
-import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
+import { toLocalDate } from '@salon/domain/amsterdam-time';
+import { SECOND_MS } from '@salon/domain/duration';
 import type { Interval } from '@salon/domain/intervals';
+import { addDays } from '@salon/domain/local-date';
 import type ICAL from 'ical.js';
 import { getEpochMs } from './time-zones';
 
-const RECURRENCE_HORIZON_MS = 366 * DAY_MS;
+const RECURRENCE_HORIZON_DAYS = 366;
+/** Covers another time zone, and a change that moves all following occurrences. */
+const MARGIN_DAYS = 31;
 const MAX_OCCURRENCE_COUNT = 1000;
 const EXPANSION_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -23,8 +27,12 @@ function expandRecurrence(event: ICAL.Event, now: Date): Interval[] {
 
   const intervalsByStart = new Map<number, Interval>();
   const iterator = event.iterator();
-  const horizonMs = now.getTime() + RECURRENCE_HORIZON_MS;
-  for (let time = iterator.next(); time && getEpochMs(time) < horizonMs; time = iterator.next()) {
+  // A series can have years of past occurrences. Comparing their dates as text spares a zone conversion for each.
+  const firstDate = addDays(toLocalDate(now.getTime() - event.duration.toSeconds() * SECOND_MS), -MARGIN_DAYS);
+  const endDate = addDays(toLocalDate(now), RECURRENCE_HORIZON_DAYS);
+  for (let time = iterator.next(); time && time.toString() < endDate; time = iterator.next()) {
+    if (time.toString() < firstDate) continue;
+
     const details = event.getOccurrenceDetails(time);
     // A changed occurrence is an event of its own in the file.
     if (details.item.isRecurrenceException() && details.item.recurrenceId.compare(time) === 0) continue;

@@ -8,7 +8,7 @@ import { isLocalDate } from '@salon/domain/local-date';
 import { getDatePart } from '@salon/domain/wall-clock';
 import ICAL from 'ical.js';
 import { assertRowLimit } from '../assert-row-limit';
-import { cleanText, decodeText, truncateText } from '../file-text';
+import { cleanText, decodeText, truncateText, unifyLineEndings } from '../file-text';
 import { listEventIntervals } from './list-event-intervals';
 import { registerTimeZones } from './time-zones';
 
@@ -43,7 +43,16 @@ export interface CalendarFile {
 }
 
 export function parseCalendarFile({ file, now }: CalendarFileInput): CalendarFile {
-  const components = readEventComponents(file);
+  try {
+    return parseEvents(readEventComponents(file), now);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    const cause = truncateText((error as Error).message, MAX_TITLE_LENGTH);
+    throw new ApiError('invalid_calendar_file', `file is not valid iCalendar: ${cause}`);
+  }
+}
+
+function parseEvents(components: ICAL.Component[], now: Date): CalendarFile {
   assertRowLimit(components.length, 'events');
   const unknownZoneComponents = new Set(components.filter((component) => !registerTimeZones(component)));
   const exceptionsByUid = groupExceptionsByUid(components);
@@ -75,21 +84,20 @@ export function parseCalendarFile({ file, now }: CalendarFileInput): CalendarFil
 }
 
 function readEventComponents(file: Uint8Array): ICAL.Component[] {
-  const calendars = parseComponents(decodeText(file)).filter(({ name }) => name === 'vcalendar');
+  // A space before a folded line belongs to the value, so it stays.
+  const text = unifyLineEndings(decodeText(file))
+    .replace(/ +\n(?![ \t])/g, '\n')
+    .trim();
+  const calendars = parseComponents(text).filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0) throw new ApiError('invalid_calendar_file', 'file has no VCALENDAR component');
   return calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
 }
 
 function parseComponents(text: string): ICAL.Component[] {
-  try {
-    // The result is one component, which starts with its name, or a list of them.
-    const result = ICAL.parse(text) as unknown[];
-    const roots = typeof result[0] === 'string' ? [result] : (result as unknown[][]);
-    return roots.map((root) => new ICAL.Component(root));
-  } catch (error) {
-    const cause = truncateText((error as Error).message, MAX_TITLE_LENGTH);
-    throw new ApiError('invalid_calendar_file', `file is not valid iCalendar: ${cause}`);
-  }
+  // The result is one component, which starts with its name, or a list of them.
+  const result = ICAL.parse(text) as unknown[];
+  const roots = typeof result[0] === 'string' ? [result] : (result as unknown[][]);
+  return roots.map((root) => new ICAL.Component(root));
 }
 
 function groupExceptionsByUid(components: ICAL.Component[]): Map<string, ICAL.Component[]> {

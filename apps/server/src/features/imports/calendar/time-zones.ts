@@ -1,12 +1,18 @@
 import { parseDateTime } from '@salon/domain/amsterdam-time';
 import { SECOND_MS } from '@salon/domain/duration';
+import { memoize } from '@salon/domain/memoize';
 import ICAL from 'ical.js';
 import { Temporal } from 'temporal-polyfill';
 
 /** ical.js has no zone data of its own, and many files name an IANA zone without defining it. */
 class IanaTimeZone extends ICAL.Timezone {
-  override utcOffset({ year, month, day, hour, minute }: ICAL.Time): number {
-    return Temporal.ZonedDateTime.from({ year, month, day, hour, minute, timeZone: this.tzid }).offsetNanoseconds / 1e9;
+  // ical.js asks for the offset of one time repeatedly.
+  private readonly getOffsetSeconds = memoize(
+    (wallClock: string) => Temporal.PlainDateTime.from(wallClock).toZonedDateTime(this.tzid).offsetNanoseconds / 1e9,
+  );
+
+  override utcOffset(time: ICAL.Time): number {
+    return this.getOffsetSeconds(time.toString().replace(/Z$/, ''));
   }
 }
 

@@ -1,8 +1,8 @@
 import type { ClientImportPreview, ClientImportResult, SkippedRow } from '@salon/api/routes/imports';
-import { splitIntoBatches } from '../../../batches';
 import { publishChange } from '../../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../../context';
 import type { Database } from '../../../database/connection';
+import { insertRows } from '../insert-rows';
 import { findDuplicateRows } from './find-duplicate-rows';
 import type { ClientFile } from './parse-client-file';
 
@@ -25,7 +25,7 @@ export async function importClients(context: BusinessWriteContext, { clients }: 
   const newClients = clients
     .filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber))
     .map(({ name, phone, email, notes }) => ({ name, phone, email, notes, businessId: business.id, createdAt: now }));
-  for (const batch of splitIntoBatches(newClients)) await transaction.insertInto('clients').values(batch).execute();
+  await insertRows(transaction, 'clients', newClients);
   await publishChange(context, { resource: 'clients' });
 
   const { id } = await transaction

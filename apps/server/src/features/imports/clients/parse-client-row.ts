@@ -49,9 +49,10 @@ export function createExcerpt(text: string): string {
   return truncateText(text, MAX_EXCERPT_LENGTH);
 }
 
-function findSkipReason({ hasUnbalancedQuotes }: TableRow, name: string): SkippedRow['reason'] | null {
+function findSkipReason({ cells, hasUnbalancedQuotes }: TableRow, name: string): SkippedRow['reason'] | null {
   if (hasUnbalancedQuotes) return 'unbalanced_quotes';
-  if (!name) return 'missing_name';
+  const isOnlyPunctuation = !cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
+  if (!name || isOnlyPunctuation) return 'missing_name';
   return nameSchema(name) instanceof type.errors ? 'invalid_name' : null;
 }
 

@@ -2,18 +2,20 @@ import { ApiError } from '@salon/api/errors';
 import Papa from 'papaparse';
 import { unescapeFormula } from '../../../formula-escaping';
 import { assertRowLimit } from '../assert-row-limit';
-import { cleanText, decodeText } from '../file-text';
+import { cleanText, decodeText, isBinaryData, unifyLineEndings } from '../file-text';
 import { findBestItem, HEADER_SEARCH_ROW_COUNT, scoreHeaders, type TableRow } from './table';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 
-// Binary data, or the start of a PDF, vCard, iCalendar, HTML, XML, RTF or JSON file.
-const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF|BEGIN:V|<|(\[\s*)?\{)/i;
+// The start of a PDF, vCard, iCalendar, HTML, XML, RTF or JSON file.
+const OTHER_FORMAT_PATTERN = /^\s*(%PDF|BEGIN:V|<|(\[\s*)?\{)/i;
 
 export function readCsvRows(file: Uint8Array): TableRow[] {
   // Papa Parse supports one kind of line ending per file.
-  const text = decodeText(file).replace(/\r\n?/g, '\n');
-  if (OTHER_FORMAT_PATTERN.test(text)) throw new ApiError('invalid_client_file', 'file is neither CSV nor XLSX');
+  const text = unifyLineEndings(decodeText(file));
+  if (isBinaryData(text) || OTHER_FORMAT_PATTERN.test(text)) {
+    throw new ApiError('invalid_client_file', 'file is neither CSV nor XLSX');
+  }
 
   const rows: TableRow[] = [];
   let rowNumber = 0;
