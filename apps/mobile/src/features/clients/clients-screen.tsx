@@ -42,6 +42,7 @@ function NoClientsState(): ReactNode {
       message={t`Clients are added on their first booking. You can also add them yourself.`}
     >
       <Button icon={Plus} label={t`Add client`} onPress={openNewClient} />
+      <Button variant="plain" label={t`Import clients`} onPress={() => router.push('/import-export')} />
     </EmptyState>
   );
 }

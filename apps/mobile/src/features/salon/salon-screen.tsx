@@ -2,8 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { ListCard } from '@salon/ui/components/card';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { Section } from '@salon/ui/components/section';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Globe from 'lucide-react-native/icons/globe';
@@ -45,6 +47,12 @@ export function SalonScreen(): ReactNode {
           <SalonLink icon={Globe} title={t`Booking page`} href="/booking-page" />
           <SalonLink icon={CalendarCog} title={t`Booking rules`} href="/booking-rules" />
           <SalonLink icon={Stamp} title={t`Loyalty card`} href="/loyalty" value={loyaltyState} />
+        </ListCard>
+      </Section>
+      <Section title={t`Figures and data`}>
+        <ListCard>
+          <SalonLink icon={ChartColumn} title={t`Insights`} href="/insights" />
+          <SalonLink icon={ArrowLeftRight} title={t`Import and export`} href="/import-export" />
         </ListCard>
       </Section>
       <Section title={t`Account`}>

@@ -1,0 +1,1 @@
+export { ContactImportScreen as default } from '../../../features/imports/contact-import-screen';

@@ -1,0 +1,78 @@
+import { useLingui } from '@lingui/react/macro';
+import { toLocalDate } from '@salon/domain/amsterdam-time';
+import { getPeriodRange, type PeriodUnit } from '@salon/domain/reporting-period';
+import { Button } from '@salon/ui/components/button';
+import { ListCard } from '@salon/ui/components/card';
+import { ChoiceGroup } from '@salon/ui/components/choice-group';
+import { Notice } from '@salon/ui/components/notice';
+import { Section } from '@salon/ui/components/section';
+import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { useMutation } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { KeyboardLayout } from '../../components/keyboard-layout';
+import { SelectableRow } from '../../components/selectable-row';
+import { useDependencies } from '../../dependencies';
+import { useApi } from '../../session/session-context';
+import { PeriodStepper } from '../periods/period-stepper';
+
+type ExportName = 'clients' | 'appointments' | 'payments';
+
+export function ExportScreen(): ReactNode {
+  const { t } = useLingui();
+  const api = useApi();
+  const { shareCsvFile, getCurrentTime } = useDependencies();
+  const [exportName, setExportName] = useState<ExportName>('clients');
+  const [unit, setUnit] = useState<PeriodUnit>('month');
+  const [date, setDate] = useState(() => toLocalDate(getCurrentTime()));
+
+  async function shareExport(): Promise<void> {
+    const file = await (exportName === 'clients'
+      ? api.request('GET /api/exports/clients', {})
+      : api.request(`GET /api/exports/${exportName}`, { query: getPeriodRange(unit, date) }));
+    await shareCsvFile(file);
+  }
+  const { mutate, isPending, error } = useMutation({ mutationFn: shareExport });
+
+  const exportOptions = [
+    { name: 'clients', title: t`Clients`, subtitle: t`Contact details, notes and visits` },
+    { name: 'appointments', title: t`Appointments`, subtitle: t`Services, prices and status` },
+    { name: 'payments', title: t`Payments`, subtitle: t`Online payments and refunds` },
+  ] as const;
+  const unitOptions = [
+    { value: 'week', label: t`Week` },
+    { value: 'month', label: t`Month` },
+    { value: 'quarter', label: t`Quarter` },
+    { value: 'year', label: t`Year` },
+  ] as const;
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={t(getErrorMessage(error))} />}
+      <Button icon={Share} label={t`Share CSV file`} isLoading={isPending} onPress={() => mutate()} />
+    </>
+  );
+
+  return (
+    <KeyboardLayout footer={footer}>
+      <Stack.Screen options={{ title: t`Export to Excel` }} />
+      <ListCard>
+        {exportOptions.map(({ name, ...texts }) => (
+          <SelectableRow
+            key={name}
+            {...texts}
+            role="radio"
+            isSelected={name === exportName}
+            onPress={() => setExportName(name)}
+          />
+        ))}
+      </ListCard>
+      {exportName !== 'clients' && (
+        <Section title={t`Period`}>
+          <ChoiceGroup label={t`Period`} options={unitOptions} value={unit} onChange={setUnit} />
+          <PeriodStepper unit={unit} date={date} onChange={setDate} />
+        </Section>
+      )}
+    </KeyboardLayout>
+  );
+}

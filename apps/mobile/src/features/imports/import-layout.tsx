@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import { Button } from '@salon/ui/components/button';
+import { Notice } from '@salon/ui/components/notice';
+import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { closeScreen } from '../../components/close-screen';
+import { KeyboardLayout } from '../../components/keyboard-layout';
+import { ImportProgress, type ImportStep } from './import-progress';
+import type { ImportFlow, ImportQuery } from './use-import-flow';
+
+type AnyImportFlow = ImportFlow<unknown, unknown>;
+
+interface ImportLayoutProps {
+  title: string;
+  flow: AnyImportFlow;
+  /** The button that confirms the preview. It is left out while there is nothing to import. */
+  confirmation?: { label: string; query: ImportQuery };
+  children: ReactNode;
+}
+
+/** The progress bar, the error and the primary button around each step of an import. */
+export function ImportLayout({ title, flow, confirmation, children }: ImportLayoutProps): ReactNode {
+  const { t } = useLingui();
+  const step = getStep(flow);
+  const footer = (
+    <>
+      {flow.error && <Notice tone="danger" message={t(getErrorMessage(flow.error))} />}
+      <PrimaryButton flow={flow} confirmation={confirmation} />
+    </>
+  );
+
+  return (
+    // The key scrolls each step to its top.
+    <KeyboardLayout key={step} footer={footer}>
+      <Stack.Screen options={{ title, headerRight: undefined }} />
+      <ImportProgress step={step} />
+      {children}
+    </KeyboardLayout>
+  );
+}
+
+function PrimaryButton({ flow, confirmation }: Pick<ImportLayoutProps, 'flow' | 'confirmation'>): ReactNode {
+  const { t } = useLingui();
+  const { upload } = flow;
+
+  if (flow.result) return <Button label={t`Done`} onPress={closeScreen} />;
+  if (flow.isImporting) return <Button label={t`Importing…`} isLoading />;
+  if (flow.isPreviewing) return <Button label={t`Reading…`} isLoading />;
+  if (!upload) return <Button label={t`Choose a file`} onPress={flow.chooseFile} />;
+  if (!confirmation) return <Button label={t`Nothing to import`} disabled />;
+  return (
+    <Button
+      label={confirmation.label}
+      onPress={() => flow.startImport({ file: upload.file, query: confirmation.query })}
+    />
+  );
+}
+
+function getStep({ upload, result }: AnyImportFlow): ImportStep {
+  if (result) return 'result';
+  return upload ? 'preview' : 'selection';
+}
