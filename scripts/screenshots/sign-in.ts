@@ -4,7 +4,7 @@ import type { Session } from '@salon/api/routes/auth';
 import type { Locale } from '@salon/domain/locale';
 
 // An address gets only five codes an hour, so each account signs in once.
-const refreshTokenByEmail = new Map<string, string>();
+const refreshTokenByAccount = new Map<string, string>();
 
 export function createSceneApi(serverUrl: string, accessToken?: string): ApiClient {
   const api = createApiClient({ baseUrl: serverUrl, fetch, createIdempotencyKey: randomUUID });
@@ -13,11 +13,12 @@ export function createSceneApi(serverUrl: string, accessToken?: string): ApiClie
 
 /** Returns a session for `email`, with the account's language set to `locale`. */
 export async function signIn(serverUrl: string, email: string, locale: Locale): Promise<Session> {
-  const refreshToken = refreshTokenByEmail.get(email);
+  const accountKey = `${serverUrl} ${email}`;
+  const refreshToken = refreshTokenByAccount.get(accountKey);
   const session = refreshToken
     ? await createSceneApi(serverUrl).request('POST /api/auth/refresh', { body: { refreshToken } })
     : await signInWithCode(serverUrl, email);
-  refreshTokenByEmail.set(email, session.refreshToken);
+  refreshTokenByAccount.set(accountKey, session.refreshToken);
 
   const user = await createSceneApi(serverUrl, session.accessToken).request('PATCH /api/me', { body: { locale } });
   return { ...session, user };

@@ -1,6 +1,5 @@
 import { DEFAULT_TEST_TIME } from '@salon/server/test/factories';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setCurrentTime } from './server';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -32,7 +31,9 @@ jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Responses from the real server arrive at any time, also outside Testing Library's own act() scopes.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Responses from the real server and real timers update the screen at any time, so no act() scope can contain them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 beforeEach(() => setCurrentTime(DEFAULT_TEST_TIME));
