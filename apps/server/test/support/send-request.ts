@@ -10,7 +10,14 @@ export async function sendRequest(server, routeKey, { params = {}, query, body, 
   if (file) headers['content-type'] = 'application/octet-stream';
 
   const url = path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? randomUUID()));
-  const response = await server.app.inject({ method, url, query, headers, body: file ?? body, remoteAddress });
+  const response = await server.app.inject({
+    method,
+    url,
+    query,
+    headers,
+    body: file ? Buffer.from(file) : body,
+    remoteAddress,
+  });
 
   const error = response.statusCode >= 400 ? response.json().error : undefined;
   return { status: response.statusCode, text: response.body, error };
