@@ -112,6 +112,17 @@ describe('retries', () => {
     expect(await sendRequest(fetch, 'GET /api/me', {})).toEqual({ id: 'user' });
   });
 
+  test('does not abort an upload that takes two minutes', async () => {
+    const fetch = vi.fn((url, init) => {
+      const slowResponse = new Promise((resolve) => setTimeout(resolve, 120_000, Response.json({ newClientCount: 1 })));
+      return Promise.race([slowResponse, waitForAbort(url, init)]);
+    });
+
+    const result = await sendRequest(fetch, 'POST /api/client-imports', { file: new Uint8Array(1), query: {} });
+
+    expect(result).toEqual({ newClientCount: 1 });
+  });
+
   test('gives each retry its own timeout', async () => {
     const fetch = vi.fn(waitForAbort);
 

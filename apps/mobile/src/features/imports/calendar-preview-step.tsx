@@ -29,7 +29,7 @@ export function CalendarPreviewStep({ flow, upload }: CalendarPreviewStepProps):
   const isBusy = flow.isPreviewing || flow.isImporting;
 
   const events = preview.events.map((event) => ({ ...event, kind: chosenKinds[event.eventNumber] ?? event.kind }));
-  const itemCount = sumBy(events, ({ kind, occurrenceCount }) => (kind === 'skipped' ? 0 : occurrenceCount));
+  const itemCount = sumBy(events, countAddedOccurrences);
   const confirmation = {
     label: t({
       message: plural(itemCount, { one: 'Add # item to the calendar', other: 'Add # items to the calendar' }),
@@ -60,6 +60,12 @@ export function CalendarPreviewStep({ flow, upload }: CalendarPreviewStepProps):
       <PagedSection title={t`Calendar items`} items={events} initialCount={25} renderItem={renderEvent} />
     </ImportLayout>
   );
+}
+
+function countAddedOccurrences({ kind, occurrenceCount, conflicts }: PreviewEvent): number {
+  if (kind === 'skipped') return 0;
+  if (kind === 'timeBlock') return occurrenceCount;
+  return occurrenceCount - conflicts.filter(({ reason }) => reason === 'overlaps_appointment').length;
 }
 
 function toKindQuery(chosenKinds: KindByEventNumber): ImportQuery {
