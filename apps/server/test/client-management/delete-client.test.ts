@@ -104,3 +104,15 @@ test('keeps the service name and price in the calendar after the service and the
     { status: 'completed', clientId: null, clientName: null, services: [{ name: 'Knippen', priceCents: 2500 }] },
   ]);
 });
+
+test("distinguishes the deleted client's appointment from a walk-in", async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  await createTestAppointment(business, { clientId, start: '2027-05-31T10:00' });
+  await createTestAppointment(business, { clientId: null, start: '2027-05-31T11:00' });
+
+  await deleteClient(business, clientId);
+
+  const appointments = await listAppointments(business, '2027-05-31');
+  expect(appointments.map(({ isClientDeleted }) => isClientDeleted)).toEqual([true, false]);
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyAction, createCompletedAppointment, createPastAppointment } from '../support/appointment-actions';
 import {
   createTestAppointment,
@@ -88,6 +88,45 @@ test('returns each of 1,500 clients once, also when one is deleted between two p
 
   expect([...firstPage.items, ...lastPage.items].map(({ name }) => name)).toEqual(names);
   expect(lastPage.nextCursor).toBeNull();
+});
+
+describe('changedAfter', () => {
+  function listClients(business, query = {}) {
+    return business.api.request('GET /api/clients', { query });
+  }
+
+  test('lists the edited and the new clients, and no others', async () => {
+    const business = await createTestBusiness(server);
+    const edited = await createTestClient(business);
+    await createTestClient(business);
+    const { version } = await listClients(business);
+    await business.api.request('PATCH /api/clients/:id', { params: { id: edited.id }, body: { notes: 'Colour 7.3' } });
+    const created = await createTestClient(business);
+
+    const { items } = await listClients(business, { changedAfter: version });
+
+    expect(items.map(({ id }) => id)).toEqual([edited.id, created.id]);
+  });
+
+  test.each(['complete', 'no-show'])('lists the client of an appointment after the action %s', async (action) => {
+    const business = await createTestBusiness(server);
+    const { id: clientId } = await createTestClient(business);
+    const appointment = await createPastAppointment(business, { clientId });
+    const { version } = await listClients(business);
+    await applyAction(business, action, appointment);
+
+    const { items } = await listClients(business, { changedAfter: version });
+
+    expect(items).toEqual([await getClient(business, clientId)]);
+  });
+
+  test('counts the unchanged clients too', async () => {
+    const business = await createTestBusiness(server);
+    await createTestClient(business);
+    const { version } = await listClients(business);
+
+    expect(await listClients(business, { changedAfter: version })).toMatchObject({ items: [], totalCount: 1 });
+  });
 });
 
 test("lists only the client's appointments in the history, latest first", async () => {

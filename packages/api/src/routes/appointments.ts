@@ -26,6 +26,7 @@ export const appointmentSchema = paymentSummarySchema.merge({
   /** `null` for a walk-in and after the client was deleted. */
   clientId: 'string | null',
   clientName: 'string | null',
+  isClientDeleted: 'boolean',
   /** The unverified details that were entered with an online booking. */
   contactName: 'string | null',
   contactPhone: 'string | null',

@@ -38,9 +38,22 @@ const clientSchema = type({
   createdAt: 'string',
 });
 
-const cursorSchema = type(/^\d{1,15}$/).describe('the nextCursor of the previous page');
+const counterSchema = type(/^\d{1,15}$/);
 
-const clientPageSchema = type({ items: clientSchema.array(), nextCursor: 'string | null' });
+const clientQuerySchema = type({
+  'cursor?': counterSchema.describe('the nextCursor of the previous page'),
+  /** Leaves out the clients that have not changed since the response with this `version`. */
+  'changedAfter?': counterSchema.describe('the version of an earlier response'),
+});
+
+const clientPageSchema = type({
+  items: clientSchema.array(),
+  nextCursor: 'string | null',
+  /** The latest change to any client. The first page's value is the next `changedAfter`. */
+  version: 'string',
+  /** Counts all clients. A copy of the list that has more contains a deleted client. */
+  totalCount: 'number',
+});
 
 /** Both lists are sorted latest first. */
 const clientHistorySchema = type({
@@ -54,6 +67,7 @@ const emailSourceSchema = type("'client' | 'booking'");
 export type Client = typeof clientSchema.infer;
 export type NewClient = typeof newClientSchema.infer;
 export type ClientChanges = typeof clientChangesSchema.infer;
+export type ClientQuery = typeof clientQuerySchema.infer;
 export type ClientPage = typeof clientPageSchema.infer;
 export type ClientHistory = typeof clientHistorySchema.infer;
 export type EmailSource = typeof emailSourceSchema.infer;
@@ -61,7 +75,7 @@ export type EmailSource = typeof emailSourceSchema.infer;
 const clientRoute = { access: 'owner', params: idParamsSchema, response: clientSchema } as const;
 
 export const clientRoutes = {
-  'GET /api/clients': { access: 'owner', query: type({ 'cursor?': cursorSchema }), response: clientPageSchema },
+  'GET /api/clients': { access: 'owner', query: clientQuerySchema, response: clientPageSchema },
   'POST /api/clients': { access: 'owner', body: newClientSchema, response: clientSchema },
   'GET /api/clients/:id': clientRoute,
   'PATCH /api/clients/:id': { ...clientRoute, body: clientChangesSchema },

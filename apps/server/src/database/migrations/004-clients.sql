@@ -3,6 +3,8 @@ create table clients (
   business_id uuid not null references businesses on delete cascade,
   -- Creation order. Clients that are inserted in one transaction share their created_at.
   sequence_number bigint generated always as identity,
+  -- Increases with each change. Every write holds the business lock, so one business's versions are in commit order.
+  version bigint generated always as identity,
   name text not null,
   phone text,
   email text,
@@ -14,6 +16,7 @@ create table clients (
   unique (business_id, id)
 );
 create index on clients (business_id, sequence_number);
+create index on clients (business_id, version);
 create index on clients (phone, business_id);
 create index on clients (email, business_id);
 

@@ -18,6 +18,8 @@ create table appointments (
   business_id uuid not null references businesses on delete cascade,
   staff_id uuid not null,
   client_id uuid,
+  -- Distinguishes a deleted client from a walk-in. Both have no client_id.
+  is_client_deleted boolean not null default false,
   series_id uuid,
   start_at timestamptz not null,
   end_at timestamptz not null,
@@ -60,6 +62,16 @@ create index on appointments (client_id, start_at);
 create index on appointments (series_id, start_at) where series_id is not null;
 create index on appointments (contact_email, start_at) where contact_email is not null;
 create index on appointments (contact_phone, start_at) where contact_phone is not null;
+
+-- A client's last visit and no-show count are derived from the statuses of its appointments.
+create function increase_client_version() returns trigger language plpgsql as $$
+begin
+  update clients set version = default where id = new.client_id;
+  return null;
+end;
+$$;
+create trigger increase_client_version after update of status on appointments
+  for each row execute function increase_client_version();
 
 -- A copy of each service as it was when the appointment was booked.
 create table appointment_services (

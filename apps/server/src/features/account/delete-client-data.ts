@@ -2,6 +2,7 @@ import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
 import { erasePersonalData } from '../appointments/erase-personal-data';
+import { deleteClientRows } from '../clients/delete-client-rows';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 import { isAccountAppointment, isAccountClient } from './account-access';
 
@@ -10,7 +11,8 @@ export async function deleteClientData(context: BusinessWriteContext, email: str
   await cancelUpcomingAppointments(context, email);
   // hasEmailConflict stays set: clearing it would give the record's address access to this person's visits.
   await erasePersonalData(context, () => isAccountAppointment(email));
-  await deleteClientRecords(context, email);
+  // A record can also hold bookings with another address. Those are someone else's, and only lose the link.
+  await deleteClientRows(context, () => isAccountClient(email));
   await deleteEntriesOfAddress(context, email);
 
   await publishChange(context, { resource: 'clients' }, { resource: 'calendar' }, { resource: 'payments' });
@@ -26,16 +28,4 @@ async function cancelUpcomingAppointments(context: BusinessWriteContext, email: 
     .where('status', 'in', ['pending_payment', 'confirmed'])
     .execute();
   await cancelAppointments(context, appointments, { reason: 'by_client', actor: 'client' });
-}
-
-async function deleteClientRecords({ transaction, business }: BusinessWriteContext, email: string): Promise<void> {
-  const clientIds = transaction
-    .selectFrom('clients')
-    .select('id')
-    .where('businessId', '=', business.id)
-    .where(isAccountClient(email));
-
-  // A record can also hold bookings with another address. Those are someone else's, and only lose the link.
-  await transaction.updateTable('appointments').set({ clientId: null }).where('clientId', 'in', clientIds).execute();
-  await transaction.deleteFrom('clients').where('id', 'in', clientIds).execute();
 }

@@ -3,6 +3,7 @@ import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
 import { erasePersonalData } from '../appointments/erase-personal-data';
 import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
+import { deleteClientRows } from '../clients/delete-client-rows';
 import { getClientRow } from '../clients/get-client-row';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 
@@ -16,12 +17,7 @@ export async function deleteClient(context: BusinessWriteContext, clientId: stri
 
   await erasePersonalData(context, (expression) => expression('clientId', '=', client.id));
   if (client.email) await deleteEntriesOfAddress(context, client.email);
-  await transaction
-    .updateTable('appointments')
-    .set({ clientId: null, hasEmailConflict: false })
-    .where('clientId', '=', client.id)
-    .execute();
-  await transaction.deleteFrom('clients').where('id', '=', client.id).execute();
+  await deleteClientRows(context, (expression) => expression('id', '=', client.id));
 
   await publishChange(
     context,

@@ -1,5 +1,5 @@
 import { createNotFoundError } from '@salon/api/errors';
-import type { Client, ClientPage } from '@salon/api/routes/clients';
+import type { Client, ClientPage, ClientQuery } from '@salon/api/routes/clients';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -23,15 +23,31 @@ const visitSummary = sql<VisitSummary>`(
 )`;
 
 /** Returns the clients after `cursor` in order of creation, so an edit between two pages skips and repeats none. */
-export async function getClientPage(database: Database, businessId: string, cursor = '0'): Promise<ClientPage> {
+export async function getClientPage(
+  database: Database,
+  businessId: string,
+  { cursor = '0', changedAfter = '0' }: ClientQuery,
+): Promise<ClientPage> {
+  // Read before the rows, so that a change between the two queries is sent twice instead of never.
+  const { version, totalCount } = await database
+    .selectFrom('clients')
+    .select(({ fn }) => [fn.max<number | null>('version').as('version'), fn.countAll<number>().as('totalCount')])
+    .where('businessId', '=', businessId)
+    .executeTakeFirstOrThrow();
   const rows = await selectClients(database, businessId)
+    .where('version', '>', Number(changedAfter))
     .where('sequenceNumber', '>', Number(cursor))
     .orderBy('sequenceNumber')
     .limit(PAGE_SIZE)
     .execute();
 
   const lastRowOfFullPage = rows[PAGE_SIZE - 1];
-  return { items: rows.map(toClient), nextCursor: lastRowOfFullPage ? String(lastRowOfFullPage.sequenceNumber) : null };
+  return {
+    items: rows.map(toClient),
+    nextCursor: lastRowOfFullPage ? String(lastRowOfFullPage.sequenceNumber) : null,
+    version: String(version ?? 0),
+    totalCount,
+  };
 }
 
 export async function getClient(database: Database, businessId: string, clientId: string): Promise<Client> {

@@ -5,7 +5,7 @@ import { getClient, getClientPage } from './read-clients';
 import { updateClient } from './update-client';
 
 export function registerClientRoutes(router: Router, { database }: ServerContext): void {
-  router.addRoute('GET /api/clients', ({ caller, query }) => getClientPage(database, caller.businessId, query.cursor));
+  router.addRoute('GET /api/clients', ({ caller, query }) => getClientPage(database, caller.businessId, query));
 
   router.addRoute('GET /api/clients/:id', ({ caller, params }) => getClient(database, caller.businessId, params.id));
 

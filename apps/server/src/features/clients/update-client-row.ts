@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import type { Clients } from '../../database/tables';
@@ -10,7 +10,7 @@ export async function updateClientRow(
 ): Promise<void> {
   await context.transaction
     .updateTable('clients')
-    .set(changes)
+    .set({ ...changes, version: sql`default` })
     .where('id', '=', clientId)
     .where('businessId', '=', context.business.id)
     .execute();

@@ -23,7 +23,7 @@ export async function exportClients({ database, businessId, locale }: ExportCont
   const rows: Client[] = [];
   let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await getClientPage(database, businessId, cursor);
+    const { items, nextCursor } = await getClientPage(database, businessId, { cursor });
     rows.push(...items);
     cursor = nextCursor ?? undefined;
   } while (cursor);
