@@ -1,11 +1,10 @@
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { superviseRunner } from '../../src/jobs/supervise-runner';
 import { createLogger } from '../../src/logger';
 
 function createRunner() {
-  const events = new EventEmitter();
-  return { events, promise: once(events, 'stop'), stop: vi.fn(async () => events.emit('stop')) };
+  return { events: new EventEmitter(), stop: () => Promise.resolve() };
 }
 
 function startSupervision(startRunner) {
@@ -29,13 +28,16 @@ test('tries again when a runner fails to start', async () => {
   await expectStartCount(startRunner, 2);
 });
 
-test.each(['stop', 'worker:getJob:error'])('replaces a runner that emits %s', async (eventName) => {
-  const runner = createRunner();
-  const startRunner = vi.fn(createRunner).mockReturnValueOnce(runner);
-  startSupervision(startRunner);
-  await vi.waitUntil(() => runner.events.listenerCount(eventName));
+test.each(['pool:gracefulShutdown', 'worker:getJob:error'])(
+  'replaces a runner that emits %s and never finishes stopping',
+  async (eventName) => {
+    const runner = { ...createRunner(), stop: () => new Promise(() => {}) };
+    const startRunner = vi.fn(createRunner).mockReturnValueOnce(runner);
+    startSupervision(startRunner);
+    await vi.waitUntil(() => runner.events.listenerCount(eventName));
 
-  runner.events.emit(eventName);
+    runner.events.emit(eventName);
 
-  await expectStartCount(startRunner, 2);
-});
+    await expectStartCount(startRunner, 2);
+  },
+);
