@@ -19,7 +19,7 @@ export interface ProposedAppointment {
   services: readonly ServiceTiming[];
 }
 
-interface Schedule {
+export interface Schedule {
   business: Business;
   staff: StaffMember[];
   calendar: Calendar;

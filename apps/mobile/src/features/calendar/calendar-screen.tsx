@@ -4,7 +4,7 @@ import { localDateSchema } from '@salon/api/schemas/time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getDatePart } from '@salon/domain/wall-clock';
-import { Row } from '@salon/ui/components/layout';
+import { Column, Row } from '@salon/ui/components/layout';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { SCREEN_MARGIN } from '@salon/ui/theme/metrics';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,6 +22,7 @@ import { selectWeekStaffMember } from './layout/calendar-columns';
 import type { CalendarView } from './layout/calendar-pages';
 import { TIME_AXIS_WIDTH } from './layout/grid-geometry';
 import { StaffFilter } from './staff-filter';
+import { WaitlistButton } from './waitlist-button';
 import { WeekStrip } from './week-strip';
 
 export function CalendarScreen(): ReactNode {
@@ -87,8 +88,13 @@ function CalendarContent({ business, staff }: { business: Business; staff: Staff
       {hasStaffFilter && <StaffFilter staff={activeStaff} staffId={staffId ?? null} onChange={setFilterStaffId} />}
       <WeekStrip date={date} today={today} options={options} onDateChange={selectDate} onDayPress={showDay} />
       <CalendarGrid key={view} ref={gridRef} date={date} now={now} options={options} onDateChange={selectDate} />
-      <Row gap="md" style={styles.floatingButtons}>
-        {view === 'day' && <CompleteDayButton date={date} now={now} />}
+      <Row gap="md" align="flex-end" style={styles.floatingButtons}>
+        {view === 'day' && (
+          <Column gap="sm" align="flex-start" style={styles.dayButtons}>
+            <WaitlistButton date={date} />
+            <CompleteDayButton date={date} now={now} />
+          </Column>
+        )}
         <AddButton slot={{ start: suggestStart(business, date, now), staffId }} />
       </Row>
     </>
@@ -103,4 +109,5 @@ const styles = StyleSheet.create({
     bottom: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  dayButtons: { flexShrink: 1, pointerEvents: 'box-none' },
 });

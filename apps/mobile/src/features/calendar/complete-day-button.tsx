@@ -2,22 +2,18 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { LocalDate } from '@salon/domain/local-date';
 import type { DateTimeString } from '@salon/domain/wall-clock';
-import { Button } from '@salon/ui/components/button';
-import { useColors } from '@salon/ui/theme/colors';
-import { FLOATING_SHADOW } from '@salon/ui/theme/metrics';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 import { useCalendarWeek } from '../schedule/calendar-queries';
 import { listFinishedAppointments } from './day-actions';
+import { FloatingButton } from './floating-button';
 
 export function CompleteDayButton({ date, now }: { date: LocalDate; now: DateTimeString }): ReactNode {
   const { t } = useLingui();
-  const colors = useColors();
   const askConfirmation = useConfirmation();
   const { showSuccess } = useToasts();
   const { runAction, isRunning } = useActionRunner();
@@ -40,17 +36,11 @@ export function CompleteDayButton({ date, now }: { date: LocalDate; now: DateTim
 
   if (appointmentCount === 0) return null;
   return (
-    <Button
-      variant="plain"
+    <FloatingButton
       icon={CheckCheck}
       label={label}
       disabled={isRunning}
       onPress={() => runAction(confirmAndComplete)}
-      style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.separator }]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexShrink: 1, borderWidth: 1, borderRadius: 24, boxShadow: FLOATING_SHADOW },
-});

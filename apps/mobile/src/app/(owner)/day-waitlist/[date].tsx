@@ -1,0 +1,1 @@
+export { DayWaitlistScreen as default } from '../../../features/waitlist/day-waitlist-screen';
