@@ -36,6 +36,12 @@ export function createStripeBillingProvider(options: StripeBillingOptions): Bill
     return data;
   }
 
+  async function expireOpenSessions(customerId: string): Promise<void> {
+    const { sessions } = stripe.checkout;
+    const { data } = await sessions.list({ customer: customerId, status: 'open' }).catch(throwProviderError);
+    for (const { id } of data) await sessions.expire(id).catch(throwProviderError);
+  }
+
   return {
     async createCustomer({ idempotencyKey, businessId, name, email, locale }) {
       const customer = await stripe.customers
@@ -45,16 +51,15 @@ export function createStripeBillingProvider(options: StripeBillingOptions): Bill
     },
 
     async createUpgradeUrl({ customerId, locale, returnUrl }) {
-      const { sessions } = stripe.checkout;
-      const openSessions = await sessions.list({ customer: customerId, status: 'open' }).catch(throwProviderError);
-      for (const { id } of openSessions.data) await sessions.expire(id).catch(throwProviderError);
+      await expireOpenSessions(customerId);
 
-      return sessions
+      return stripe.checkout.sessions
         .create({
           mode: 'subscription',
           customer: customerId,
           line_items: [{ price: proPriceId, quantity: 1 }],
-          // An invoice to a business states its name and address.
+          // An invoice to a business states its name, its address and the VAT.
+          automatic_tax: { enabled: true },
           billing_address_collection: 'required',
           tax_id_collection: { enabled: true },
           customer_update: { name: 'auto', address: 'auto' },
@@ -79,6 +84,9 @@ export function createStripeBillingProvider(options: StripeBillingOptions): Bill
     },
 
     async endSubscription(customerId) {
+      // An upgrade page that is still open could start a subscription after this call.
+      await expireOpenSessions(customerId);
+
       for (const { id, status } of await listSubscriptions(customerId)) {
         const hasEnded = status === 'canceled' || status === 'incomplete_expired';
         if (!hasEnded) await stripe.subscriptions.cancel(id).catch(throwProviderError);

@@ -56,6 +56,14 @@ test('expires an earlier upgrade checkout before it creates one for the Pro pric
   ]);
 });
 
+test('has Stripe calculate the VAT on the Pro price', async () => {
+  const { provider, requests } = await createProvider({ data: [] }, { url: 'https://stripe.example/pay' });
+
+  await provider.createUpgradeUrl(pageRequest);
+
+  expect(requests[1].params).toMatchObject({ 'automatic_tax[enabled]': 'true', 'customer_update[address]': 'auto' });
+});
+
 test('opens the customer portal', async () => {
   const { provider, requests } = await createProvider({ url: 'https://stripe.example/portal' });
 
@@ -102,13 +110,26 @@ test.each([{ cancel_at_period_end: true }, { cancel_at: PERIOD_END.getTime() / 1
 
 test('ends only the subscriptions that are still running', async () => {
   const { provider, requests } = await createProvider(
+    { data: [] },
     createSubscriptionList({ id: 'sub_2', status: 'past_due' }, { id: 'sub_1', status: 'canceled' }),
     {},
   );
 
   await provider.endSubscription('cus_1');
 
-  expect(requests.map(({ route }) => route)).toEqual(['GET /v1/subscriptions', 'DELETE /v1/subscriptions/sub_2']);
+  expect(requests.map(({ route }) => route)).toEqual([
+    'GET /v1/checkout/sessions',
+    'GET /v1/subscriptions',
+    'DELETE /v1/subscriptions/sub_2',
+  ]);
+});
+
+test('expires an open upgrade checkout when it ends the subscription', async () => {
+  const { provider, requests } = await createProvider({ data: [{ id: 'cs_open' }] }, {}, createSubscriptionList());
+
+  await provider.endSubscription('cus_1');
+
+  expect(requests[1].route).toBe('POST /v1/checkout/sessions/cs_open/expire');
 });
 
 test('does not report a failed read as a missing subscription', async () => {
