@@ -25,6 +25,14 @@ import { createOverdueHold, getCheckoutId } from './payment-helpers';
 
 const server = await startTestServer();
 
+/** Starts a booking and returns when its hold exists, while the call that creates its checkout hangs. */
+async function startHangingBooking(business) {
+  await setProviderBehavior(server, business, { availability: 'hanging' });
+  const bookingRequest = createTestBooking(business);
+  const appointment = await vi.waitUntil(async () => (await listAppointments(business))[0], { timeout: 10_000 });
+  return { bookingRequest, appointment };
+}
+
 function createReplayableBooking(business) {
   const request = { params: { slug: business.slug }, body: createBookingFields(business), idempotencyKey: 'same-key' };
   return () => business.guestApi.request('POST /api/public/businesses/:slug/bookings', request);
@@ -146,6 +154,18 @@ test('expires the checkout of a released hold', async () => {
   expect((await server.paymentProvider.getCheckout(await getCheckoutId(server, booking))).status).toBe('expired');
 });
 
+test('expires a checkout whose hold was cancelled while it was being created', async () => {
+  const business = await createDepositBusiness(server);
+  const { bookingRequest, appointment } = await startHangingBooking(business);
+
+  await applyAction(business, 'cancel', appointment);
+
+  await setProviderBehavior(server, business, { availability: 'available' });
+  const checkoutId = await getCheckoutId(server, await bookingRequest);
+  await runDueJobs(server);
+  expect((await server.paymentProvider.getCheckout(checkoutId)).status).toBe('expired');
+});
+
 test('releases the hold when the payment fails', async () => {
   const business = await createDepositBusiness(server);
   const booking = await createTestBooking(business);
@@ -182,9 +202,7 @@ test('gives concurrent replays one hold and one checkout', async () => {
 
 test('lets the owner write while a checkout request hangs', async () => {
   const business = await createDepositBusiness(server);
-  await setProviderBehavior(server, business, { availability: 'hanging' });
-  const bookingRequest = createTestBooking(business);
-  await vi.waitUntil(async () => (await listAppointments(business)).length === 1, { timeout: 10_000 });
+  const { bookingRequest } = await startHangingBooking(business);
 
   await createTestAppointment(business, { start: '2027-06-08T14:00' });
 

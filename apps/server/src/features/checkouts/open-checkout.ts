@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context';
 import { getManagementUrl } from '../../public-urls';
+import { failPayment } from '../payments/fail-payment';
 import { runPaymentTransaction, updatePaymentRow } from '../payments/payment-row';
 import { serviceLinesJson } from '../services/service-lines';
 import { releaseHold } from './release-hold';
@@ -23,8 +24,11 @@ export async function openCheckout(serverContext: ServerContext, appointmentId: 
       description: services.map(({ name }) => name).join(' + '),
       returnUrl: getManagementUrl(config, managementToken),
     });
-    const reconcileAt = serverContext.clock.getCurrentTime();
-    await updatePaymentRow(database, checkout.paymentId, { checkoutId, checkoutUrl, reconcileAt });
+    await runPaymentTransaction(serverContext, checkout.paymentId, async (context, payment) => {
+      await updatePaymentRow(context.transaction, payment.id, { checkoutId, checkoutUrl, reconcileAt: context.now });
+      // The hold was cancelled during the provider call, when there was no checkout to expire yet.
+      if (payment.status === 'failed') await failPayment(context, payment.id);
+    });
   } catch (error) {
     const isReleased = await runPaymentTransaction(serverContext, checkout.paymentId, async (context, payment) => {
       // A concurrent replay of the booking request has created the checkout.
