@@ -17,7 +17,7 @@ import {
   type StripeAdapterOptions,
 } from './stripe-client';
 
-const { StripeCardError, StripeInvalidRequestError, StripePermissionError } = Stripe.errors;
+const { StripeCardError, StripeError, StripeInvalidRequestError, StripePermissionError } = Stripe.errors;
 
 // Stripe requires an expiry at least 30 minutes ahead. It derives from the hold, so a replay has equal parameters.
 const SESSION_LIFETIME_AFTER_HOLD_MS = 31 * MINUTE_MS;
@@ -66,10 +66,16 @@ export function createStripePaymentProvider(options: StripeAdapterOptions): Paym
       return link.url;
     },
 
-    getPayoutAccountStatus: (payoutAccountId) =>
-      stripe.v2.core.accounts
-        .retrieve(payoutAccountId, { include: ['configuration.merchant'] })
-        .then(toAccountStatus, throwProviderError),
+    async getPayoutAccountStatus(payoutAccountId) {
+      try {
+        const account = await stripe.v2.core.accounts.retrieve(payoutAccountId, {
+          include: ['configuration.merchant'],
+        });
+        return toAccountStatus(account);
+      } catch (error) {
+        return isAccountInaccessible(error) ? 'disconnected' : throwProviderError(error);
+      }
+    },
 
     // A salon has a full Stripe account with its own sign-in.
     getDashboardUrl: () => 'https://dashboard.stripe.com/',
@@ -146,6 +152,10 @@ export function createStripePaymentProvider(options: StripeAdapterOptions): Paym
 /** After any other error, Stripe may have executed the request or may accept it later. */
 function isFinalError(error: unknown): boolean {
   return [StripeInvalidRequestError, StripeCardError, StripePermissionError].some((type) => error instanceof type);
+}
+
+function isAccountInaccessible(error: unknown): boolean {
+  return error instanceof StripeError && (error.statusCode === 403 || error.statusCode === 404);
 }
 
 function toAccountStatus({ closed, configuration }: Stripe.V2.Core.Account): PayoutAccountStatus {

@@ -61,6 +61,22 @@ describe('payout accounts', () => {
     expect(await provider.getPayoutAccountStatus('acct_1')).toBe(expected);
     expect(Object.values(requests[0].params)).toEqual(['configuration.merchant']);
   });
+
+  test.each([
+    { situation: 'a closed account', response: { closed: true } },
+    { situation: 'revoked access', response: createErrorResponse(403) },
+    { situation: 'an unknown account', response: createErrorResponse(404) },
+  ])('maps $situation to disconnected', async ({ response }) => {
+    const { provider } = await createProvider(response);
+
+    expect(await provider.getPayoutAccountStatus('acct_1')).toBe('disconnected');
+  });
+
+  test('does not report an invalid API key as a disconnected account', async () => {
+    const { provider } = await createProvider(createErrorResponse(401));
+
+    await expect(provider.getPayoutAccountStatus('acct_1')).rejects.toThrow(ProviderError);
+  });
 });
 
 describe('checkouts', () => {

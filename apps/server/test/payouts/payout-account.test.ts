@@ -28,6 +28,13 @@ async function isServiceBookable({ guestApi, slug }) {
   return services[0].bookableOnline;
 }
 
+async function createBusinessWithUnreportedDisconnection() {
+  const business = await createDepositBusiness(server);
+  await setProviderBehavior(server, business, { isWithholdingEvents: true });
+  await submitHostedPage((await getPayoutAccount(business)).dashboardUrl, 'disconnect');
+  return business;
+}
+
 test('acceptance check 6: a service with a deposit is not bookable online until payouts are connected', async () => {
   const business = await createTestBusiness(server, { service: { depositType: 'fixed', depositValue: 500 } });
   expect(await isServiceBookable(business)).toBe(false);
@@ -98,10 +105,35 @@ test('stops taking deposits when the provider restricts the account', async () =
   expect(await isServiceBookable(business)).toBe(false);
 });
 
-test('forgets a disconnected account', async () => {
+test('unlinks a disconnected account', async () => {
   const business = await createDepositBusiness(server);
 
   await submitHostedPage((await getPayoutAccount(business)).dashboardUrl, 'disconnect');
 
   expect(await getPayoutAccount(business)).toEqual({ status: 'not_connected', dashboardUrl: null });
+});
+
+test('stops taking deposits for a disconnected account without its webhook', async () => {
+  const business = await createBusinessWithUnreportedDisconnection();
+
+  await runDueJobs(server);
+
+  expect(await isServiceBookable(business)).toBe(false);
+});
+
+test('replaces a disconnected account when the owner connects again', async () => {
+  const business = await createBusinessWithUnreportedDisconnection();
+  const { dashboardUrl: previousDashboardUrl } = await getPayoutAccount(business);
+
+  await startOnboarding(business);
+
+  expect((await getPayoutAccount(business)).dashboardUrl).not.toBe(previousDashboardUrl);
+});
+
+test('takes deposits again when an inaccessible account becomes accessible', async () => {
+  const business = await createDepositBusiness(server);
+  vi.spyOn(server.paymentProvider, 'getPayoutAccountStatus').mockResolvedValueOnce('disconnected');
+  await refreshPayoutAccount(business);
+
+  expect((await refreshPayoutAccount(business)).status).toBe('ready');
 });

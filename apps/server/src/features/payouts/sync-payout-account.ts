@@ -1,6 +1,6 @@
 import type { NotNull } from 'kysely';
 import { publishChange } from '../../change-events/publish-change';
-import { runTransaction, type ServerContext } from '../../context';
+import { runTransaction, type BusinessWriteContext, type ServerContext } from '../../context';
 import { createProviderReadNumber } from '../../database/provider-read-number';
 import type { ScheduledJob } from '../../jobs/job';
 import { processEach } from '../../jobs/process-each';
@@ -28,7 +28,10 @@ export const reconcilePayoutAccountsJob: ScheduledJob = {
   },
 };
 
-/** Reads the status of a business's payout account from the provider and stores it. */
+/**
+ * Reads the status of a business's payout account from the provider and stores it. A `disconnected` status stops online
+ * payments but keeps the account, because a wrong API key gives that status for every business.
+ */
 export async function syncPayoutAccount(
   context: ServerContext,
   businessKey: { id: string } | { payoutAccountId: string },
@@ -46,10 +49,17 @@ export async function syncPayoutAccount(
   await storeAccountStatus(context, { payoutAccountId, status, readNumber });
 }
 
-/** The provider no longer answers for a disconnected account, so its event is the only source of that status. */
-export async function disconnectPayoutAccount(context: ServerContext, payoutAccountId: string): Promise<void> {
-  const readNumber = await createProviderReadNumber(context.database);
-  await storeAccountStatus(context, { payoutAccountId, status: 'disconnected', readNumber });
+/** Removes a disconnected account from its business, which can then connect a new one. */
+export function unlinkPayoutAccount(serverContext: ServerContext, payoutAccountId: string): Promise<void> {
+  return runTransaction(serverContext, async (context) => {
+    const business = await context.transaction
+      .updateTable('businesses')
+      .set({ payoutAccountId: null, payoutReady: false, payoutInReview: false })
+      .where('payoutAccountId', '=', payoutAccountId)
+      .returningAll()
+      .executeTakeFirst();
+    if (business) await publishPayoutChange({ ...context, business });
+  });
 }
 
 function storeAccountStatus(
@@ -61,14 +71,13 @@ function storeAccountStatus(
       .selectFrom('businesses')
       .selectAll()
       .where('payoutAccountId', '=', payoutAccountId)
-      .forUpdate()
+      .forNoKeyUpdate()
       .executeTakeFirst();
     if (!business || business.payoutReadNumber > readNumber) return;
 
     await context.transaction
       .updateTable('businesses')
       .set({
-        payoutAccountId: status === 'disconnected' ? null : payoutAccountId,
         payoutReady: status === 'ready',
         payoutInReview: status === 'in_review',
         payoutReadNumber: readNumber,
@@ -76,12 +85,11 @@ function storeAccountStatus(
       .where('id', '=', business.id)
       .execute();
 
-    if (status === getPayoutStatus(business)) return;
-    await publishChange(
-      { ...context, business },
-      { resource: 'payments' },
-      { resource: 'business' },
-      { resource: 'services' },
-    );
+    if (status !== getPayoutStatus(business)) await publishPayoutChange({ ...context, business });
   });
+}
+
+/** The payout status decides which services can be booked online. */
+function publishPayoutChange(context: BusinessWriteContext): Promise<void> {
+  return publishChange(context, { resource: 'payments' }, { resource: 'business' }, { resource: 'services' });
 }

@@ -3,7 +3,7 @@ import type { PaymentEvent } from '../../providers/payment-provider';
 import { syncCheckout } from '../checkouts/sync-checkout';
 import { findPaymentRow } from '../payments/payment-row';
 import { syncRefunds } from '../payments/sync-refunds';
-import { disconnectPayoutAccount, syncPayoutAccount } from '../payouts/sync-payout-account';
+import { syncPayoutAccount, unlinkPayoutAccount } from '../payouts/sync-payout-account';
 
 /** An event matches a payment only if its account owns it. A salon's account also has payments from elsewhere. */
 export async function handlePaymentEvent(context: ServerContext, event: PaymentEvent): Promise<void> {
@@ -20,6 +20,6 @@ export async function handlePaymentEvent(context: ServerContext, event: PaymentE
     case 'account_changed':
       return syncPayoutAccount(context, { payoutAccountId });
     case 'account_disconnected':
-      return disconnectPayoutAccount(context, payoutAccountId);
+      return unlinkPayoutAccount(context, payoutAccountId);
   }
 }
