@@ -1,9 +1,22 @@
 import 'tsx/cjs';
+import { PUSH_CHANNEL_ID } from '@salon/api/push-data';
+import { APP_LINK_PATHS } from '@salon/domain/app-links';
 import { APP_SCHEME, DEFAULT_APPLICATION_ID, PRODUCT_NAME } from '@salon/domain/product';
 import { darkColors, lightColors } from '@salon/ui/theme/colors';
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.APPLICATION_ID ?? DEFAULT_APPLICATION_ID;
+
+// iOS and Android verify a domain's links only over HTTPS.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkDomain = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+const linkHosts = linkDomain ? [linkDomain, `*.${linkDomain}`] : [];
+
+const androidLinkPaths = [
+  ...APP_LINK_PATHS.map((path) => ({ pathPattern: path.replace('*', '.*') })),
+  // A salon's link has an empty path, which only an advanced pattern (Android 12 and newer) can match.
+  { pathAdvancedPattern: '/*' },
+];
 
 const permissionTexts = {
   nl: {
@@ -27,13 +40,22 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { nl: { ios: permissionTexts.nl }, en: { ios: permissionTexts.en } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: applicationId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...permissionTexts.nl },
   },
   android: {
     package: applicationId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host }, ...androidLinkPaths],
+    })),
     // The cache holds clients' personal data.
     allowBackup: false,
     // expo-contacts and expo-file-system declare these, and the app does not use them.
@@ -48,6 +70,10 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-contacts', { contactsPermission: permissionTexts.nl.NSContactsUsageDescription }],
     ['expo-localization', { supportedLocales: ['nl', 'en'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: lightColors.primary, defaultChannel: PUSH_CHANNEL_ID },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

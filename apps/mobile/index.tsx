@@ -9,11 +9,17 @@ import { Linking, Share } from 'react-native';
 import { nativeConnectivity } from './src/adapters/native-connectivity';
 import { listNativeContacts } from './src/adapters/native-contacts';
 import { showNativeDialog } from './src/adapters/native-dialog';
-import { pickNativeFile, shareNativeCsvFile } from './src/adapters/native-files';
+import {
+  deleteNativeSharedFiles,
+  pickNativeFile,
+  shareNativeCsvFile,
+  shareNativeJsonFile,
+} from './src/adapters/native-files';
 import { nativeHaptics } from './src/adapters/native-haptics';
 import { openNativeHostedPage } from './src/adapters/native-hosted-page';
 import { shareNativePngImage } from './src/adapters/native-image-sharing';
 import { NativePickerDialog } from './src/adapters/native-picker-dialog';
+import { nativePush } from './src/adapters/native-push';
 import { secureStorage } from './src/adapters/secure-storage';
 import { AppRoot } from './src/app-root';
 import type { AppDependencies } from './src/dependencies';
@@ -29,12 +35,15 @@ const dependencies: AppDependencies = {
   storage: SqliteStorage,
   connectivity: nativeConnectivity,
   haptics: nativeHaptics,
+  push: nativePush,
   showDialog: showNativeDialog,
   PickerDialog: NativePickerDialog,
   copyText: setStringAsync,
   shareText: (message) => Share.share({ message }),
   sharePngImage: shareNativePngImage,
   shareCsvFile: shareNativeCsvFile,
+  shareJsonFile: shareNativeJsonFile,
+  deleteSharedFiles: deleteNativeSharedFiles,
   pickFile: pickNativeFile,
   listContacts: listNativeContacts,
   openSettings: () => Linking.openSettings(),

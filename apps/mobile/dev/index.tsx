@@ -6,10 +6,11 @@ import { AppRoot } from '../src/app-root';
 import type { AppDependencies } from '../src/dependencies';
 import { browserConnectivity } from './stand-ins/browser-connectivity';
 import { showBrowserDialog } from './stand-ins/browser-dialog';
-import { downloadCsvFile, pickBrowserFile } from './stand-ins/browser-files';
+import { downloadTextFile, pickBrowserFile } from './stand-ins/browser-files';
 import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
 import { downloadPngImage } from './stand-ins/browser-image-download';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
+import { browserPush } from './stand-ins/browser-push';
 import { browserStorage } from './stand-ins/browser-storage';
 import { sampleContacts } from './stand-ins/sample-contacts';
 import { cancelClicksAfterDrags } from './stand-ins/browser-touch-cancellation';
@@ -22,12 +23,15 @@ const dependencies: AppDependencies = {
   storage: browserStorage,
   connectivity: browserConnectivity,
   haptics: { signalSelection: () => undefined, signalSuccess: () => undefined },
+  push: browserPush,
   showDialog: showBrowserDialog,
   PickerDialog: BrowserPickerDialog,
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (message) => showBrowserDialog({ title: 'Share sheet', message, actions: [], cancelLabel: 'Close' }),
   sharePngImage: downloadPngImage,
-  shareCsvFile: downloadCsvFile,
+  shareCsvFile: downloadTextFile,
+  shareJsonFile: downloadTextFile,
+  deleteSharedFiles: () => undefined,
   pickFile: pickBrowserFile,
   listContacts: () => Promise.resolve(sampleContacts),
   openSettings: () => showBrowserDialog({ title: 'System settings', actions: [], cancelLabel: 'Close' }),

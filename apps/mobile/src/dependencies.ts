@@ -1,3 +1,4 @@
+import type { PushData } from '@salon/api/push-data';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '@salon/ui/use-required-context';
 
@@ -48,6 +49,27 @@ export interface DeviceContact {
   email: string | null;
 }
 
+export interface TextFile {
+  filename: string;
+  content: string;
+}
+
+/** With `denied`, only the system settings can grant it. */
+export type PushPermission = 'granted' | 'requestable' | 'denied';
+
+export interface PushNotifications {
+  getPermission: () => Promise<PushPermission>;
+  requestPermission: () => Promise<unknown>;
+  /** Creates or renames the Android channel. The system settings show `name`. */
+  createChannel: (name: string) => Promise<unknown>;
+  /** Rejects where push is unavailable, as in Expo Go on Android. */
+  getToken: () => Promise<string>;
+  /** Reports pushes that arrive in the foreground. Returns a function that unsubscribes. */
+  subscribeToArrivals: (listener: () => void) => () => void;
+  /** Reports each tap once, including the one that started the app. Returns a function that unsubscribes. */
+  subscribeToTaps: (listener: (data: PushData) => void) => () => void;
+}
+
 /** Everything that the app needs from the device. An entry point hands it to `AppRoot`. */
 export interface AppDependencies {
   apiUrl: string;
@@ -58,13 +80,17 @@ export interface AppDependencies {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   haptics: Haptics;
+  push: PushNotifications;
   /** Resolves to the value of the chosen action, or to `null` when cancelled. */
   showDialog: <Value extends string>(options: DialogOptions<Value>) => Promise<Value | null>;
   PickerDialog: ComponentType<PickerDialogProps>;
   copyText: (text: string) => Promise<unknown>;
   shareText: (text: string) => Promise<unknown>;
   sharePngImage: (fileName: string, base64: string) => Promise<void>;
-  shareCsvFile: (file: { filename: string; content: string }) => Promise<void>;
+  shareCsvFile: (file: TextFile) => Promise<void>;
+  shareJsonFile: (file: TextFile) => Promise<void>;
+  /** Deletes the copies that `shareCsvFile` and `shareJsonFile` leave on the device. */
+  deleteSharedFiles: () => void;
   /** Resolves to `null` when cancelled. */
   pickFile: () => Promise<PickedFile | null>;
   /** Asks for permission first, and resolves to `null` without it. */

@@ -26,6 +26,8 @@ export interface BookingPlatform {
   getBusinessHref: (business: { slug: string; bookingPageUrl: string }) => string;
   /** Navigates to `href`, such that going back does not return to the submitted form. */
   leaveForm: (href: string) => void;
+  /** Called after a booking is made, once the client is back from its checkout. */
+  onBooked?: (contactDetails: ContactDetails) => void;
   /** Opens a phone number, an e-mail address, a map or a calendar file. */
   openUrl: (url: string) => void;
   /** Opens the provider's checkout and resolves when the client is back, whether or not they paid. */

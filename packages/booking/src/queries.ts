@@ -79,6 +79,6 @@ export function resetAvailability(queryClient: QueryClient): void {
   void queryClient.resetQueries({ queryKey: ['public-availability'] });
 }
 
-function getBookingQueryKey(managementToken: string): string[] {
+export function getBookingQueryKey(managementToken: string): string[] {
   return ['bookings', managementToken];
 }

@@ -1,4 +1,4 @@
-import type { AppDependencies, PickedFile } from '../../src/dependencies';
+import type { PickedFile, TextFile } from '../../src/dependencies';
 
 export function pickBrowserFile(): Promise<PickedFile | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -9,11 +9,11 @@ export function pickBrowserFile(): Promise<PickedFile | null> {
   });
 }
 
-export const downloadCsvFile: AppDependencies['shareCsvFile'] = ({ filename, content }) => {
-  const href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+export function downloadTextFile({ filename, content }: TextFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content]));
   Object.assign(document.createElement('a'), { href, download: filename }).click();
   return Promise.resolve();
-};
+}
 
 function toPickedFile(file: File): PickedFile {
   return { name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };

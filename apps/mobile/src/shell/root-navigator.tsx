@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PushHandler } from '../features/push/push-handler';
 import { useSession } from '../session/session-context';
 import { getStackOptions } from './stack-options';
 
@@ -9,24 +10,33 @@ export function RootNavigator(): ReactNode {
   const { user } = useSession();
 
   return (
-    <Stack screenOptions={getStackOptions}>
-      <Stack.Screen name="index" options={headerlessOptions} />
-      <Stack.Protected guard={!user}>
-        <Stack.Screen name="sign-in" options={headerlessOptions} />
-        <Stack.Screen name="sign-in-code" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === null}>
-        <Stack.Screen name="choose-role" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'owner'}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'owner' && user.businessId !== null}>
-        <Stack.Screen name="(owner)" options={headerlessOptions} />
-      </Stack.Protected>
-      <Stack.Protected guard={user !== null}>
-        <Stack.Screen name="settings" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={getStackOptions}>
+        <Stack.Screen name="index" options={headerlessOptions} />
+        <Stack.Protected guard={!user}>
+          <Stack.Screen name="sign-in" options={headerlessOptions} />
+          <Stack.Screen name="sign-in-code" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === null}>
+          <Stack.Screen name="choose-role" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'owner'}>
+          <Stack.Screen name="onboarding" />
+          <Stack.Screen name="settings" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'owner' && user.businessId !== null}>
+          <Stack.Screen name="(owner)" options={headerlessOptions} />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'client'}>
+          <Stack.Screen name="(client)" options={headerlessOptions} />
+        </Stack.Protected>
+        <Stack.Protected guard={user !== null}>
+          <Stack.Screen name="(modals)/profile" />
+          <Stack.Screen name="(modals)/delete-account" />
+        </Stack.Protected>
+        <Stack.Screen name="(booking)" options={headerlessOptions} />
+      </Stack>
+      {user && <PushHandler />}
+    </>
   );
 }

@@ -23,6 +23,17 @@ export function getStackOptions({ route }: { route: { name: string } }): NativeS
   return route.name.startsWith('(modals)/') ? modalOptions : cardOptions;
 }
 
+interface NestedScreenProps {
+  route: { key: string };
+  navigation: { getState: () => { routes: readonly { key: string }[] } };
+}
+
+/** The first screen of a nested stack has no native back button, so it gets a close button. */
+export function getNestedStackOptions({ route, navigation }: NestedScreenProps): NativeStackNavigationOptions {
+  const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
+  return isFirstScreen ? { ...cardOptions, headerLeft: () => <CloseButton /> } : cardOptions;
+}
+
 function CloseButton(): ReactNode {
   const { t } = useLingui();
   return <IconButton icon={X} color="text" label={t`Close`} onPress={closeScreen} />;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import NodeWebSocket from 'ws';
+import { createFakePush } from './fake-push';
 import { getCurrentTime, server } from './server';
 
 /** A phone whose storage survives app restarts. `dependencies` is what the entry point would hand in. */
@@ -16,12 +17,15 @@ export function createTestDevice(overrides = {}) {
     storage: createMemoryStorage(),
     connectivity: network,
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
+    push: createFakePush(),
     showDialog: (options) => new Promise((resolve) => openDialogs.push({ ...options, resolve })),
     PickerDialog: ({ value, onConfirm }) => <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />,
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     sharePngImage: jest.fn().mockResolvedValue(undefined),
     shareCsvFile: jest.fn().mockResolvedValue(undefined),
+    shareJsonFile: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn(),
     pickFile: jest.fn().mockResolvedValue(null),
     listContacts: jest.fn().mockResolvedValue([]),
     openSettings: jest.fn().mockResolvedValue(undefined),

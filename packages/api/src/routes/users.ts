@@ -32,7 +32,7 @@ export const userSchema = notificationTogglesSchema.merge({
   createdAt: 'string',
 });
 
-const userChangesSchema = notificationTogglesSchema.partial().merge({
+export const userChangesSchema = notificationTogglesSchema.partial().merge({
   'role?': roleSchema,
   'name?': nameSchema,
   'phone?': allowBlank(phoneSchema),

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { capitalizeText } from '@salon/domain/formatters';
-import type { LocalDate } from '@salon/domain/local-date';
 import { calculateDurationMinutes } from '@salon/domain/service-timing';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { Card, Separator } from '@salon/ui/components/card';
@@ -8,10 +7,8 @@ import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
 import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
-import { useColors } from '@salon/ui/theme/colors';
-import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { DateTile } from './date-tile';
 import { ValueRow } from './value-row';
 
 interface BookingSummaryProps {
@@ -55,20 +52,3 @@ export function BookingSummary({ start, services, staffName, attendeeName, child
     </Card>
   );
 }
-
-function DateTile({ date }: { date: LocalDate }): ReactNode {
-  const colors = useColors();
-  const { formatShortMonth } = useFormatters();
-  return (
-    <Column aria-hidden align="center" style={[styles.dateTile, { backgroundColor: colors.primaryTint }]}>
-      <Text variant="caption" color="primary" isStrong>
-        {formatShortMonth(date).toUpperCase()}
-      </Text>
-      <Text variant="heading" color="primary" isNumeric>
-        {Number(date.slice(8))}
-      </Text>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({ dateTile: { minWidth: 56, padding: spacing.sm, borderRadius: BORDER_RADIUS } });

@@ -15,7 +15,8 @@ export function useCreateBooking(
   selection: Selection,
   start: DateTimeString,
 ): UseMutationResult<Booking, Error, BookingDraft> {
-  const { api, isPhoneApp, createIdempotencyKey, getBusinessHref, openCheckout, leaveForm } = useBookingContext();
+  const { api, isPhoneApp, createIdempotencyKey, getBusinessHref, openCheckout, leaveForm, onBooked } =
+    useBookingContext();
   const queryClient = useQueryClient();
   const locale = useLocale();
   // One key per form, so that submitting again after a lost response creates no second booking.
@@ -38,14 +39,15 @@ export function useCreateBooking(
     },
   });
 
-  const showBooking = useEffectEvent(async ({ checkoutUrl, managementToken }: Booking) => {
+  const showBooking = useEffectEvent(async ({ checkoutUrl, managementToken }: Booking, values: BookingDraft) => {
     if (checkoutUrl) await openCheckout(checkoutUrl, managementToken);
     leaveForm(getAppointmentHref(managementToken));
+    onBooked?.(values);
   });
   // Navigation waits for the render in which the form knows that it has succeeded.
   useEffect(() => {
-    if (mutation.data) void showBooking(mutation.data);
-  }, [mutation.data]);
+    if (mutation.data) void showBooking(mutation.data, mutation.variables);
+  }, [mutation.data, mutation.variables]);
 
   return mutation;
 }

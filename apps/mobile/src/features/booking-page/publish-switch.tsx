@@ -4,6 +4,7 @@ import { SwitchRow } from '../../components/switch-row';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
 import { useUpdateBusiness } from '../business/business-queries';
+import { useRequestPushPermission } from '../push/push-queries';
 import type { ServiceWarning } from './service-warnings';
 
 interface PublishSwitchProps {
@@ -16,18 +17,21 @@ export function PublishSwitch({ isPublished, warnings }: PublishSwitchProps): Re
   const { showSuccess, showError } = useToasts();
   const askConfirmation = useConfirmation();
   const updateBusiness = useUpdateBusiness();
+  const requestPushPermission = useRequestPushPermission();
 
   function confirmWarnings(): Promise<boolean> {
     const paragraphs = warnings.map(({ message, serviceNames }) => [t(message), ...serviceNames].join('\n• '));
     return askConfirmation({ title: t`Publish anyway?`, message: paragraphs.join('\n\n'), confirmLabel: t`Publish` });
   }
 
+  function handlePublished(): void {
+    showSuccess(t`Your booking page is online`);
+    requestPushPermission();
+  }
+
   async function publishPage(): Promise<void> {
     if (warnings.length > 0 && !(await confirmWarnings())) return;
-    updateBusiness.mutate(
-      { published: true },
-      { onSuccess: () => showSuccess(t`Your booking page is online`), onError: showError },
-    );
+    updateBusiness.mutate({ published: true }, { onSuccess: handlePublished, onError: showError });
   }
 
   function unpublishPage(): void {

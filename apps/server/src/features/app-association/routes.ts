@@ -1,15 +1,13 @@
+import { APP_LINK_PATHS } from '@salon/domain/app-links';
 import type { FastifyInstance } from 'fastify';
 import type { ServerConfig } from '../../config';
-
-// Other pages, such as account deletion and the calendar file, stay in the browser.
-const APP_PATHS = ['/', '/time', '/appointment/*', '/waitlist/*'];
 
 /** Serves, on every host, the files with which iOS and Android verify that the app may open this domain's links. */
 export function registerAppAssociationRoutes(app: FastifyInstance, config: ServerConfig): void {
   const { applicationId, appleTeamId, androidCertificateFingerprints } = config;
 
   if (appleTeamId) {
-    const components = APP_PATHS.map((path) => ({ '/': path }));
+    const components = APP_LINK_PATHS.map((path) => ({ '/': path }));
     app.get('/.well-known/apple-app-site-association', () => ({
       applinks: { details: [{ appIDs: [`${appleTeamId}.${applicationId}`], components }] },
     }));

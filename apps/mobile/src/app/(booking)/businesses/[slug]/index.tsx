@@ -1,0 +1,1 @@
+export { BusinessRoute as default } from '../../../../features/booking/booking-routes';

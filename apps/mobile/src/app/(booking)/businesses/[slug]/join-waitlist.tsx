@@ -1,0 +1,1 @@
+export { JoinWaitlistRoute as default } from '../../../../features/booking/booking-routes';

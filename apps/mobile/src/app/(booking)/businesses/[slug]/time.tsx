@@ -1,0 +1,1 @@
+export { PickTimeRoute as default } from '../../../../features/booking/booking-routes';

@@ -1,0 +1,1 @@
+export { WaitlistEntryScreen as default } from '@salon/booking/waitlist/waitlist-entry-screen';

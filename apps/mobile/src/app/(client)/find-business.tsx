@@ -1,0 +1,1 @@
+export { FindBusinessScreen as default } from '../../features/find-business/find-business-screen';

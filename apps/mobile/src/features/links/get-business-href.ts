@@ -1,0 +1,3 @@
+export function getBusinessHref({ slug }: { slug: string }): string {
+  return `/businesses/${slug}`;
+}

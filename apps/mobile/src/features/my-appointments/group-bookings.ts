@@ -1,0 +1,16 @@
+import type { Booking } from '@salon/api/routes/bookings';
+
+/** Takes bookings earliest first. `pastBookings` is latest first, and includes every cancelled booking. */
+export function groupBookings(
+  bookings: Booking[],
+  now: Date,
+): { upcomingBookings: Booking[]; pastBookings: Booking[] } {
+  function isUpcoming({ appointment: { status, end } }: Booking): boolean {
+    return (status === 'confirmed' || status === 'pending_payment') && new Date(end) > now;
+  }
+
+  return {
+    upcomingBookings: bookings.filter(isUpcoming),
+    pastBookings: bookings.filter((booking) => !isUpcoming(booking)).reverse(),
+  };
+}

@@ -1,0 +1,13 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@salon/api/routes/bookings';
+
+/** Returns a function that gives, for example, `Cut + Colour · with Noor · for Tim`. */
+export function useDescribeServices(): (appointment: Booking['appointment']) => string {
+  const { t } = useLingui();
+
+  return ({ services, staffName, attendeeName }) => {
+    const serviceNames = services.map(({ name }) => name).join(' + ');
+    const parts = [serviceNames, staffName && t`with ${staffName}`, attendeeName && t`for ${attendeeName}`];
+    return parts.filter(Boolean).join(' · ');
+  };
+}
