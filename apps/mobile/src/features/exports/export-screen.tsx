@@ -41,7 +41,6 @@ export function ExportScreen(): ReactNode {
     { name: 'payments', title: t`Payments`, subtitle: t`Online payments and refunds` },
   ] as const;
   const unitOptions = [
-    { value: 'week', label: t`Week` },
     { value: 'month', label: t`Month` },
     { value: 'quarter', label: t`Quarter` },
     { value: 'year', label: t`Year` },

@@ -41,7 +41,7 @@ export function ClientPreviewStep({ flow, upload, hasRowNumbers, children }: Cli
                 key={index}
                 leading={<ClientAvatar name={name} />}
                 title={name}
-                subtitle={[phone && formatPhone(phone), email].filter(Boolean).join(' · ')}
+                subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
               >
                 {notes ? (
                   <Text variant="caption" color="textMuted" numberOfLines={2}>
