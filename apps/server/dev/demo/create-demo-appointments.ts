@@ -12,7 +12,7 @@ import { DEMO_CLIENT } from './demo-accounts';
 import type { DemoVisit } from './plan-demo-visits';
 
 // One in so many visits. The online share stays below the free plan's monthly limit.
-const ONLINE_BOOKING_PERIOD = 5;
+const ONLINE_BOOKING_PERIOD = 7;
 const CANCELLATION_PERIOD = 23;
 const NO_SHOW_PERIOD = 41;
 const BOOKING_LEAD_TIME_MS = 10 * DAY_MS;

@@ -1,17 +1,25 @@
 import type { DateRange } from '@salon/api/schemas/time';
 import { toEpochMs } from '@salon/domain/amsterdam-time';
-import { listAvailableSlots, type Schedule, type Slot } from '@salon/domain/availability';
+import { listAvailableSlots, type Schedule, type Slot, type StaffSchedule } from '@salon/domain/availability';
+import { MINUTE_MS } from '@salon/domain/duration';
 import { addDays, countDaysBetween, listDates, type LocalDate } from '@salon/domain/local-date';
 import { listBusyIntervals } from '@salon/domain/service-timing';
+import { performsServices, type StaffServices } from '@salon/domain/staff-services';
 import type { DemoClient } from './create-demo-services-and-clients';
 
 // Multiplying an index by a prime spreads consecutive items over a range, with the same result on every run.
 const SPREAD_FACTOR = 11;
 
+interface DemoSchedule extends Schedule {
+  staff: (StaffSchedule & StaffServices)[];
+}
+
 interface PlanInput extends DateRange {
-  schedule: Schedule;
+  schedule: DemoSchedule;
   clients: DemoClient[];
   today: LocalDate;
+  /** A date on which no slot stays free. */
+  fullDate: LocalDate | null;
 }
 
 export interface DemoVisit {
@@ -21,7 +29,7 @@ export interface DemoVisit {
 }
 
 /** Gives each open day's free slots to the clients whose next visit is due first. */
-export function planDemoVisits({ schedule, clients, from, to, today }: PlanInput): DemoVisit[] {
+export function planDemoVisits({ schedule, clients, from, to, today, fullDate }: PlanInput): DemoVisit[] {
   const dueVisits = clients.map((client, index) => ({
     client,
     dueDate: addDays(from, (index * SPREAD_FACTOR) % client.visitIntervalDays),
@@ -29,14 +37,16 @@ export function planDemoVisits({ schedule, clients, from, to, today }: PlanInput
 
   const visits: DemoVisit[] = [];
   for (const date of listDates(from, to)) {
-    const visitCount = getVisitCountPerStaffMember(countDaysBetween(today, date)) * schedule.staff.length;
+    const usualCount = getVisitCountPerStaffMember(countDaysBetween(today, date)) * schedule.staff.length;
+    const visitCount = date === fullDate ? clients.length : usualCount;
     dueVisits.sort((first, second) => first.dueDate.localeCompare(second.dueDate));
 
     const dayVisits: DemoVisit[] = [];
     for (const dueVisit of dueVisits.slice(0, visitCount)) {
       const { client } = dueVisit;
       const slots = listFreeSlots(schedule, dayVisits, client, date);
-      const slot = slots[((visits.length + dayVisits.length) * SPREAD_FACTOR) % slots.length];
+      const spreadIndex = ((visits.length + dayVisits.length) * SPREAD_FACTOR) % slots.length;
+      const slot = slots.find((candidate) => isInProcessingTime(candidate, dayVisits)) ?? slots[spreadIndex];
       if (!slot) continue;
 
       dayVisits.push({ client, start: new Date(slot.startMs), staffId: slot.staffId });
@@ -53,13 +63,29 @@ function getVisitCountPerStaffMember(daysFromToday: number): number {
   return daysFromToday <= 7 ? 7 : 5;
 }
 
-function listFreeSlots(schedule: Schedule, dayVisits: DemoVisit[], { service }: DemoClient, date: LocalDate): Slot[] {
-  const staff = schedule.staff.map((staffSchedule) => ({
-    ...staffSchedule,
-    busyIntervals: dayVisits
-      .filter(({ staffId }) => staffId === staffSchedule.id)
-      .flatMap(({ client, start }) => listBusyIntervals([client.service], start.getTime())),
-  }));
+/** Lists a start time once for each staff member who is free then. */
+function listFreeSlots(
+  schedule: DemoSchedule,
+  dayVisits: DemoVisit[],
+  { service }: DemoClient,
+  date: LocalDate,
+): Slot[] {
   const now = new Date(toEpochMs(date, '00:00'));
-  return listAvailableSlots({ schedule: { ...schedule, staff }, services: [service], date, now });
+  const qualifiedStaff = schedule.staff.filter((staffMember) => performsServices(staffMember, [service.id]));
+
+  return qualifiedStaff.flatMap((staffMember) => {
+    const plannedIntervals = dayVisits
+      .filter(({ staffId }) => staffId === staffMember.id)
+      .flatMap(({ client, start }) => listBusyIntervals([client.service], start.getTime()));
+    const staff = [{ ...staffMember, busyIntervals: [...staffMember.busyIntervals, ...plannedIntervals] }];
+    return listAvailableSlots({ schedule: { ...schedule, staff }, services: [service], date, now });
+  });
+}
+
+/** A slot that is free during a visit with the same staff member lies in that visit's processing time. */
+function isInProcessingTime(slot: Slot, dayVisits: DemoVisit[]): boolean {
+  return dayVisits.some(({ client, start, staffId }) => {
+    const offsetMs = slot.startMs - start.getTime();
+    return staffId === slot.staffId && offsetMs > 0 && offsetMs < client.service.durationMin * MINUTE_MS;
+  });
 }

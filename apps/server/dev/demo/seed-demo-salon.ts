@@ -1,33 +1,60 @@
 import type { DateRange } from '@salon/api/schemas/time';
 import { toEpochMs, toInstantRange, toLocalDate } from '@salon/domain/amsterdam-time';
-import { addDays, listDates } from '@salon/domain/local-date';
+import { addDays, getWeekday, listDates, type LocalDate } from '@salon/domain/local-date';
 import { getWeekdayHours } from '@salon/domain/opening-hours';
 import type { BusinessWriteContext, WriteContext } from '../../src/context';
 import { lockBusiness } from '../../src/database/locks';
+import { createAppointmentSeries } from '../../src/features/appointment-series/create-appointment-series';
 import { loadSchedule } from '../../src/features/availability/load-schedule';
 import { createBusiness } from '../../src/features/business/create-business';
+import { listServices } from '../../src/features/services/list-services';
+import { createStaffMember } from '../../src/features/staff/create-staff-member';
 import { createTimeBlock } from '../../src/features/time-blocks/create-time-block';
+import { joinWaitlist } from '../../src/features/waitlist/join-waitlist';
 import { createDemoAppointments } from './create-demo-appointments';
-import { createDemoServicesAndClients } from './create-demo-services-and-clients';
+import { createDemoServicesAndClients, type DemoClient } from './create-demo-services-and-clients';
 import type { DemoSalon } from './demo-salon';
 import { planDemoVisits } from './plan-demo-visits';
 
-const PAST_DAY_COUNT = 120;
-const FUTURE_DAY_COUNT = 21;
+const SATURDAY = 6;
 
 export async function seedDemoSalon(writeContext: WriteContext, ownerId: string, salon: DemoSalon): Promise<void> {
   const { transaction, now } = writeContext;
   const today = toLocalDate(now);
-  const dateRange = { from: addDays(today, -PAST_DAY_COUNT), to: addDays(today, FUTURE_DAY_COUNT) };
+  const dateRange = { from: addDays(today, -salon.pastDayCount), to: addDays(today, salon.futureDayCount) };
   const openedAt = toInstantRange(dateRange).start;
+  const saturday = getNextSaturday(today);
 
   const businessId = await createBusiness({ ...writeContext, now: openedAt }, ownerId, salon.business);
   const context = { ...writeContext, business: await lockBusiness(transaction, businessId) };
   const clients = await createDemoServicesAndClients({ ...context, now: openedAt }, salon.services);
+  await createColleagues(context, salon);
   await createLunchBreaks(context, salon, dateRange);
 
+  const [seriesClient, ...otherClients] = clients;
+  if (seriesClient) await createSeries(context, seriesClient, saturday);
+
   const schedule = await loadSchedule(transaction, { ...dateRange, slug: salon.business.slug, serviceIds: [], now });
-  await createDemoAppointments(context, planDemoVisits({ ...dateRange, schedule, clients, today }));
+  const fullDate = salon.waitingClients.length > 0 ? saturday : null;
+  const visits = planDemoVisits({ ...dateRange, schedule, clients: otherClients, today, fullDate });
+  await createDemoAppointments(context, visits);
+  await createWaitlist(context, salon, saturday);
+}
+
+function getNextSaturday(today: LocalDate): LocalDate {
+  const tomorrow = addDays(today, 1);
+  return addDays(tomorrow, SATURDAY - getWeekday(tomorrow));
+}
+
+async function listServiceIds({ transaction, business }: BusinessWriteContext, names: string[]): Promise<string[]> {
+  const services = await listServices(transaction, business.id);
+  return services.filter(({ name }) => names.includes(name)).map(({ id }) => id);
+}
+
+async function createColleagues(context: BusinessWriteContext, { colleagues }: DemoSalon): Promise<void> {
+  for (const { serviceNames, ...colleague } of colleagues) {
+    await createStaffMember(context, { ...colleague, serviceIds: await listServiceIds(context, serviceNames) });
+  }
 }
 
 async function createLunchBreaks(
@@ -42,5 +69,23 @@ async function createLunchBreaks(
       end: new Date(toEpochMs(date, lunchBreak.end)),
       reason: 'Lunch',
     });
+  }
+}
+
+async function createSeries(context: BusinessWriteContext, client: DemoClient, firstDate: LocalDate): Promise<void> {
+  await createAppointmentSeries(context, {
+    clientId: client.id,
+    serviceIds: [client.service.id],
+    start: new Date(toEpochMs(firstDate, '09:00')),
+    intervalWeeks: 4,
+    occurrenceCount: 6,
+  });
+}
+
+async function createWaitlist(context: BusinessWriteContext, salon: DemoSalon, date: LocalDate): Promise<void> {
+  const { slug } = salon.business;
+  for (const { serviceNames, ...contact } of salon.waitingClients) {
+    const serviceIds = await listServiceIds(context, serviceNames);
+    await joinWaitlist(context, { ...contact, slug, date, serviceIds, locale: 'nl', ipAddress: '127.0.0.1' });
   }
 }

@@ -22,7 +22,11 @@ export const SOLO_SALON: DemoSalon = {
     loyaltyVisitsNeeded: 6,
     loyaltyReward: 'Gratis haarmasker met hoofdmassage',
   },
+  pastDayCount: 120,
+  futureDayCount: 21,
   lunchBreak: { start: '12:30', end: '13:00' },
+  colleagues: [],
+  waitingClients: [],
   services: [
     {
       service: {

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { seedDemoData } from '../../dev/demo/seed-demo-data';
 import { deliverEmails } from '../notifications/sent-messages';
 import { createTestApi, DEFAULT_TEST_TIME, signInUser } from '../support/factories';
@@ -65,6 +65,39 @@ test('has paid, refunded and kept payments', async () => {
   const { items } = await api.request('GET /api/payments', { query: {} });
 
   expect(new Set(items.map(({ paymentStatus }) => paymentStatus))).toEqual(new Set(['paid', 'refunded', 'kept']));
+});
+
+describe('the team salon', () => {
+  let api;
+  let appointments;
+
+  beforeAll(async () => {
+    ({ api } = await signInUser(server, 'team@example.com'));
+    ({ appointments } = await api.request('GET /api/calendar', { query: NEXT_THREE_WEEKS }));
+  });
+
+  test('has appointments for three staff members', () => {
+    expect(new Set(appointments.map(({ staffId }) => staffId)).size).toBe(3);
+  });
+
+  test('has an appointment in the processing time of another', () => {
+    const isNested = (inner) =>
+      appointments.some(
+        ({ staffId, start, end }) => staffId === inner.staffId && start < inner.start && inner.end < end,
+      );
+
+    expect(appointments.filter(isNested)).not.toEqual([]);
+  });
+
+  test('has a repeating appointment', () => {
+    expect(appointments.filter(({ series }) => series !== null)).not.toEqual([]);
+  });
+
+  test('has a waitlist for the coming Saturday', async () => {
+    const { items } = await api.request('GET /api/waitlist', { query: NEXT_THREE_WEEKS });
+
+    expect(items.map(({ date }) => date)).toEqual(['2027-06-05', '2027-06-05']);
+  });
 });
 
 test('sends no messages', async () => {
