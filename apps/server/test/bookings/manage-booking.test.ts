@@ -8,20 +8,13 @@ import {
   createDepositBusiness,
   createPaidBooking,
   getBooking,
+  listMoveStarts,
   moveBooking,
   upgradeToPro,
 } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
-
-async function listMoveStarts({ guestApi }, { managementToken }) {
-  const { days } = await guestApi.request('GET /api/public/bookings/:managementToken/availability', {
-    params: { managementToken },
-    query: { from: '2027-06-08', to: '2027-06-08' },
-  });
-  return days[0].slots;
-}
 
 async function downloadCalendarEvent({ calendarFileUrl }) {
   const response = await fetch(calendarFileUrl);

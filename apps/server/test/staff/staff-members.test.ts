@@ -10,6 +10,7 @@ import {
   listAppointments,
   listSlotTimes,
 } from '../support/factories';
+import { archiveStaffMember, updateStaffMember } from '../support/staff-actions';
 import { startTestServer } from '../support/test-server';
 
 const TUESDAY_MORNING = [{ weekday: 2, start: '09:00', end: '10:00' }];
@@ -19,14 +20,6 @@ const server = await startTestServer();
 async function listStaff(business) {
   const { items } = await business.api.request('GET /api/staff', {});
   return items;
-}
-
-function updateStaffMember(business, staffId, body) {
-  return business.api.request('PATCH /api/staff/:id', { params: { id: staffId }, body });
-}
-
-function archiveStaffMember(business, staffId) {
-  return business.api.request('DELETE /api/staff/:id', { params: { id: staffId } });
 }
 
 async function listUpcomingAppointments(business, staffId) {
@@ -137,4 +130,15 @@ test("reassigns an archived staff member's appointment with a move", async () =>
   await applyAction(business, 'move', appointment, { start: appointment.start, staffId: colleague.id });
 
   expect(await listUpcomingAppointments(business, colleague.id)).toEqual([{ ...appointment, staffId: colleague.id }]);
+});
+
+test('moves an appointment to another time with its archived staff member', async () => {
+  const business = await createTestBusiness(server);
+  const { id: staffId } = await createTestStaffMember(business);
+  const appointment = await createTestAppointment(business, { staffId });
+  await archiveStaffMember(business, staffId);
+
+  const moved = await applyAction(business, 'move', appointment, { start: '2027-06-08T14:00', staffId });
+
+  expect(moved).toMatchObject({ start: '2027-06-08T14:00:00+02:00', staffId });
 });

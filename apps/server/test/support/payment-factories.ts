@@ -66,6 +66,15 @@ export function cancelBooking(business, { managementToken }, body = {}) {
 }
 
 /** Moves as the client. */
+/** Lists the start times on 8 June to which the client can move. */
+export async function listMoveStarts({ guestApi }, { managementToken }) {
+  const { days } = await guestApi.request('GET /api/public/bookings/:managementToken/availability', {
+    params: { managementToken },
+    query: { from: '2027-06-08', to: '2027-06-08' },
+  });
+  return days[0].slots;
+}
+
 export function moveBooking(business, { managementToken }, start) {
   return business.guestApi.request('POST /api/public/bookings/:managementToken/move', {
     params: { managementToken },

@@ -83,7 +83,7 @@ export const bookingRoutes = {
     response: bookingSchema,
   },
   'GET /api/public/bookings/:managementToken': managementRoute,
-  /** The start times to which the appointment can move, with the same staff member. */
+  /** The start times to which the appointment can move. After "no preference", they include those of colleagues. */
   'GET /api/public/bookings/:managementToken/availability': {
     ...managementRoute,
     query: type({ from: localDateSchema, to: localDateSchema }).narrow(limitDateRange(MAX_AVAILABILITY_DAY_COUNT)),

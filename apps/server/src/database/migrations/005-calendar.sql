@@ -17,6 +17,8 @@ create table appointments (
   id uuid primary key default gen_random_uuid(),
   business_id uuid not null references businesses on delete cascade,
   staff_id uuid not null,
+  -- The client booked online with "no preference".
+  accepts_any_staff boolean not null default false,
   client_id uuid,
   -- Distinguishes a deleted client from a walk-in. Both have no client_id.
   is_client_deleted boolean not null default false,

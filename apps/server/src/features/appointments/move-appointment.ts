@@ -17,7 +17,10 @@ export async function moveAppointment(
   const appointment = await getAppointmentRow(context, appointmentId);
   assertActionAllowed('move', appointment);
 
-  const staffId = move.staffId ? (await getStaffRow(transaction, business.id, move.staffId)).id : appointment.staffId;
+  const staffId = move.staffId ?? appointment.staffId;
+  // An archived staff member keeps their own appointments, but cannot take over a colleague's.
+  if (staffId !== appointment.staffId) await getStaffRow(transaction, business.id, staffId);
+
   const timeColumns = calculateTimeColumns(appointment.services, move.start);
   await expireOverdueHolds(context);
   await assertNoOverlap(context, { id: appointmentId, staffId, ...timeColumns });

@@ -48,6 +48,7 @@ export async function createBooking(writeContext: WriteContext, booking: Booking
     services,
     start: booking.start,
     staffId: slot.staffId,
+    acceptsAnyStaff: booking.staffId === undefined,
     clientId,
     hasEmailConflict,
     depositCents,

@@ -7,8 +7,9 @@ import { consumeRateLimit } from '../../rate-limits';
 import { assertActionAllowed } from '../appointments/appointment-row';
 import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
 import { rescheduleAppointment } from '../appointments/reschedule-appointment';
-import { getOfferedSlot } from '../availability/get-offered-slot';
+import { findOfferedSlot, getOfferedSlot } from '../availability/get-offered-slot';
 import { lockBooking } from './lock-booking';
+import { selectMoveStaff } from './select-move-staff';
 
 interface MoveRequest {
   managementToken: string;
@@ -16,13 +17,13 @@ interface MoveRequest {
   ipAddress: string;
 }
 
-/** Moves an appointment for its client, to another time with the same staff member. */
+/** Moves an appointment for its client, to a time that `getMoveAvailability` offers. */
 export async function moveBooking(
   writeContext: WriteContext,
   { managementToken, start, ipAddress }: MoveRequest,
 ): Promise<void> {
   const { context, appointment } = await lockBooking(writeContext, managementToken);
-  const { id, services, staffId, startAt, cancellationDeadline } = appointment;
+  const { id, services, startAt, cancellationDeadline } = appointment;
   assertActionAllowed('move', appointment);
   if (!canClientMove(appointment, context.now)) {
     throw new ApiError(
@@ -33,7 +34,12 @@ export async function moveBooking(
   if (start.getTime() === startAt.getTime()) return;
 
   await expireOverdueHolds(context);
-  await getOfferedSlot(context, { services, start, staffId, ignoredAppointmentId: id });
+  const { preferredStaffId, requiredStaffId } = await selectMoveStaff(context.transaction, appointment);
+  const slotRequest = { services, start, ignoredAppointmentId: id };
+  const { staffId } =
+    (await findOfferedSlot(context, { ...slotRequest, staffId: preferredStaffId })) ??
+    (await getOfferedSlot(context, { ...slotRequest, staffId: requiredStaffId }));
+
   // A manual appointment has no `contactEmail`, so it counts as a recipient of its own.
   await consumeRateLimit(context, ...getEmailLimits(context.config, appointment.contactEmail ?? id, ipAddress));
   await rescheduleAppointment(context, appointment, { start, staffId, actor: 'client' });
