@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { createBookingFields, createTestBooking, createTestBusiness } from '@salon/server/test/factories';
+import { createTestBooking, createTestBusiness, createTestStaffMember } from '@salon/server/test/factories';
 import { cancelBooking } from '@salon/server/test/payment-factories';
+import { joinWaitlist } from '@salon/server/test/waitlist-factories';
 import {
   fillContactDetails,
   followLink,
@@ -16,13 +17,6 @@ import { test } from './support/fixtures';
 async function createFullDay(server) {
   const business = await createTestBusiness(server, { openingHours: [{ weekday: 2, start: '10:00', end: '10:30' }] });
   return { business, booking: await createTestBooking(business) };
-}
-
-function joinWaitlist(business) {
-  return business.guestApi.request('POST /api/public/businesses/:slug/waitlist', {
-    params: { slug: business.slug },
-    body: createBookingFields(business, { date: '2027-06-08' }),
-  });
 }
 
 async function listEntries(business) {
@@ -47,6 +41,17 @@ test('offers no waitlist on a closed day', async ({ page, server }) => {
   await openPickTime(page, business, '2027-06-09');
 
   await expect(page.getByText('The salon is closed.')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Join the waitlist' })).toBeHidden();
+});
+
+test("offers no waitlist on the chosen staff member's day off", async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+  await createTestStaffMember(business, { name: 'Noor', workingHours: [] });
+  await openPickTime(page, business);
+
+  await followLink(page, 'Noor');
+
+  await expect(page.getByText('No free times on this day')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Join the waitlist' })).toBeHidden();
 });
 

@@ -78,6 +78,12 @@ export function listAvailableSlots({ schedule, services, date, now }: SlotQuery)
   return slots;
 }
 
+/** Whether `date` would have a slot without its appointments and time blocks. If not, waiting for one is pointless. */
+export function canSlotOpen({ schedule, ...query }: SlotQuery): boolean {
+  const staff = schedule.staff.map((staffSchedule) => ({ ...staffSchedule, busyIntervals: [], timeBlocks: [] }));
+  return listAvailableSlots({ ...query, schedule: { ...schedule, staff } }).length > 0;
+}
+
 function isStaffFree(staffDay: StaffDay, appointment: Interval, requiredIntervals: Interval[]): boolean {
   return (
     staffDay.workingIntervals.some((working) => containsInterval(working, appointment)) &&

@@ -16,8 +16,8 @@ test('returns every date of the range, with start times in Amsterdam time', asyn
   const business = await createTestBusiness(server, { openingHours: [{ weekday: 1, start: '09:00', end: '09:45' }] });
 
   expect(await listDays(business, '2027-06-06', '2027-06-07')).toEqual([
-    { date: '2027-06-06', slots: [] },
-    { date: '2027-06-07', slots: ['2027-06-07T09:00:00+02:00', '2027-06-07T09:15:00+02:00'] },
+    { date: '2027-06-06', slots: [], isFull: false },
+    { date: '2027-06-07', slots: ['2027-06-07T09:00:00+02:00', '2027-06-07T09:15:00+02:00'], isFull: false },
   ]);
 });
 

@@ -3,6 +3,7 @@ import { runDueJobs } from '../../dev/run-due-jobs';
 import { deliverEmails, deliverEmailTitles, deliverPushes } from '../notifications/sent-messages';
 import { applyAction } from '../support/appointment-actions';
 import {
+  createTestAppointment,
   createTestBooking,
   createTestBusiness,
   createTestClient,
@@ -89,6 +90,20 @@ describe('joining', () => {
     await expect(joinWaitlist(await createFullBusiness(), { date })).rejects.toMatchObject({
       fields: { date: expect.any(String) },
     });
+  });
+
+  test("is refused for the chosen staff member's day off", async () => {
+    const business = await createTestBusiness(server);
+    const { id: staffId } = await createTestStaffMember(business, { workingHours: [] });
+
+    await expect(joinWaitlist(business, { staffId })).rejects.toMatchObject({ fields: { date: expect.any(String) } });
+  });
+
+  test('is refused for today after closing time', async () => {
+    const business = await createTestBusiness(server);
+    server.clock.setTime('2027-06-08T19:00');
+
+    await expect(joinWaitlist(business)).rejects.toMatchObject({ fields: { date: expect.any(String) } });
   });
 
   test('is refused for a blocked client', async () => {
@@ -228,6 +243,17 @@ describe('an entry', () => {
     await runDueJobs(server);
 
     expect(await listEntries(business)).toMatchObject([{ email: second.email }]);
+  });
+
+  test('ends when the owner books a client record that has only its phone number', async () => {
+    const business = await createFullBusiness();
+    const client = await createTestClient(business, { email: null });
+    await joinWaitlist(business, { phone: client.phone });
+
+    await createTestAppointment(business, { clientId: client.id, start: '2027-06-08T10:30' });
+    await runDueJobs(server);
+
+    expect(await listEntries(business)).toEqual([]);
   });
 
   test('is deleted when its day has passed', async () => {

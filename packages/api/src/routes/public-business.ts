@@ -51,11 +51,19 @@ const availabilityQuerySchema = type({
   'staffId?': idSchema,
 }).narrow(limitDateRange(MAX_AVAILABILITY_DAY_COUNT));
 
-export const availabilitySchema = type({ days: type({ date: 'string', slots: 'string[]' }).array() });
+const dayAvailabilitySchema = type({
+  date: 'string',
+  slots: 'string[]',
+  /** Appointments or time blocks take every slot, so a client can join the waitlist. */
+  isFull: 'boolean',
+});
+
+export const availabilitySchema = type({ days: dayAvailabilitySchema.array() });
 
 export type PublicService = typeof publicServiceSchema.infer;
 export type PublicBusiness = typeof publicBusinessSchema.infer;
 export type AvailabilityQuery = typeof availabilityQuerySchema.infer;
+export type DayAvailability = typeof dayAvailabilitySchema.infer;
 export type Availability = typeof availabilitySchema.infer;
 
 export const publicBusinessRoutes = {

@@ -67,7 +67,7 @@ function PickTime({
             requestedDate={date}
             getDateProps={(newDate) => getChangeProps({ date: newDate })}
             getSlotProps={getSlotProps}
-            renderEmptyDay={(emptyDate) => <EmptyDay selection={selection} date={emptyDate} />}
+            renderEmptyDay={(day) => <EmptyDay selection={selection} day={day} />}
           />
         )}
       </QueryContent>

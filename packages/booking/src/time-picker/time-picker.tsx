@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Availability } from '@salon/api/routes/public-business';
+import type { Availability, DayAvailability } from '@salon/api/routes/public-business';
 import { getAvailabilityPage, parseBookableDate, type BookableDates } from '@salon/domain/date-pages';
 import { addDays, type LocalDate } from '@salon/domain/local-date';
 import { Button } from '@salon/ui/components/button';
@@ -19,7 +19,7 @@ interface TimePickerProps extends Pick<SlotGroupsProps, 'getSlotProps'> {
   requestedDate: string | undefined;
   getDateProps: (date: LocalDate) => TouchableProps;
   /** Renders more about a day without free slots. */
-  renderEmptyDay?: (date: LocalDate) => ReactNode;
+  renderEmptyDay?: (day: DayAvailability) => ReactNode;
 }
 
 export function TimePicker(props: TimePickerProps): ReactNode {
@@ -29,7 +29,8 @@ export function TimePicker(props: TimePickerProps): ReactNode {
 
   const freeDates = availability.days.filter(({ slots }) => slots.length > 0).map(({ date }) => date);
   const selectedDate = parseBookableDate(bookableDates, requestedDate) ?? freeDates[0] ?? bookableDates.today;
-  const slots = availability.days.find(({ date }) => date === selectedDate)?.slots ?? [];
+  const selectedDay = availability.days.find(({ date }) => date === selectedDate);
+  const slots = selectedDay?.slots ?? [];
   const nextFreeDate = freeDates.find((date) => date > selectedDate);
   const firstUnloadedDate = addDays(getAvailabilityPage(bookableDates, selectedDate).to, 1);
 
@@ -46,7 +47,7 @@ export function TimePicker(props: TimePickerProps): ReactNode {
       ) : (
         <Card gap="md">
           <Text isStrong isCentered>{t`No free times on this day`}</Text>
-          {renderEmptyDay?.(selectedDate)}
+          {selectedDay && renderEmptyDay?.(selectedDay)}
           {nextFreeDate ? (
             <Button
               label={t`Next free day: ${{ date: formatShortDate(nextFreeDate) }}`}

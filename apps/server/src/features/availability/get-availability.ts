@@ -2,7 +2,7 @@ import { createNotFoundError } from '@salon/api/errors';
 import type { Availability, AvailabilityQuery } from '@salon/api/routes/public-business';
 import type { DateRange } from '@salon/api/schemas/time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
-import { listAvailableSlots, type Schedule } from '@salon/domain/availability';
+import { canSlotOpen, listAvailableSlots, type Schedule } from '@salon/domain/availability';
 import { listDates } from '@salon/domain/local-date';
 import type { ServiceTiming } from '@salon/domain/service-timing';
 import type { ServerContext } from '../../context';
@@ -26,9 +26,10 @@ export function calculateAvailability(
   { schedule, services, now }: { schedule: Schedule; services: readonly ServiceTiming[]; now: Date },
   { from, to }: DateRange,
 ): Availability {
-  const days = listDates(from, to).map((date) => ({
-    date,
-    slots: listAvailableSlots({ schedule, services, date, now }).map((slot) => toDateTimeString(slot.startMs)),
-  }));
+  const days = listDates(from, to).map((date) => {
+    const query = { schedule, services, date, now };
+    const slots = listAvailableSlots(query).map((slot) => toDateTimeString(slot.startMs));
+    return { date, slots, isFull: slots.length === 0 && canSlotOpen(query) };
+  });
   return { days };
 }

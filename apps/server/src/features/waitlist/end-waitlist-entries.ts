@@ -20,17 +20,21 @@ export async function deleteEntriesOfAddress(context: BusinessWriteContext, emai
   await deleteEntries(context, (expression) => expression.and({ email, businessId: context.business.id }));
 }
 
-/** Ends the entries for the days on which their client now has an appointment. */
+/** Ends the entries for the days on which their client, known by e-mail address or phone, now has an appointment. */
 export async function endBookedEntries(context: WriteContext, appointments: AppointmentGroup): Promise<void> {
-  const [{ business, recipientEmail, updatedAt }] = appointments;
-  if (!recipientEmail) return;
-
+  const [{ id, business, recipientEmail, updatedAt }] = appointments;
   const dates = appointments.map(({ startAt }) => toLocalDate(new Date(startAt)));
+  const clientPhone = context.transaction
+    .selectFrom('appointments')
+    .innerJoin('clients', 'clients.id', 'appointments.clientId')
+    .select('clients.phone')
+    .where('appointments.id', '=', id);
+
   await deleteEntries(context, (expression) =>
-    expression
-      .and({ businessId: business.id, email: recipientEmail })
+    expression('businessId', '=', business.id)
       .and('date', 'in', dates)
-      .and('createdAt', '<=', new Date(updatedAt)),
+      .and('createdAt', '<=', new Date(updatedAt))
+      .and(expression('email', '=', recipientEmail).or('phone', '=', clientPhone)),
   );
 }
 

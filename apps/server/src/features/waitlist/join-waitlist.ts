@@ -1,9 +1,8 @@
 import { ApiError, createValidationError } from '@salon/api/errors';
 import type { NewWaitlistEntry } from '@salon/api/routes/waitlist';
-import { toEpochMs, toLocalDate } from '@salon/domain/amsterdam-time';
-import { getLastBookableDate, listAvailableSlots } from '@salon/domain/availability';
+import { toEpochMs } from '@salon/domain/amsterdam-time';
+import { canSlotOpen, listAvailableSlots } from '@salon/domain/availability';
 import { DAY_MS } from '@salon/domain/duration';
-import { getOpeningHoursOnDate } from '@salon/domain/opening-hours';
 import { sql } from 'kysely';
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext, WriteContext } from '../../context';
@@ -63,13 +62,13 @@ async function assertFullDay(
     now,
   });
 
-  const today = toLocalDate(now);
-  const lastDate = getLastBookableDate(business.bookingHorizonDays, now);
-  if (date < today || date > lastDate || getOpeningHoursOnDate(schedule, date).length === 0) {
-    throw createValidationError({ date: `must be a day from ${today} to ${lastDate} on which the business is open` });
-  }
   if (schedule.staff.length === 0) {
     throw createValidationError({ serviceIds: 'must all be performed by one staff member who matches staffId' });
+  }
+  if (!canSlotOpen({ schedule, services, date, now })) {
+    throw createValidationError({
+      date: `must be a bookable day with enough working hours left for serviceIds (was ${date})`,
+    });
   }
   if (listAvailableSlots({ schedule, services, date, now }).length > 0) {
     throw new ApiError('slots_available', `date ${date} has an available slot`);
