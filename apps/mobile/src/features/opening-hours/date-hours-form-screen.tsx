@@ -5,6 +5,7 @@ import { capitalizeText } from '@salon/domain/formatters';
 import type { DateHours, TimeRange } from '@salon/domain/opening-hours';
 import { ListCard } from '@salon/ui/components/card';
 import { Field } from '@salon/ui/components/field';
+import { Notice } from '@salon/ui/components/notice';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
@@ -16,6 +17,7 @@ import { NotFoundState } from '../../components/not-found-state';
 import { PickerButton } from '../../components/picker-button';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useBusiness } from '../business/business-queries';
+import { useStaff } from '../staff/staff-queries';
 import { useSaveDateHours } from './date-hours-queries';
 import { DayHoursEditor } from './day-hours-editor';
 import { DEFAULT_TIME_RANGE } from './weekly-hours';
@@ -33,6 +35,7 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
   const params = useLocalSearchParams<{ date?: string }>();
   const { formatLongDate } = useFormatters();
   const today = toLocalDate(useCurrentTime());
+  const { data: staff = [] } = useStaff();
   const saveDateHours = useSaveDateHours();
   // A deleted entry leaves the list before this screen has closed.
   const [entry] = useState(dateHours.find(({ date }) => date === params.date));
@@ -40,6 +43,7 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
   const { field: date } = useController({ control: form.control, name: 'date' });
   const { field: hours } = useController({ control: form.control, name: 'hours' });
   const isPast = date.value < today;
+  const hasStaffWithOwnHours = staff.some(({ active, workingHours }) => active && workingHours !== null);
 
   async function saveHours(newHours: TimeRange[] | null): Promise<unknown> {
     const isSaved = await saveDateHours(date.value, newHours);
@@ -70,6 +74,9 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
           />
         </ListCard>
       </Field>
+      {hasStaffWithOwnHours && hours.value.length > 0 && (
+        <Notice message={t`Team members with their own working hours keep those hours on this day.`} />
+      )}
     </FormScreen>
   );
 }
