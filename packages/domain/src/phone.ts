@@ -1,8 +1,9 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 // Separators, including the dashes and direction marks that a number copied from a contacts app contains.
 const SEPARATORS = /[\s()./\-\u200e-\u2015\u202a-\u202e]/g;
 const VALID_DIGITS = /^\+?\d{9,15}$/;
+const MAX_SEARCH_LENGTH = 100;
 
 export function hasValidDigitCount(text: string): boolean {
   return VALID_DIGITS.test(text.replace(SEPARATORS, ''));
@@ -22,6 +23,11 @@ export function parsePhone(text: string): string | null {
   // itself. Each parse removes only one leading 0 from an invalid number.
   const phone = parsedNumber && VALID_DIGITS.test(parsedNumber.number) ? parsedNumber.number : digitsWithPlus;
   return phone === digits ? phone : parsePhone(phone);
+}
+
+/** Returns the first assignable number in a short text such as `06-12345678 (moeder)`, in E.164. */
+export function findFirstPhone(text: string): string | undefined {
+  return text.length > MAX_SEARCH_LENGTH ? undefined : findPhoneNumbersInText(text, 'NL')[0]?.number.number;
 }
 
 /** Tells whether an E.164 number fits its country's numbering plan, which `parsePhone` does not require. */
