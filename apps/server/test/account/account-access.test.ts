@@ -186,6 +186,14 @@ describe("a guest books first with someone else's phone number, and that person 
     expect(await listLoyaltyCards(guest)).toEqual([]);
   });
 
+  test("deleting the guest's account removes its address from the record", async () => {
+    const { business, guest, clientId } = await bookBeforePhoneOwner();
+
+    await guest.api.request('DELETE /api/me', {});
+
+    expect(await getClient(business, clientId)).toMatchObject({ email: null });
+  });
+
   test('the guest cannot delete the record', async () => {
     const { business, guest, clientId, personBooking } = await bookBeforePhoneOwner();
 

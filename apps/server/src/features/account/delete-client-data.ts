@@ -3,6 +3,7 @@ import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
 import { erasePersonalData } from '../appointments/erase-personal-data';
 import { deleteClientRows } from '../clients/delete-client-rows';
+import { updateClientRow } from '../clients/update-client-row';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 import { isAccountAppointment, isAccountClient } from './account-access';
 
@@ -13,6 +14,7 @@ export async function deleteClientData(context: BusinessWriteContext, email: str
   await erasePersonalData(context, () => isAccountAppointment(email));
   // A record can also hold bookings with another address. Those are someone else's, and only lose the link.
   await deleteClientRows(context, () => isAccountClient(email));
+  await removeEmailFromDisputedClients(context, email);
   await deleteEntriesOfAddress(context, email);
 
   await publishChange(context, { resource: 'clients' }, { resource: 'calendar' }, { resource: 'payments' });
@@ -28,4 +30,15 @@ async function cancelUpcomingAppointments(context: BusinessWriteContext, email: 
     .where('status', 'in', ['pending_payment', 'confirmed'])
     .execute();
   await cancelAppointments(context, appointments, { reason: 'by_client', actor: 'client' });
+}
+
+/** A disputed record may be someone else's, so it stays. Only its `email` is known to belong to the account. */
+async function removeEmailFromDisputedClients(context: BusinessWriteContext, email: string): Promise<void> {
+  const remainingClients = await context.transaction
+    .selectFrom('clients')
+    .select('id')
+    .where('businessId', '=', context.business.id)
+    .where('email', '=', email)
+    .execute();
+  for (const { id } of remainingClients) await updateClientRow(context, id, { email: null });
 }
