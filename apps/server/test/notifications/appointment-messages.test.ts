@@ -65,6 +65,13 @@ describe('to the client', () => {
     expect(parsedMail.replyTo.text).toBe('info@example.com');
   });
 
+  test("asks to call instead of revealing the owner's address if the salon has no contact address", async () => {
+    const { parsedMail, text } = await deliverConfirmation(await createTestBusiness(server), { locale: 'en' });
+
+    expect(parsedMail.replyTo).toBeUndefined();
+    expect(text).toContain('Replies to this e-mail do not reach the salon.');
+  });
+
   test('shows markup in a name as text', async () => {
     const business = await createTestBusiness(server, { name: '<b>Haar & Zo</b>' });
 

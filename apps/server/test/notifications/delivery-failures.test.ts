@@ -52,6 +52,18 @@ test('delivers an e-mail on its third retry, without repeating the push', async 
   expect(await deliverPushes(server, pushToken)).toHaveLength(1);
 });
 
+test('delays the last retry of an e-mail by an hour', async () => {
+  const business = await createTestBusiness(server);
+  await registerDevice(business);
+  server.inbox.isAcceptingEmail = false;
+  await createTestBooking(business);
+
+  await attemptQueuedJobs(server, 3);
+
+  const { rows } = await server.pool.query('select (run_at - created_at)::text as delay from graphile_worker.jobs');
+  expect(rows).toEqual([{ delay: '01:00:00' }]);
+});
+
 test('logs an e-mail after three failed retries, and keeps its address out of the queue and the log', async () => {
   const business = await createTestBusiness(server);
   const email = createUniqueEmail();

@@ -1,5 +1,6 @@
 import { addDays } from '@salon/domain/local-date';
 import { expect, test } from 'vitest';
+import { applyAction } from '../support/appointment-actions';
 import {
   createTestAppointment,
   createTestBooking,
@@ -8,7 +9,7 @@ import {
   createUniqueEmail,
 } from '../support/factories';
 import { startTestServer } from '../support/test-server';
-import { deliverEmails, listCalendarEvents } from './sent-messages';
+import { deliverEmails, deliverEmailTitles, listCalendarEvents } from './sent-messages';
 
 const NAME = '<img src=x>\r\nBcc: other@example.com\rEND:VEVENT\nBEGIN:VEVENT';
 
@@ -45,13 +46,28 @@ test('a line break in a name adds no event to the calendar file', async () => {
   expect(listCalendarEvents(client)).toMatchObject([{ summary: expect.stringContaining('BEGIN:VEVENT') }]);
 });
 
+async function createDailyAppointments(business, client, dayCount) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    await createTestAppointment(business, { clientId: client.id, start: `${addDays('2027-06-09', dayIndex)}T10:00` });
+  }
+}
+
 test("an owner's changes send at most 20 e-mails a day to one address", async () => {
   const business = await createTestBusiness(server);
   const client = await createTestClient(business);
 
-  for (let dayIndex = 0; dayIndex < 21; dayIndex++) {
-    await createTestAppointment(business, { clientId: client.id, start: `${addDays('2027-06-08', dayIndex)}T10:00` });
-  }
+  await createDailyAppointments(business, client, 21);
 
   expect(await deliverEmails(server, client.email)).toHaveLength(20);
+});
+
+test('the cancellation of an online booking is sent after that limit is reached', async () => {
+  const business = await createTestBusiness(server);
+  const client = await createTestClient(business);
+  const { appointment } = await createTestBooking(business, { email: client.email });
+  await createDailyAppointments(business, client, 20);
+
+  await applyAction(business, 'cancel', appointment);
+
+  expect(await deliverEmailTitles(server, client.email)).toContain('Je afspraak is geannuleerd');
 });

@@ -1,4 +1,4 @@
-import type { ServiceLine } from '@salon/api/routes/appointments';
+import type { Appointment, ServiceLine } from '@salon/api/routes/appointments';
 import type { AppointmentStatus, CancellationReason } from '@salon/domain/appointment-status';
 import type { Locale } from '@salon/domain/locale';
 import { sql } from 'kysely';
@@ -11,6 +11,7 @@ export interface AppointmentSnapshot {
   id: string;
   managementToken: string;
   status: AppointmentStatus;
+  source: Appointment['source'];
   cancellationReason: CancellationReason | null;
   calendarSequence: number;
   startAt: string;
@@ -38,6 +39,7 @@ export const appointmentSnapshotJson = sql<AppointmentSnapshot>`json_build_objec
   'id', appointments.id,
   'managementToken', management_token,
   'status', appointments.status,
+  'source', source,
   'cancellationReason', cancellation_reason,
   'calendarSequence', calendar_sequence,
   'startAt', start_at,

@@ -18,7 +18,8 @@ export async function notifyClient(context: WriteContext, event: ClientEvent): P
 /** The owner can record, move or cancel a visit after it has started, which is no news to the client. */
 function isCorrectionOfPast({ appointments, previousStartAt }: ClientEvent): boolean {
   const [{ updatedAt, pendingRefundCents }] = appointments;
-  const starts = [...appointments.map(({ startAt }) => startAt), previousStartAt ?? updatedAt];
+  const starts = appointments.map(({ startAt }) => startAt);
+  if (previousStartAt) starts.push(previousStartAt);
   return pendingRefundCents === 0 && starts.every((start) => new Date(start) <= new Date(updatedAt));
 }
 

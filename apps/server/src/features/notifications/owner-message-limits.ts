@@ -10,9 +10,11 @@ import type { AppointmentSnapshot } from './appointment-snapshot';
  */
 export async function tryConsumeOwnerMessageLimits(
   context: WriteContext,
-  { business, recipientEmail, pendingRefundCents }: AppointmentSnapshot,
+  { business, recipientEmail, source, status }: AppointmentSnapshot,
 ): Promise<boolean> {
-  if (!recipientEmail || pendingRefundCents > 0) return true;
+  // An online booking has passed the limits on booking and is cancelled once, so its client is always told.
+  const isCancelledBooking = source === 'online' && status === 'cancelled';
+  if (!recipientEmail || isCancelledBooking) return true;
 
   return tryConsumeRateLimit(
     context,

@@ -25,6 +25,7 @@ export const en = {
     },
     manageButton: 'View, move or cancel',
     rebookButton: 'View or book again',
+    noReplyNote: 'Replies to this e-mail do not reach the salon. If you have a question, please call.',
     cancelledBySalon: 'The salon has had to cancel this appointment.',
     cancelledByClient: 'This appointment was cancelled at your request.',
     businessDeleted: 'The salon has stopped using this booking system, so its upcoming appointments were cancelled.',

@@ -27,6 +27,7 @@ export const nl: Texts = {
     },
     manageButton: 'Bekijk, verzet of annuleer',
     rebookButton: 'Bekijk of boek opnieuw',
+    noReplyNote: 'Antwoorden op deze e-mail komen niet bij de salon aan. Heb je een vraag? Bel dan even.',
     cancelledBySalon: 'De salon heeft deze afspraak helaas moeten annuleren.',
     cancelledByClient: 'Deze afspraak is op jouw verzoek geannuleerd.',
     businessDeleted: 'De salon is gestopt met dit boekingssysteem. Daarom zijn alle komende afspraken geannuleerd.',
