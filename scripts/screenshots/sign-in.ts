@@ -27,9 +27,11 @@ export async function signIn(serverUrl: string, email: string, locale: Locale): 
 async function signInWithCode(serverUrl: string, email: string): Promise<Session> {
   const api = createSceneApi(serverUrl);
   await api.request('POST /api/auth/codes', { body: { email } });
+  return api.request('POST /api/auth/sessions', { body: { email, code: await readSignInCode(serverUrl, email) } });
+}
 
+export async function readSignInCode(serverUrl: string, email: string): Promise<string> {
   const response = await fetch(`${serverUrl}/dev/api/emails?to=${encodeURIComponent(email)}`);
   const emails = (await response.json()) as { subject: string }[];
-  const code = emails.map(({ subject }) => /^\d{6}/.exec(subject)?.[0]).findLast(Boolean) ?? '';
-  return api.request('POST /api/auth/sessions', { body: { email, code } });
+  return emails.map(({ subject }) => /^\d{6}/.exec(subject)?.[0]).findLast(Boolean) ?? '';
 }

@@ -10,6 +10,10 @@ const screens = {
   'Business Page': (page, business) => openPage(page, business.bookingPageUrl),
   'Pick Time': (page, business) => openPickTime(page, business),
   Confirm: fillConfirmForm,
+  'account deletion': async (page, _business, server) => {
+    await openPage(page, `${server.url}/delete-account`);
+    await pressButton(page, 'Send code');
+  },
   'the appointment': async (page, business) => {
     await openPage(page, (await createPaidBooking(business)).managementUrl);
     await pressButton(page, 'Cancel appointment');

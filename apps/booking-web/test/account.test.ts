@@ -5,12 +5,16 @@ import {
   createUniqueEmail,
   listAppointments,
   readSignInCode,
+  setServerTime,
 } from '@salon/server/test/factories';
 import { followLink, getMainHeading, openPage, pressButton } from './support/client-actions';
 import { test } from './support/fixtures';
 
+function openDeletionPage(page, server) {
+  return openPage(page, `${server.url}/delete-account`);
+}
+
 async function verifyEmail(page, server, email) {
-  await openPage(page, `${server.url}/delete-account`);
   await page.getByLabel('E-mail address').fill(email);
   await pressButton(page, 'Send code');
   await page.getByLabel('Code').waitFor();
@@ -31,6 +35,7 @@ test("deletes a guest's data after the e-mailed code", async ({ page, server }) 
   const business = await createTestBusiness(server);
   const email = createUniqueEmail();
   await createTestBooking(business, { email });
+  await openDeletionPage(page, server);
   await verifyEmail(page, server, email);
 
   await pressButton(page, 'Delete permanently');
@@ -41,8 +46,32 @@ test("deletes a guest's data after the e-mailed code", async ({ page, server }) 
 
 test('warns an owner that the salon is deleted too', async ({ page, server }) => {
   const business = await createTestBusiness(server);
+  await openDeletionPage(page, server);
 
   await verifyEmail(page, server, business.ownerEmail);
 
   await expect(page.getByText('Your salon is deleted too')).toBeVisible();
+});
+
+test('explains an incomplete e-mail address', async ({ page, server }) => {
+  await openDeletionPage(page, server);
+
+  await page.getByLabel('E-mail address').fill('fleur@');
+  await pressButton(page, 'Send code');
+
+  await expect(page.getByText('Enter an e-mail address, such as name@example.com')).toBeVisible();
+});
+
+test('accepts a new code after the access token has expired', async ({ page, server }) => {
+  const email = createUniqueEmail();
+  await openDeletionPage(page, server);
+  await verifyEmail(page, server, email);
+  await page.getByRole('button', { name: 'Delete permanently' }).waitFor();
+  await setServerTime(server, '2027-06-01T08:20');
+  await pressButton(page, 'Delete permanently');
+
+  await verifyEmail(page, server, email);
+  await pressButton(page, 'Delete permanently');
+
+  await expect(getMainHeading(page)).toHaveText('Your account has been deleted');
 });

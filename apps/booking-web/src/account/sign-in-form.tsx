@@ -1,67 +1,80 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Session } from '@salon/api/routes/auth';
+import { codeRequestSchema, type Session } from '@salon/api/routes/auth';
 import { useBookingContext } from '@salon/booking/booking-provider';
 import { Button } from '@salon/ui/components/button';
+import { FormTextField } from '@salon/ui/components/form-text-field';
 import { Column } from '@salon/ui/components/layout';
+import { Notice } from '@salon/ui/components/notice';
 import { TextField } from '@salon/ui/components/text-field';
 import { emailInputProps } from '@salon/ui/forms/input-props';
+import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
 import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import { useLocale } from '@salon/ui/i18n/use-formatters';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
+const emailFormSchema = codeRequestSchema.pick('email');
+
+interface SignInFormProps {
+  onSignedIn: (session: Session) => void;
+}
+
 /** Verifies an e-mail address with a code. The session is not stored in the browser. */
-export function SignInForm({ onSignedIn }: { onSignedIn: (session: Session) => void }): ReactNode {
+export function SignInForm({ onSignedIn }: SignInFormProps): ReactNode {
   const { t } = useLingui();
   const { api } = useBookingContext();
   const locale = useLocale();
-  const [email, setEmail] = useState('');
-  const [code, setCode] = useState('');
-
+  const form = useSchemaForm(emailFormSchema, { email: '' });
   const requestCode = useMutation({
-    mutationFn: () => api.request('POST /api/auth/codes', { body: { email, locale } }),
+    mutationFn: (email: string) => api.request('POST /api/auth/codes', { body: { email, locale } }),
   });
+  const submitForm = form.handleSubmit(({ email }) => requestCode.mutate(email));
+
+  return (
+    <Column gap="lg">
+      <FormTextField
+        form={form}
+        name="email"
+        label={t`E-mail address`}
+        onSubmitEditing={() => void submitForm()}
+        {...emailInputProps}
+      />
+      {requestCode.error && <Notice tone="danger" message={t(getErrorMessage(requestCode.error))} />}
+      <Button
+        variant={requestCode.isSuccess ? 'secondary' : 'primary'}
+        label={requestCode.isSuccess ? t`Send a new code` : t`Send code`}
+        isLoading={requestCode.isPending}
+        onPress={() => void submitForm()}
+      />
+      {requestCode.isSuccess && <CodeForm email={requestCode.variables} onSignedIn={onSignedIn} />}
+    </Column>
+  );
+}
+
+function CodeForm({ email, onSignedIn }: SignInFormProps & { email: string }): ReactNode {
+  const { t } = useLingui();
+  const { api } = useBookingContext();
+  const locale = useLocale();
+  const [code, setCode] = useState('');
   const signIn = useMutation({
     mutationFn: () => api.request('POST /api/auth/sessions', { body: { email, code, locale } }),
     onSuccess: (session) => onSignedIn(session),
   });
 
-  function describeError(error: Error | null): string | undefined {
-    return error ? t(getErrorMessage(error)) : undefined;
-  }
-
   return (
-    <Column gap="lg">
+    <>
       <TextField
-        {...emailInputProps}
-        label={t`E-mail address`}
-        value={email}
-        onChangeText={setEmail}
-        onSubmitEditing={() => requestCode.mutate()}
-        error={describeError(requestCode.error)}
+        label={t`Code`}
+        hint={t`We sent a 6-digit code to ${email}.`}
+        value={code}
+        onChangeText={setCode}
+        onSubmitEditing={() => signIn.mutate()}
+        error={signIn.error ? t(getErrorMessage(signIn.error)) : undefined}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
       />
-      <Button
-        variant={requestCode.isSuccess ? 'secondary' : 'primary'}
-        label={requestCode.isSuccess ? t`Send a new code` : t`Send code`}
-        isLoading={requestCode.isPending}
-        onPress={() => requestCode.mutate()}
-      />
-      {requestCode.isSuccess && (
-        <>
-          <TextField
-            label={t`Code`}
-            hint={t`Enter the 6-digit code that we e-mailed you.`}
-            value={code}
-            onChangeText={setCode}
-            onSubmitEditing={() => signIn.mutate()}
-            error={describeError(signIn.error)}
-            autoFocus
-            inputMode="numeric"
-            autoComplete="one-time-code"
-          />
-          <Button label={t`Continue`} isLoading={signIn.isPending} onPress={() => signIn.mutate()} />
-        </>
-      )}
-    </Column>
+      <Button label={t`Continue`} isLoading={signIn.isPending} onPress={() => signIn.mutate()} />
+    </>
   );
 }

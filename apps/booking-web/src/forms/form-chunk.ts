@@ -1,5 +1,6 @@
 // The forms share one chunk. With one each, Metro would move their common libraries into the first load.
 import { ConfirmForm } from '@salon/booking/confirm/confirm-form';
 import { WaitlistForm } from '@salon/booking/waitlist/waitlist-form';
+import { SignInForm } from '../account/sign-in-form';
 
-export const forms = { ConfirmForm, WaitlistForm };
+export const forms = { ConfirmForm, SignInForm, WaitlistForm };
