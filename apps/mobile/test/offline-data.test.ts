@@ -10,16 +10,19 @@ import {
 } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
 import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { waitFor } from '@testing-library/react-native';
 import { getClientListQueryOptions } from '../src/features/clients/client-queries';
 import { getWeekQueryOptions } from '../src/features/schedule/calendar-queries';
 import { applyWritesToCalendar, applyWritesToClients } from '../src/offline/apply-writes';
 import { ChangeRefetcher } from '../src/offline/change-refetcher';
+import { createPersistOptions } from '../src/offline/persist-options';
 import { predictPatches } from '../src/offline/predict-patches';
 import { prepareRequest } from '../src/offline/prepare-request';
 import { CLIENT_LIST_KEY, WEEK_KEY } from '../src/offline/query-keys';
 import { getVisibleData } from '../src/offline/read-cache';
 import { sendWrite } from '../src/offline/send-write';
+import { getClientCacheKey, getQueryCacheKey } from '../src/offline/storage-keys';
 import { storeClient } from '../src/offline/store-records';
 import { WriteQueue } from '../src/offline/write-queue';
 import storedQueue from './fixtures/write-queue-v1.json';
@@ -222,15 +225,59 @@ describe('a queued write', () => {
 
   test('is not undone by an older response that arrives after its own', async () => {
     const cache = createQueryClient();
-    const oldClients = [{ id: 'client', notes: 'Old' }];
-    cache.setQueryData(CLIENT_LIST_KEY, oldClients);
-    const refetch = cache.prefetchQuery({ queryKey: CLIENT_LIST_KEY, queryFn: async () => oldClients, staleTime: 0 });
+    const oldList = { clients: [{ id: 'client', notes: 'Old' }], version: '1' };
+    cache.setQueryData(CLIENT_LIST_KEY, oldList);
+    const refetch = cache.prefetchQuery({ queryKey: CLIENT_LIST_KEY, queryFn: async () => oldList, staleTime: 0 });
 
     storeClient(cache, 'client', { id: 'client', notes: 'New' });
     await refetch;
 
-    expect(cache.getQueryData(CLIENT_LIST_KEY)).toEqual([{ id: 'client', notes: 'New' }]);
+    expect(cache.getQueryData(CLIENT_LIST_KEY).clients).toEqual([{ id: 'client', notes: 'New' }]);
   });
+});
+
+describe('refetching the client list', () => {
+  async function refetchClients(cache, api) {
+    return (await cache.fetchQuery({ ...getClientListQueryOptions(api), staleTime: 0 })).clients;
+  }
+
+  test('downloads no client that is already cached', async () => {
+    const business = await createTestBusiness(server);
+    const cachedClient = await createTestClient(business);
+    const cache = await fetchCache(business);
+    const newClient = await createTestClient(business);
+    const api = { request: jest.fn(business.api.request) };
+
+    const clients = await refetchClients(cache, api);
+
+    const responses = await Promise.all(api.request.mock.results.map(({ value }) => value));
+    expect(responses).toMatchObject([{ items: [newClient] }]);
+    expect(clients).toEqual([cachedClient, newClient]);
+  });
+
+  test('removes a deleted client, also when another was added', async () => {
+    const business = await createTestBusiness(server);
+    const { id } = await createTestClient(business);
+    const cache = await fetchCache(business);
+    await business.api.request('DELETE /api/clients/:id', { params: { id } });
+    const newClient = await createTestClient(business);
+
+    expect(await refetchClients(cache, business.api)).toEqual([newClient]);
+  });
+});
+
+test('does not store the client list again after a change to other data', async () => {
+  const { storage } = createTestDevice().dependencies;
+  const queryClient = createQueryClient();
+  const persistOptions = createPersistOptions({ userId: 'user', storage, getCurrentTime, isSignedIn: () => true });
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  queryClient.setQueryData(CLIENT_LIST_KEY, { clients: [], version: '0' });
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+  queryClient.setQueryData(['services'], []);
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual([getClientCacheKey('user'), getQueryCacheKey('user')]);
 });
 
 describe('ChangeRefetcher', () => {
@@ -247,7 +294,7 @@ describe('ChangeRefetcher', () => {
 
     for (let count = 0; count < 5; count++) refetcher.addEvent({ resource: 'clients', id: client.id });
 
-    await waitFor(() => expect(cache.getQueryData(CLIENT_LIST_KEY)).toEqual([client]));
+    await waitFor(() => expect(cache.getQueryData(CLIENT_LIST_KEY).clients).toEqual([client]));
     expect(api.request.mock.calls).toEqual([['GET /api/clients/:id', { params: { id: client.id } }]]);
     expect(cache.getQueryState(CLIENT_LIST_KEY).isInvalidated).toBe(false);
   });

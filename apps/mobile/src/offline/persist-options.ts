@@ -1,14 +1,14 @@
 import { DAY_MS } from '@salon/domain/duration';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { partialMatchKey, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { AsyncStorage, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../dependencies';
 import { listOfflineMondays } from './cached-weeks';
+import { createPartitionedPersister } from './partitioned-persister';
 import { CLIENT_HISTORY_KEY, CLIENT_LIST_KEY, WEEK_KEY } from './query-keys';
-import { getQueryCacheKey } from './storage-keys';
+import { getClientCacheKey, getQueryCacheKey } from './storage-keys';
 
 /** Increment it when the data of a persisted query changes shape. The app then discards the stored cache. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const MAX_HISTORY_AGE_MS = 7 * DAY_MS;
 const ALWAYS_PERSISTED_KEYS = [['business'], ['services'], ['staff'], ['bookings'], CLIENT_LIST_KEY];
 
@@ -25,15 +25,17 @@ export function createPersistOptions({
   isSignedIn,
   getCurrentTime,
 }: AccountCache): PersistQueryClientProviderProps['persistOptions'] {
-  const persister = createAsyncStoragePersister({
-    key: getQueryCacheKey(userId),
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      // The persister throttles, so its last save can come after sign-out has removed the cache.
-      setItem: (key, value) => (isSignedIn() ? storage.setItem(key, value) : undefined),
-      removeItem: (key) => storage.removeItem(key),
-    },
-  });
+  const accountStorage: AsyncStorage = {
+    getItem: (key) => storage.getItem(key),
+    // The persister throttles, so its last save can come after sign-out has removed the cache.
+    setItem: (key, value) => (isSignedIn() ? storage.setItem(key, value) : undefined),
+    removeItem: (key) => storage.removeItem(key),
+  };
+  // The client list can be several megabytes, and changes less often than the calendar.
+  const persister = createPartitionedPersister(accountStorage, [
+    { storageKey: getQueryCacheKey(userId), containsQuery: (queryKey) => !partialMatchKey(queryKey, CLIENT_LIST_KEY) },
+    { storageKey: getClientCacheKey(userId), containsQuery: (queryKey) => partialMatchKey(queryKey, CLIENT_LIST_KEY) },
+  ]);
 
   return {
     persister,

@@ -15,9 +15,12 @@ import {
   WEEK_KEY,
 } from './query-keys';
 import type { QueuedWrite } from './queued-write';
-import { compareStarts, overlapsDateRange, type IdentifiedRecord } from './record-lists';
+import { compareStarts, keepLastPerId, overlapsDateRange } from './record-lists';
+import type { CachedClientList } from './sync-client-list';
 
 const DISABLED_LOYALTY = { loyaltyEnabled: false, loyaltyVisitsNeeded: 0 };
+
+// Each function lists the most current source last: a single record's query exists only while a screen shows it.
 
 export function listCachedAppointments(queryClient: QueryClient): Appointment[] {
   return keepLastPerId([
@@ -36,7 +39,7 @@ export function listCachedTimeBlocks(queryClient: QueryClient): TimeBlock[] {
 
 export function listCachedClients(queryClient: QueryClient): Client[] {
   return keepLastPerId([
-    ...(queryClient.getQueryData<Client[]>(CLIENT_LIST_KEY) ?? []),
+    ...(queryClient.getQueryData<CachedClientList>(CLIENT_LIST_KEY)?.clients ?? []),
     ...listCachedData<Client>(queryClient, CLIENT_KEY),
   ]);
 }
@@ -63,9 +66,4 @@ export function getVisibleData(queryClient: QueryClient, writes: QueuedWrite[]):
 
 function listCachedData<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
   return queryClient.getQueriesData<Data | null>({ queryKey }).flatMap(([, data]) => (data ? [data] : []));
-}
-
-/** The callers list the most current source last: a single record's query exists only while a screen shows it. */
-function keepLastPerId<Item extends IdentifiedRecord>(records: Item[]): Item[] {
-  return [...new Map(records.map((record) => [record.id, record])).values()];
 }

@@ -20,10 +20,17 @@ export function replaceRecord<Item extends IdentifiedRecord>(
   return records.map((record) => (record.id === id ? replacement : record));
 }
 
+export function keepLastPerId<Item extends IdentifiedRecord>(records: Item[]): Item[] {
+  return [...new Map(records.map((record) => [record.id, record])).values()];
+}
+
 /** Returns `original` if `updated` has the same elements, so that memoized components do not render again. */
 export function reuseIfUnchanged<Item>(original: Item[], updated: Item[]): Item[] {
-  const isUnchanged = original.length === updated.length && original.every((item, index) => item === updated[index]);
-  return isUnchanged ? original : updated;
+  return hasSameElements(original, updated) ? original : updated;
+}
+
+export function hasSameElements<Item>(first: Item[], second: Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
 export function overlapsDateRange(period: { start: string; end: string }, range: DateRange): boolean {

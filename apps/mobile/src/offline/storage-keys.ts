@@ -4,6 +4,10 @@ export function getQueryCacheKey(userId: string): string {
   return `query-cache:${userId}`;
 }
 
+export function getClientCacheKey(userId: string): string {
+  return `client-cache:${userId}`;
+}
+
 export function getWriteQueueKey(userId: string): string {
   return `write-queue:${userId}`;
 }

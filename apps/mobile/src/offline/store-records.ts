@@ -13,6 +13,7 @@ import {
   WEEK_KEY,
 } from './query-keys';
 import { compareStarts, overlapsDateRange, replaceRecord } from './record-lists';
+import type { CachedClientList } from './sync-client-list';
 
 export function storeAppointment(queryClient: QueryClient, appointment: Appointment): void {
   const { id } = appointment;
@@ -46,7 +47,11 @@ export function storeTimeBlock(queryClient: QueryClient, id: string, timeBlock: 
 /** `null` removes the client. */
 export function storeClient(queryClient: QueryClient, id: string, client: Client | null): void {
   updateQueries(queryClient, [...CLIENT_KEY, id], () => client);
-  updateQueries<Client[]>(queryClient, CLIENT_LIST_KEY, (clients) => clients && replaceRecord(clients, id, client));
+  updateQueries<CachedClientList>(
+    queryClient,
+    CLIENT_LIST_KEY,
+    (list) => list && { ...list, clients: replaceRecord(list.clients, id, client) },
+  );
 }
 
 /** Calls `update` for each query under `keyPrefix`, with its data and the last element of its key. */

@@ -5,9 +5,9 @@ import type { QueuedWrite } from './queued-write';
 import { usePendingWrites } from './write-queue-context';
 
 /** Applies the pending writes at render, so that a refetch cannot erase an edit. `applyWrites` must be memoized. */
-export function useQueryWithWrites<Data>(
-  options: UseQueryOptions<Data>,
-  applyWrites: (data: Data | undefined, writes: QueuedWrite[]) => Data | undefined,
+export function useQueryWithWrites<CachedData, Data = CachedData>(
+  options: UseQueryOptions<CachedData>,
+  applyWrites: (data: CachedData | undefined, writes: QueuedWrite[]) => Data | undefined,
 ): QueryState<Data> {
   const { data: cachedData, error, isPaused, refetch } = useQuery(options);
   const writes = usePendingWrites();

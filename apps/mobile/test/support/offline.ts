@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getQueryCacheKey, getWriteQueueKey } from '../../src/offline/storage-keys';
+import { getClientCacheKey, getQueryCacheKey, getWriteQueueKey } from '../../src/offline/storage-keys';
 import { createTestDevice } from './test-device';
 import { fillField, pressButton } from './user-actions';
 
@@ -42,8 +42,11 @@ export function readStoredWrites(device, { user }) {
   return JSON.parse(device.dependencies.storage.entries.get(getWriteQueueKey(user.id)) ?? '[]');
 }
 
-export function listStoredQueryKeys(device, session) {
-  return JSON.parse(readStoredCache(device, session)).clientState.queries.map(({ queryKey }) => queryKey.join('/'));
+export function listStoredQueryKeys(device, { user }) {
+  return [getQueryCacheKey(user.id), getClientCacheKey(user.id)]
+    .flatMap((storageKey) => device.dependencies.storage.entries.get(storageKey) ?? [])
+    .flatMap((storedJson) => JSON.parse(storedJson).clientState.queries)
+    .map(({ queryKey }) => queryKey.join('/'));
 }
 
 /** Waits until the business, services, staff, clients and eleven weeks are in storage. */

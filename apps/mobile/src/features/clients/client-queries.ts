@@ -1,6 +1,5 @@
 import type { ApiClient } from '@salon/api/client';
 import type { Client, ClientHistory } from '@salon/api/routes/clients';
-import { HOUR_MS } from '@salon/domain/duration';
 import type { QueryState } from '@salon/ui/components/query-content';
 import { useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -10,18 +9,18 @@ import { CLIENT_HISTORY_KEY, CLIENT_KEY, CLIENT_LIST_KEY } from '../../offline/q
 import type { QueuedWrite } from '../../offline/queued-write';
 import { listCachedClients } from '../../offline/read-cache';
 import { storeClient } from '../../offline/store-records';
+import { syncClientList, type CachedClientList } from '../../offline/sync-client-list';
 import { useQueryWithWrites } from '../../offline/use-query-with-writes';
 import { useRecord } from '../../offline/use-record';
 import { useApi } from '../../session/session-context';
 
 const EMPTY_HISTORY: ClientHistory = { appointments: [], redemptions: [] };
 
-export function getClientListQueryOptions(api: ApiClient): UseQueryOptions<Client[]> {
+export function getClientListQueryOptions(api: ApiClient): UseQueryOptions<CachedClientList> {
   return {
     queryKey: CLIENT_LIST_KEY,
-    queryFn: ({ signal }) => fetchAllClients(api, signal),
-    // Change events keep the list current, so opening a screen need not download it again.
-    staleTime: HOUR_MS,
+    queryFn: ({ client: queryClient, signal }) =>
+      syncClientList(api, queryClient.getQueryData<CachedClientList>(CLIENT_LIST_KEY), signal),
   };
 }
 
@@ -62,17 +61,6 @@ export function useStoreClient(): (id: string, client: Client | null) => void {
   return useCallback((id, client) => storeClient(queryClient, id, client), [queryClient]);
 }
 
-async function fetchAllClients(api: ApiClient, signal: AbortSignal): Promise<Client[]> {
-  let page = await api.request('GET /api/clients', { query: {} });
-  const clients = [...page.items];
-  // TanStack Query discards the result of a cancelled fetch.
-  while (page.nextCursor && !signal.aborted) {
-    page = await api.request('GET /api/clients', { query: { cursor: page.nextCursor } });
-    clients.push(...page.items);
-  }
-  return clients;
-}
-
-function applyWritesToLoadedClients(clients: Client[] | undefined, writes: QueuedWrite[]): Client[] | undefined {
-  return clients && applyWritesToClients(clients, writes);
+function applyWritesToLoadedClients(list: CachedClientList | undefined, writes: QueuedWrite[]): Client[] | undefined {
+  return list && applyWritesToClients(list.clients, writes);
 }
