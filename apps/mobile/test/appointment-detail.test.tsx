@@ -12,6 +12,7 @@ import {
   createTestSeries,
   getClient,
   listAppointments,
+  signInUser,
 } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking, setProviderBehavior } from '@salon/server/test/payment-factories';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -234,6 +235,46 @@ describe('the client', () => {
     await pressButton('Use new@example.com');
 
     await waitFor(async () => expect(await getClient(business, client.id)).toMatchObject({ email: 'new@example.com' }));
+  });
+
+  test('resolves an e-mail conflict after the account that booked was deleted', async () => {
+    const business = await createTestBusiness(server);
+    const client = await createTestClient(business);
+    const { api, session } = await signInUser(server);
+    const { appointment } = await createTestBooking(business, { phone: client.phone, email: session.user.email });
+    await api.request('DELETE /api/me', {});
+    await openAppointment(business, appointment);
+
+    await pressButton(`Keep ${client.email}`);
+
+    await waitFor(async () =>
+      expect(await getAppointment(business, appointment)).toMatchObject({ hasEmailConflict: false }),
+    );
+  });
+
+  test("shows the entered name and a call button after someone else's account deletion removed the client", async () => {
+    const business = await createTestBusiness(server);
+    const { api, session } = await signInUser(server);
+    const { name, phone } = await createTestClient(business, { name: 'Eva Smit', email: session.user.email });
+    const { appointment } = await createTestBooking(business, { name, phone });
+    await applyAction(business, 'resolve-email-conflict', appointment, { emailSource: 'client' });
+    await api.request('DELETE /api/me', {});
+
+    await openAppointment(business, appointment);
+
+    expect(screen.getByText('Eva Smit · Booked online')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen();
+  });
+
+  test('says that the client was deleted', async () => {
+    const business = await createTestBusiness(server);
+    const { id } = await createTestClient(business);
+    const appointment = await createPastAppointment(business, { clientId: id });
+    await business.api.request('DELETE /api/clients/:id', { params: { id } });
+
+    await openAppointment(business, appointment);
+
+    expect(screen.getByText('Deleted client')).toBeOnTheScreen();
   });
 
   test('shows who booked for an attendee', async () => {

@@ -14,6 +14,7 @@ import { movePeriod, toBounds, toPeriod } from '../src/features/time-blocks/time
 
 const DATE = '2027-06-08';
 const COLUMN_WIDTH = 100;
+const WEEK_COLUMN_WIDTH = 48;
 
 function createAppointment(startTime, endTime, { timing = {}, ...overrides } = {}) {
   const period = { start: `${DATE}T${startTime}:00+02:00`, end: `${DATE}T${endTime}:00+02:00`, ...overrides };
@@ -101,8 +102,27 @@ describe('layOutColumn', () => {
       createAppointment('10:00', '11:00'),
     ]);
 
-    expect(layout.cards).toMatchObject([{ frame: createFrame(10, 11, { width: 70 }) }]);
-    expect(layout.markers).toMatchObject([{ frame: createFrame(10, 10.5, { left: 70, width: 30 }) }]);
+    expect(layout.cards).toMatchObject([{ frame: createFrame(10, 11, { width: 56 }) }]);
+    expect(layout.markers).toMatchObject([{ frame: createFrame(10, 10.5, { left: 56, width: 44 }) }]);
+  });
+
+  test('gives the marker of a short appointment a touch target in a week column', () => {
+    const appointments = [createAppointment('10:00', '10:10', { status: 'cancelled' })];
+
+    const { markers } = layOutColumn(selectColumn({ appointments, timeBlocks: [] }, DATE), WEEK_COLUMN_WIDTH);
+
+    expect(markers).toMatchObject([{ frame: { left: 0, width: WEEK_COLUMN_WIDTH, height: 48 } }]);
+  });
+
+  test('gives a week column to the appointment that took a cancelled slot', () => {
+    const appointments = [
+      createAppointment('10:00', '10:30', { status: 'cancelled' }),
+      createAppointment('10:00', '11:00'),
+    ];
+
+    const layout = layOutColumn(selectColumn({ appointments, timeBlocks: [] }, DATE), WEEK_COLUMN_WIDTH);
+
+    expect(layout).toMatchObject({ cards: [{ frame: { width: WEEK_COLUMN_WIDTH } }], markers: [] });
   });
 
   test.each([

@@ -72,6 +72,20 @@ describe('appointments', () => {
     expect(screen.getAllByRole('button', { name: "10:00–10:30 · Men's cut" })).toHaveLength(2);
   });
 
+  test('books the slot that a cancelled appointment covers in the week view', async () => {
+    const business = await createTestBusiness(server);
+    const { id, start } = await createTestAppointment(business);
+    await business.api.request('POST /api/appointments/:id/cancel', { params: { id }, body: {} });
+    await openCalendar(business);
+    await pressControl('radio', 'Week');
+
+    await pressButton(/Cancelled/);
+    await pressButton('New appointment');
+
+    expect(screen).toHavePathname('/appointments/new');
+    expect(screen).toHaveSearchParams(expect.objectContaining({ start }));
+  });
+
   test("completes only the day's appointments that have ended", async () => {
     await setCurrentTime('2027-06-08T11:10');
     const business = await createTestBusiness(server);

@@ -6,6 +6,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { KeyboardLayout } from '../../components/keyboard-layout';
 import { RecordContent } from '../../components/record-content';
+import { ContactButtons } from '../clients/contact-buttons';
 import { NotesRow } from '../notes/notes-row';
 import { useAppointment } from '../schedule/calendar-queries';
 import { ActionToolbar } from './action-toolbar';
@@ -33,7 +34,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
   const { t } = useLingui();
   const [isCancelling, setIsCancelling] = useState(false);
   const { primaryButton, secondaryButtons } = useActionButtons(appointment, () => setIsCancelling(true));
-  const { id, clientId, notes } = appointment;
+  const { id, clientId, contactPhone, notes } = appointment;
 
   const footer = (
     <>
@@ -47,6 +48,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
       <AppointmentHeader appointment={appointment} />
       <ActionToolbar buttons={secondaryButtons} />
       {clientId && <AppointmentClient appointment={appointment} clientId={clientId} />}
+      {!clientId && contactPhone && <ContactButtons phone={contactPhone} />}
       <ListCard>
         <NotesRow title={t`Appointment notes`} notes={notes} editUrl={`/appointments/${id}/notes`} />
       </ListCard>

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { CancellationReason } from '@salon/domain/appointment-status';
 import { capitalizeText } from '@salon/domain/formatters';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { Icon } from '@salon/ui/components/icon';
 import { Column, Row } from '@salon/ui/components/layout';
@@ -15,6 +16,7 @@ import { STATUS_APPEARANCE } from '@salon/ui/theme/status-appearance';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDescribeInterval } from '../appointments/use-describe-interval';
+import { useDescribeClient } from '../schedule/use-describe-client';
 import { useStaff } from '../staff/staff-queries';
 
 const CANCELLATION_MESSAGES: Record<CancellationReason, MessageDescriptor> = {
@@ -46,7 +48,7 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
         <Text>{`${capitalizeText(formatLongDate(getDatePart(start)))} ${year}`}</Text>
       </Column>
       <Column>
-        <Text isStrong>{services.map(({ name }) => name).join(' + ')}</Text>
+        <Text isStrong>{formatServiceNames(services)}</Text>
         <BookingDetails appointment={appointment} />
       </Column>
     </Column>
@@ -56,13 +58,14 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
 function BookingDetails({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useLingui();
   const { data: staff = [] } = useStaff();
+  const describeClient = useDescribeClient();
   const describeInterval = useDescribeInterval();
   const { clientId, staffId, series, source } = appointment;
   const staffName = staff.find(({ id }) => id === staffId)?.name;
   const hasOtherStaff = staff.some(({ id, active }) => active && id !== staffId);
 
   const details = [];
-  if (!clientId && source === 'manual') details.push(t`Walk-in`);
+  if (!clientId) details.push(describeClient(appointment));
   if (staffName && hasOtherStaff) details.push(t`With ${staffName}`);
   if (series) details.push(describeInterval(series.intervalWeeks));
   if (source === 'online') details.push(t`Booked online`);

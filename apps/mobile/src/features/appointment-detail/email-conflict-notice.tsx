@@ -13,7 +13,10 @@ export function EmailConflictNotice({ appointment, client }: { appointment: Appo
   const enqueueWrite = useEnqueueWrite();
   const { id, contactName, contactEmail } = appointment;
   const { email } = client;
-  if (!contactName || !contactEmail) return null;
+  // Deleting an account erases the entered details and leaves the conflict open.
+  const message = contactName
+    ? t`${contactName} booked with this client's phone number and another e-mail address. Which address is right?`
+    : t`Someone booked with this client's phone number and has since deleted their account. Is this client's e-mail address right?`;
 
   function resolveConflict(emailSource: EmailSource): void {
     const routeKey = 'POST /api/appointments/:id/resolve-email-conflict';
@@ -21,12 +24,9 @@ export function EmailConflictNotice({ appointment, client }: { appointment: Appo
   }
 
   return (
-    <Notice
-      tone="warning"
-      message={t`${contactName} booked with this client's phone number and another e-mail address. Which address is right?`}
-    >
+    <Notice tone="warning" message={message}>
       <Chip label={email ? t`Keep ${email}` : t`Keep no address`} onPress={() => resolveConflict('client')} />
-      <Chip label={t`Use ${contactEmail}`} onPress={() => resolveConflict('booking')} />
+      {contactEmail && <Chip label={t`Use ${contactEmail}`} onPress={() => resolveConflict('booking')} />}
     </Notice>
   );
 }

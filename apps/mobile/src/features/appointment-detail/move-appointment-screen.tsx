@@ -18,6 +18,7 @@ import { SlotFields } from '../appointments/slot-fields';
 import { StaffField } from '../appointments/staff-field';
 import { useMoveAppointment, type AppointmentSlot } from '../appointments/use-move-appointment';
 import { useAppointment } from '../schedule/calendar-queries';
+import { useDescribeClient } from '../schedule/use-describe-client';
 import { useStaff } from '../staff/staff-queries';
 
 const moveFormSchema = type({ start: 'string', staffId: 'string' });
@@ -39,6 +40,7 @@ export function MoveAppointmentScreen(): ReactNode {
 function MoveForm({ appointment, staff }: { appointment: Appointment; staff: StaffMember[] }): ReactNode {
   const { t } = useLingui();
   const { formatDateTime } = useFormatters();
+  const describeClient = useDescribeClient();
   const moveAppointment = useMoveAppointment();
   const defaultValues = { start: appointment.start, staffId: selectStaffId(staff, appointment.staffId) };
   const form = useSchemaForm(moveFormSchema, defaultValues);
@@ -55,7 +57,7 @@ function MoveForm({ appointment, staff }: { appointment: Appointment; staff: Sta
   return (
     <FormScreen title={t`Move appointment`} form={form} onSubmit={submitMove}>
       <ListCard>
-        <ListRow icon={CalendarClock} title={appointment.clientName ?? t`Walk-in`} subtitle={t`Now on ${dateTime}`} />
+        <ListRow icon={CalendarClock} title={describeClient(appointment)} subtitle={t`Now on ${dateTime}`} />
       </ListCard>
       <StaffField staffId={staffId.value} serviceIds={serviceIds} onChange={staffId.onChange} />
       <SlotFields

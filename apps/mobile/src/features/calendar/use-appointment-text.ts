@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { getTimePart } from '@salon/domain/wall-clock';
 import { STATUS_APPEARANCE } from '@salon/ui/theme/status-appearance';
+import { useDescribeClient } from '../schedule/use-describe-client';
 
 interface AppointmentText {
   clientName: string;
@@ -13,8 +15,9 @@ interface AppointmentText {
 
 export function useAppointmentText(appointment: Appointment): AppointmentText {
   const { t } = useLingui();
-  const clientName = appointment.clientName ?? t`Walk-in`;
-  const serviceNames = appointment.services.map(({ name }) => name).join(' + ');
+  const describeClient = useDescribeClient();
+  const clientName = describeClient(appointment);
+  const serviceNames = formatServiceNames(appointment.services);
   const timeRange = `${getTimePart(appointment.start)}–${getTimePart(appointment.end)}`;
   const status = t(STATUS_APPEARANCE[appointment.status].label);
   return { clientName, serviceNames, timeRange, summary: [timeRange, clientName, serviceNames, status].join(', ') };

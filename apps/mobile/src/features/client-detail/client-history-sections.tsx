@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { ClientHistory } from '@salon/api/routes/clients';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
@@ -87,7 +88,7 @@ function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNod
   const { id, services, start, priceCents, status } = appointment;
   return (
     <ListRow
-      title={services.map(({ name }) => name).join(', ')}
+      title={formatServiceNames(services)}
       subtitle={[formatDateWithYear(getDatePart(start)), getTimePart(start), formatPrice(priceCents)].join(' · ')}
       onPress={() => router.push(`/appointments/${id}`)}
     >

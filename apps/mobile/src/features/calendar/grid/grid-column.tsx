@@ -46,11 +46,11 @@ export function GridColumn({ column, width, options: { business, staff, hasTeam 
       {gaps.map((gap) => (
         <AppointmentGap key={`${gap.appointment.id}/${gap.range.start}`} gap={gap} width={width} />
       ))}
-      {cards.map((card) => (
-        <AppointmentCard key={`${card.appointment.id}/${card.partIndex}`} card={card} columnLabel={columnLabel} />
-      ))}
       {markers.map((marker) => (
         <ReleasedMarker key={marker.appointments[0].id} marker={marker} columnLabel={columnLabel} />
+      ))}
+      {cards.map((card) => (
+        <AppointmentCard key={`${card.appointment.id}/${card.partIndex}`} card={card} columnLabel={columnLabel} />
       ))}
       <NowLine date={date} />
     </View>

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
+import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
 import { Icon } from '@salon/ui/components/icon';
 import { Row } from '@salon/ui/components/layout';
@@ -9,25 +10,26 @@ import { Touchable } from '@salon/ui/components/touchable';
 import { TONES, useColors } from '@salon/ui/theme/colors';
 import { spacing } from '@salon/ui/theme/metrics';
 import { STATUS_APPEARANCE } from '@salon/ui/theme/status-appearance';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/bottom-sheet';
-import { openAppointment } from '../calendar-links';
+import { openAppointment, openNewAppointment } from '../calendar-links';
 import type { MarkerLayout } from '../layout/column-layout';
 import { NARROW_CARD_WIDTH } from '../layout/grid-geometry';
 import { useAppointmentText } from '../use-appointment-text';
-import { getCardStyle } from './card-style';
+import { CARD_HIT_SLOP, getCardStyle } from './card-style';
 import { GridText } from './grid-text';
 
-/** Opens a cancelled or no-show appointment, or a list when several overlap. */
+/** Opens a cancelled or no-show appointment. Several of them, or one that covers its slot, open a list first. */
 export function ReleasedMarker({ marker, columnLabel }: { marker: MarkerLayout; columnLabel: string }): ReactNode {
-  const { appointments, frame } = marker;
+  const { appointments, isFullWidth, frame } = marker;
   const [firstAppointment] = appointments;
   const { t } = useLingui();
   const colors = useColors();
   const { clientName, summary } = useAppointmentText(firstAppointment);
   const [isListOpen, setIsListOpen] = useState(false);
-  const { tone, icon } = STATUS_APPEARANCE[firstAppointment.status];
+  const { tone, icon, label } = STATUS_APPEARANCE[firstAppointment.status];
   const { foreground, fill } = TONES[tone];
   const appointmentCount = appointments.length;
   const isGroup = appointmentCount > 1;
@@ -38,11 +40,17 @@ export function ReleasedMarker({ marker, columnLabel }: { marker: MarkerLayout; 
     openAppointment(id);
   }
 
+  function bookSlot(): void {
+    setIsListOpen(false);
+    openNewAppointment(firstAppointment);
+  }
+
   return (
     <>
       <Touchable
         aria-label={`${title}, ${columnLabel}`}
-        onPress={() => (isGroup ? setIsListOpen(true) : openAppointment(firstAppointment.id))}
+        hitSlop={CARD_HIT_SLOP}
+        onPress={() => (isGroup || isFullWidth ? setIsListOpen(true) : openAppointment(firstAppointment.id))}
         style={[getCardStyle(frame), styles.marker, { backgroundColor: colors[fill], borderColor: colors[foreground] }]}
       >
         <Row style={styles.line}>
@@ -60,7 +68,7 @@ export function ReleasedMarker({ marker, columnLabel }: { marker: MarkerLayout; 
         )}
       </Touchable>
       {isListOpen && (
-        <BottomSheet title={title} onClose={() => setIsListOpen(false)}>
+        <BottomSheet title={isGroup ? title : t(label)} onClose={() => setIsListOpen(false)}>
           <ListCard>
             {appointments.map((appointment) => (
               <ReleasedRow
@@ -70,6 +78,7 @@ export function ReleasedMarker({ marker, columnLabel }: { marker: MarkerLayout; 
               />
             ))}
           </ListCard>
+          <Button variant="secondary" icon={CalendarPlus} label={t`New appointment`} onPress={bookSlot} />
         </BottomSheet>
       )}
     </>

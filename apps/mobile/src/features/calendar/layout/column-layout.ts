@@ -5,8 +5,9 @@ import { MINUTE_MS } from '@salon/domain/duration';
 import type { LocalDate } from '@salon/domain/local-date';
 import { calculateDurationMinutes, listBusyIntervals } from '@salon/domain/service-timing';
 import { sumBy } from '@salon/domain/sum-by';
+import { MIN_TOUCH_SIZE } from '@salon/ui/theme/metrics';
 import type { CalendarColumn } from './calendar-columns';
-import { clampValue, toVerticalFrame, type Frame } from './grid-geometry';
+import { clampValue, NARROW_CARD_WIDTH, toVerticalFrame, type Frame } from './grid-geometry';
 import { assignLanes, groupOverlappingItems, type Lane } from './lanes';
 import {
   clipRanges,
@@ -20,6 +21,8 @@ import {
 
 /** The height of one line of text. */
 const MIN_VISIBLE_MINUTES = 15;
+/** The height of a touch target. */
+const MIN_MARKER_MINUTES = 30;
 const MARKER_WIDTH_FRACTION = 0.3;
 
 /** A part of an appointment. Processing time and midnight divide an appointment into several. */
@@ -33,6 +36,8 @@ export interface CardLayout {
 /** Overlapping cancelled and no-show appointments, at the column's edge so that their slot stays bookable. */
 export interface MarkerLayout {
   appointments: [Appointment, ...Appointment[]];
+  /** In a column that is too narrow for two touch targets, the marker covers its slot. */
+  isFullWidth: boolean;
   frame: Frame;
 }
 
@@ -59,13 +64,7 @@ export function isHoldingSlot({ status }: Appointment): boolean {
 }
 
 export function layOutColumn({ date, appointments, timeBlocks }: CalendarColumn, width: number): ColumnLayout {
-  const markerWidth = width * MARKER_WIDTH_FRACTION;
   const holdingAppointments = appointments.filter(isHoldingSlot);
-  const releasedGroups = groupOverlappingItems(
-    appointments
-      .filter((appointment) => !isHoldingSlot(appointment))
-      .map((appointment) => ({ ...appointment, range: toVisibleRange(toMinuteRange(date, appointment)) })),
-  );
   const parts = holdingAppointments.flatMap((appointment) =>
     listWorkRanges(date, appointment).map((range, partIndex) => ({
       appointment,
@@ -75,13 +74,29 @@ export function layOutColumn({ date, appointments, timeBlocks }: CalendarColumn,
   );
   const blocks = timeBlocks.map((timeBlock) => ({ timeBlock, range: toVisibleRange(toMinuteRange(date, timeBlock)) }));
 
+  const isFullWidth = width < NARROW_CARD_WIDTH;
+  const markerWidth = isFullWidth ? width : Math.max(width * MARKER_WIDTH_FRACTION, MIN_TOUCH_SIZE);
+  const isOccupied = (range: MinuteRange): boolean =>
+    [...parts, ...blocks].some((item) => hasRangeOverlap(item.range, range));
+  const releasedGroups = groupOverlappingItems(
+    appointments
+      .filter((appointment) => !isHoldingSlot(appointment))
+      .filter((appointment) => !isFullWidth || !isOccupied(toMinuteRange(date, appointment)))
+      .map((appointment) => ({
+        ...appointment,
+        range: toVisibleRange(toMinuteRange(date, appointment), MIN_MARKER_MINUTES),
+      })),
+  );
+
   return {
     cards: assignLanes(parts).map(({ appointment, partIndex, ...position }) => {
-      const isBesideMarker = releasedGroups.some((group) => hasRangeOverlap(group.range, position.range));
+      const isBesideMarker =
+        !isFullWidth && releasedGroups.some((group) => hasRangeOverlap(group.range, position.range));
       return { appointment, partIndex, frame: toFrame(position, isBesideMarker ? width - markerWidth : width) };
     }),
     markers: releasedGroups.map(({ items, range }) => ({
       appointments: items,
+      isFullWidth,
       frame: { ...toVerticalFrame(range), left: width - markerWidth, width: markerWidth },
     })),
     gaps: holdingAppointments.flatMap((appointment) => listGaps(date, appointment)),
@@ -111,10 +126,10 @@ function listGaps(date: LocalDate, appointment: Appointment): GapLayout[] {
   return [...createGaps('processing', listProcessingRanges(date, appointment)), ...createGaps('buffer', [bufferRange])];
 }
 
-/** Limits `range` to the day, and extends it to `MIN_VISIBLE_MINUTES`. */
-function toVisibleRange(range: MinuteRange): MinuteRange {
-  const start = clampValue(range.start, 0, MINUTES_PER_DAY - MIN_VISIBLE_MINUTES);
-  return { start, end: clampValue(range.end, start + MIN_VISIBLE_MINUTES, MINUTES_PER_DAY) };
+/** Limits `range` to the day, and extends it to `minMinutes`. */
+function toVisibleRange(range: MinuteRange, minMinutes = MIN_VISIBLE_MINUTES): MinuteRange {
+  const start = clampValue(range.start, 0, MINUTES_PER_DAY - minMinutes);
+  return { start, end: clampValue(range.end, start + minMinutes, MINUTES_PER_DAY) };
 }
 
 function toFrame({ range, laneIndex, laneCount }: Lane & { range: MinuteRange }, availableWidth: number): Frame {
