@@ -7,6 +7,7 @@ import {
   listAppointments,
 } from '@salon/server/test/factories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { dragThroughPoints, getGridPoint, swipeToPage, tapSlot } from './support/calendar-actions';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
@@ -29,6 +30,8 @@ async function createTeam() {
 }
 
 describe('appointments', () => {
+  afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
   test("shows a guest's booking without a refresh", async () => {
     const business = await createTestBusiness(server);
     await openCalendar(business);
@@ -73,6 +76,7 @@ describe('appointments', () => {
   });
 
   test('books the slot that a cancelled appointment covers in the week view', async () => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1 });
     const business = await createTestBusiness(server);
     const { id, start } = await createTestAppointment(business);
     await business.api.request('POST /api/appointments/:id/cancel', { params: { id }, body: {} });
