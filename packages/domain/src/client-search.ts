@@ -23,9 +23,11 @@ const searchTextsByClient = new WeakMap<SearchableClient, SearchTexts>();
 export function createClientSearchIndex<Client extends SearchableClient>(
   clients: readonly Client[],
 ): ClientSearchIndex<Client> {
+  // Sorting first allocates the texts in the order that a search reads them, which avoids CPU cache misses.
   return clients
-    .map((client) => ({ client, ...getSearchTexts(client) }))
-    .sort((first, second) => compareCodeUnits(first.nameText, second.nameText));
+    .map((client) => ({ client, sortKey: searchTextsByClient.get(client)?.nameText ?? createNameText(client.name) }))
+    .sort((first, second) => compareCodeUnits(first.sortKey, second.sortKey))
+    .map(({ client }) => ({ client, ...getSearchTexts(client) }));
 }
 
 /** Lists the clients that match every word of `query`. Those with a word in their name that starts with it are first. */
@@ -59,9 +61,13 @@ function getSearchTexts(client: SearchableClient): SearchTexts {
 }
 
 function createSearchTexts({ name, phone, email }: SearchableClient): SearchTexts {
-  const nameText = ` ${normalizeSearchText(name)}`;
+  const nameText = createNameText(name);
   const phoneNotations = phone ? [phone.replace('+', '00'), phone.replace('+31', '0')] : [];
   return { nameText, fullText: [nameText, normalizeSearchText(email ?? ''), ...phoneNotations].join(' ') };
+}
+
+function createNameText(name: string): string {
+  return ` ${normalizeSearchText(name)}`;
 }
 
 // An iPhone types a curly apostrophe.
