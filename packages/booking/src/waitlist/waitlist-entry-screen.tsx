@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PublicWaitlistEntry } from '@salon/api/routes/waitlist';
 import { capitalizeText } from '@salon/domain/formatters';
+import { joinServiceNames } from '@salon/domain/service-names';
 import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
 import { Column } from '@salon/ui/components/layout';
@@ -58,7 +59,7 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
     staffId: staffId ?? undefined,
     date,
   });
-  const details = [business.name, entry.serviceNames.join(' + '), staffName && t`with ${staffName}`];
+  const details = [business.name, joinServiceNames(entry.serviceNames), staffName && t`with ${staffName}`];
   const leaveWaitlist = useMutation({
     mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),
     onSuccess: () => queryClient.setQueryData(createWaitlistEntryQuery(api, token).queryKey, null),

@@ -8,6 +8,7 @@ import { useDependencies } from '../../dependencies';
 import { useApi } from '../../session/session-context';
 import { getComingYear } from '../business/get-coming-year';
 import { useFetchCalendarRange } from '../schedule/calendar-queries';
+import { useDescribeClient } from '../schedule/use-describe-client';
 
 type GetChanges = (schedule: Omit<CalendarSchedule, 'timeBlocks'>) => Partial<CalendarSchedule>;
 
@@ -17,6 +18,7 @@ export function useConfirmHoursChange(): (getChanges: GetChanges) => Promise<boo
   const api = useApi();
   const { getCurrentTime } = useDependencies();
   const { formatDateTime } = useFormatters();
+  const describeClient = useDescribeClient();
   const fetchCalendarRange = useFetchCalendarRange();
   const askConfirmation = useConfirmation();
 
@@ -36,7 +38,9 @@ export function useConfirmHoursChange(): (getChanges: GetChanges) => Promise<boo
     const appointmentCount = appointments.length;
     if (appointmentCount === 0) return true;
 
-    const lines = appointments.map(({ start, clientName }) => `${formatDateTime(start)} · ${clientName ?? t`Walk-in`}`);
+    const lines = appointments.map(
+      (appointment) => `${formatDateTime(appointment.start)} · ${describeClient(appointment)}`,
+    );
     return askConfirmation({
       title: t`${plural(appointmentCount, { one: '# appointment falls', other: '# appointments fall' })} outside these hours`,
       message: [t`Nothing is cancelled or moved.`, '', ...lines].join('\n'),

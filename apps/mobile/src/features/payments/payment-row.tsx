@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Payment } from '@salon/api/routes/payments';
+import { joinServiceNames } from '@salon/domain/service-names';
 import { Badge } from '@salon/ui/components/badge';
 import { Row } from '@salon/ui/components/layout';
 import { ListRow } from '@salon/ui/components/list-row';
@@ -17,7 +18,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const colors = useColors();
   const { formatDateTime, formatPrice } = useFormatters();
   const { appointmentId, appointmentStart, clientName, serviceNames, paidCents } = payment;
-  const details = [serviceNames.join(' + '), appointmentStart && formatDateTime(appointmentStart)];
+  const details = [joinServiceNames(serviceNames), appointmentStart && formatDateTime(appointmentStart)];
   const isRefunded = payment.paymentStatus === 'refunded';
 
   return (

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@salon/api/errors';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { StaffMember } from '@salon/api/routes/staff';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { ListCard } from '@salon/ui/components/card';
 import { Chip } from '@salon/ui/components/chip';
 import { Column, Row } from '@salon/ui/components/layout';
@@ -16,6 +17,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoveAppointment } from '../appointments/use-move-appointment';
+import { useDescribeClient } from '../schedule/use-describe-client';
 
 interface ReassignmentCardProps {
   appointment: Appointment;
@@ -25,8 +27,9 @@ interface ReassignmentCardProps {
 export function ReassignmentCard({ appointment, colleagues }: ReassignmentCardProps): ReactNode {
   const { t } = useLingui();
   const { formatDateTime } = useFormatters();
+  const describeClient = useDescribeClient();
   const moveAppointment = useMoveAppointment();
-  const { id, start, clientName, services } = appointment;
+  const { id, start, services } = appointment;
   const reassignment = useMutation({
     mutationFn: (colleague: StaffMember) => moveAppointment(appointment, { start, staffId: colleague.id }),
   });
@@ -40,8 +43,8 @@ export function ReassignmentCard({ appointment, colleagues }: ReassignmentCardPr
   return (
     <ListCard>
       <ListRow
-        title={clientName ?? t`Walk-in`}
-        subtitle={`${formatDateTime(start)} · ${services.map(({ name }) => name).join(' + ')}`}
+        title={describeClient(appointment)}
+        subtitle={`${formatDateTime(start)} · ${formatServiceNames(services)}`}
         onPress={() => router.push(`/appointments/${id}`)}
       />
       <Column gap="sm" style={styles.actions}>

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { WaitlistEntry } from '@salon/api/routes/waitlist';
+import { joinServiceNames } from '@salon/domain/service-names';
 import { Badge } from '@salon/ui/components/badge';
 import { Card } from '@salon/ui/components/card';
 import { IconButton } from '@salon/ui/components/icon-button';
@@ -28,7 +29,7 @@ export function WaitlistEntryCard({ entry }: { entry: WaitlistEntry }): ReactNod
         <Column isFlexible>
           <Text isStrong>{name}</Text>
           <Text variant="detail" color="textMuted">
-            {serviceNames.join(' + ')}
+            {joinServiceNames(serviceNames)}
           </Text>
           {staffName ? <Text variant="detail" color="textMuted">{t`with ${staffName}`}</Text> : null}
         </Column>

@@ -1,6 +1,7 @@
 import type { AppointmentStatus } from '@salon/domain/appointment-status';
 import type { Locale } from '@salon/domain/locale';
 import { PRODUCT_NAME } from '@salon/domain/product';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { ServerConfig } from '../../config';
 import { getManagementUrl } from '../../public-urls';
@@ -50,7 +51,7 @@ export function createCalendarFile(
       status: EVENT_STATUSES[appointment.status],
       start: new Date(appointment.startAt),
       end: new Date(appointment.endAt),
-      summary: `${services.map(({ name }) => name).join(' + ')} – ${business.name}`,
+      summary: `${formatServiceNames(services)} – ${business.name}`,
       location: business.addressText,
       // Google Calendar does not show the URL property.
       description: managementUrl,

@@ -1,3 +1,4 @@
+import { formatServiceNames } from '@salon/domain/service-names';
 import type { ServerContext } from '../../context';
 import { getManagementUrl } from '../../public-urls';
 import { failPayment } from '../payments/fail-payment';
@@ -21,7 +22,7 @@ export async function openCheckout(serverContext: ServerContext, appointmentId: 
     const { checkoutId, checkoutUrl } = await paymentProvider.createCheckout({
       ...checkout,
       holdExpiresAt,
-      description: services.map(({ name }) => name).join(' + '),
+      description: formatServiceNames(services),
       returnUrl: getManagementUrl(config, managementToken),
     });
     await runPaymentTransaction(serverContext, checkout.paymentId, async (context, payment) => {

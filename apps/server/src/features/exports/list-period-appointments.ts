@@ -2,6 +2,7 @@ import type { Appointment } from '@salon/api/routes/appointments';
 import type { DateRange } from '@salon/api/schemas/time';
 import { toInstantRange } from '@salon/domain/amsterdam-time';
 import { addDays } from '@salon/domain/local-date';
+import { formatServiceNames } from '@salon/domain/service-names';
 import type { Database } from '../../database/connection';
 import { listAppointments } from '../appointments/read-appointments';
 
@@ -35,7 +36,7 @@ export async function listPeriodAppointments(
     );
     for (const appointment of appointments) {
       const staffName = staff.find(({ id }) => id === appointment.staffId)?.name ?? '';
-      rows.push({ appointment, staffName, serviceNames: appointment.services.map(({ name }) => name).join(' + ') });
+      rows.push({ appointment, staffName, serviceNames: formatServiceNames(appointment.services) });
     }
   }
   return rows;

@@ -1,5 +1,6 @@
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { capitalizeText } from '@salon/domain/formatters';
+import { formatServiceNames } from '@salon/domain/service-names';
 import { getDatePart, getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
 import type { EmailContent, EmailDetail } from '../../email/email-content';
 import type { AppointmentGroup, AppointmentSnapshot } from './appointment-snapshot';
@@ -12,7 +13,7 @@ export function formatInstant({ formatDateTime }: Wording, instant: string): str
 
 /** `Knippen di 8 jun 10:00 en nog 2` */
 export function summarizeAppointments(wording: Wording, [appointment, ...others]: AppointmentGroup): string {
-  const summary = `${formatServiceNames(appointment)} ${formatInstant(wording, appointment.startAt)}`;
+  const summary = `${formatServiceNames(appointment.services)} ${formatInstant(wording, appointment.startAt)}`;
   return others.length > 0 ? `${summary} ${wording.texts.formatFurtherCount(others.length)}` : summary;
 }
 
@@ -35,7 +36,7 @@ export function listAppointmentDetails(
   return omitEmptyDetails([
     { label: labels.previousTime, value: previousStartAt && formatInstant(wording, previousStartAt) },
     { label: labels.furtherDates, value: others.map(({ startAt }) => formatInstant(wording, startAt)).join(', ') },
-    { label: labels.services, value: formatServiceNames(appointment) },
+    { label: labels.services, value: formatServiceNames(appointment.services) },
     { label: labels.staff, value: appointment.staffName },
   ]);
 }
@@ -44,10 +45,6 @@ export function omitEmptyDetails(
   details: { label: string; value: string | false | null | undefined }[],
 ): EmailDetail[] {
   return details.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
-}
-
-function formatServiceNames({ services }: AppointmentSnapshot): string {
-  return services.map(({ name }) => name).join(' + ');
 }
 
 function toAmsterdamTime(instant: string): DateTimeString {

@@ -1,4 +1,5 @@
 import { capitalizeText } from '@salon/domain/formatters';
+import { joinServiceNames } from '@salon/domain/service-names';
 import type { TimeOfDay } from '@salon/domain/wall-clock';
 import type { ServerConfig } from '../../config';
 import type { WriteContext } from '../../context';
@@ -38,7 +39,7 @@ function createWaitlistMessage(
   const { locale, texts, formatLongDate } = getWording(recipient.locale);
   const hasSlot = event.type === 'slot_opened';
   const title = texts.waitlist.titles[event.type];
-  const serviceNames = entry.serviceNames.join(' + ');
+  const serviceNames = joinServiceNames(entry.serviceNames);
 
   return {
     push: {
