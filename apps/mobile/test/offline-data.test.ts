@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, NetworkError } from '@salon/api/errors';
+import { applyAction, createPastAppointment } from '@salon/server/test/appointment-actions';
 import {
   createTestAppointment,
   createTestBooking,
@@ -19,7 +20,7 @@ import { ChangeRefetcher } from '../src/offline/change-refetcher';
 import { createPersistOptions } from '../src/offline/persist-options';
 import { predictPatches } from '../src/offline/predict-patches';
 import { prepareRequest } from '../src/offline/prepare-request';
-import { CLIENT_LIST_KEY, WEEK_KEY } from '../src/offline/query-keys';
+import { CLIENT_HISTORY_KEY, CLIENT_LIST_KEY, WEEK_KEY } from '../src/offline/query-keys';
 import { getVisibleData } from '../src/offline/read-cache';
 import { sendWrite } from '../src/offline/send-write';
 import { getClientCacheKey, getQueryCacheKey } from '../src/offline/storage-keys';
@@ -213,6 +214,16 @@ describe('a queued write', () => {
     },
   );
 
+  test("to undo a completion is rejected if it would undo another device's no-show", async () => {
+    const business = await createTestBusiness(server);
+    const { id } = await applyAction(business, 'no-show', await createPastAppointment(business));
+    const cache = createQueryClient();
+    const routeKey = 'POST /api/appointments/:id/reopen';
+    const write = createWrite(cache, prepareRequest({ routeKey, params: { id }, body: {} }, randomUUID));
+
+    await expect(sendWrite(business.api, cache, write)).rejects.toMatchObject({ code: 'invalid_transition' });
+  });
+
   test('keeps the references of data that it does not affect', () => {
     const week = { appointments: [{ id: 'appointment', clientId: 'other' }], timeBlocks: [] };
     const clients = [{ id: 'edited' }, { id: 'other' }];
@@ -278,6 +289,16 @@ test('does not store the client list again after a change to other data', async 
   await persistQueryClientSave({ queryClient, ...persistOptions });
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual([getClientCacheKey('user'), getQueryCacheKey('user')]);
+});
+
+test("removes a deleted client's history from the cache", () => {
+  const cache = createQueryClient();
+  const historyKey = [...CLIENT_HISTORY_KEY, 'client'];
+  cache.setQueryData(historyKey, { appointments: [{ contactName: 'Fleur Bakker' }], redemptions: [] });
+
+  storeClient(cache, 'client', null);
+
+  expect(cache.getQueryData(historyKey)).toBeNull();
 });
 
 describe('ChangeRefetcher', () => {

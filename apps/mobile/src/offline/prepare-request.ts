@@ -12,6 +12,9 @@ export function prepareRequest(request: WriteRequest, createUuid: () => string):
     case 'POST /api/appointments/:id/cancel':
     case 'POST /api/appointments/:id/cancel-following':
       return extendBody(request, { expectedRefundCents: 0 });
+    // It never claims a slot either, which undoing another device's no-show would do.
+    case 'POST /api/appointments/:id/reopen':
+      return extendBody(request, { expectedStatus: 'completed' });
     default:
       return request;
   }

@@ -44,9 +44,10 @@ export function storeTimeBlock(queryClient: QueryClient, id: string, timeBlock: 
   );
 }
 
-/** `null` removes the client. */
+/** `null` removes the client, and the history with its personal data. */
 export function storeClient(queryClient: QueryClient, id: string, client: Client | null): void {
   updateQueries(queryClient, [...CLIENT_KEY, id], () => client);
+  if (!client) updateQueries(queryClient, [...CLIENT_HISTORY_KEY, id], () => null);
   updateQueries<CachedClientList>(
     queryClient,
     CLIENT_LIST_KEY,

@@ -97,7 +97,11 @@ export const appointmentRoutes = {
   },
   'POST /api/appointments/:id/complete': appointmentRoute,
   'POST /api/appointments/:id/no-show': appointmentRoute,
-  'POST /api/appointments/:id/reopen': appointmentRoute,
+  'POST /api/appointments/:id/reopen': {
+    ...appointmentRoute,
+    /** With `expectedStatus`, an appointment that has another status by now gives `invalid_transition`. */
+    body: type({ 'expectedStatus?': "'completed' | 'no_show'" }),
+  },
   /** Sends the amount of `calculateOwnerRefundCents`. */
   'POST /api/appointments/:id/refund': { ...appointmentRoute, body: refundConfirmationSchema },
 } satisfies RouteDefinitions;

@@ -37,8 +37,10 @@ export function useAppointmentWrites({ id, status }: Appointment): AppointmentWr
     reopenAppointment() {
       const routeKey = 'POST /api/appointments/:id/reopen';
       // A no-show has released its slot, so undoing it claims the slot again.
-      if (status === 'no_show') return writeOnline(() => api.request(routeKey, { params }));
-      return enqueueWrite({ routeKey, params });
+      if (status === 'no_show') {
+        return writeOnline(() => api.request(routeKey, { params, body: { expectedStatus: status } }));
+      }
+      return enqueueWrite({ routeKey, params, body: {} });
     },
 
     markNoShow({ refundCents }) {

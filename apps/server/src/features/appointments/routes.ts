@@ -71,7 +71,7 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
   });
 
   router.addWriteRoute('POST /api/appointments/:id/reopen', {
-    execute: (context, { params }) => reopenAppointment(context, params.id),
+    execute: (context, { params, body }) => reopenAppointment(context, params.id, body.expectedStatus),
     respond: getRequestedAppointment,
   });
 }

@@ -40,6 +40,6 @@ export const samples: RouteSamples = {
   'POST /api/appointments/:id/reopen': async (business) => {
     const request = await createPastAppointmentRequest(business);
     await business.api.request('POST /api/appointments/:id/complete', request);
-    return request;
+    return { ...request, body: { expectedStatus: 'completed' } };
   },
 };
