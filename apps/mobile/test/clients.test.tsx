@@ -1,5 +1,10 @@
-import { applyAction, createCompletedAppointment, createPastAppointment } from '@salon/server/test/appointment-actions';
-import { createTestBusiness, createTestClient, getClient } from '@salon/server/test/factories';
+import {
+  applyAction,
+  createCompletedAppointment,
+  createPastAppointment,
+  getAppointment,
+} from '@salon/server/test/appointment-actions';
+import { createTestBooking, createTestBusiness, createTestClient, getClient } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
@@ -72,6 +77,20 @@ describe('Clients', () => {
 });
 
 describe('Client Detail', () => {
+  test('resolves the e-mail conflict of a cancelled booking', async () => {
+    const business = await createTestBusiness(server);
+    const client = await createTestClient(business);
+    const { appointment } = await createTestBooking(business, { phone: client.phone });
+    await applyAction(business, 'cancel', appointment);
+    await openClient(business, client);
+
+    await pressButton(`Keep ${client.email}`);
+
+    await waitFor(async () =>
+      expect(await getAppointment(business, appointment)).toMatchObject({ hasEmailConflict: false }),
+    );
+  });
+
   test('counts no-shows', async () => {
     const business = await createTestBusiness(server);
     const client = await createTestClient(business);

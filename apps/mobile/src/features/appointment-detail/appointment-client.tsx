@@ -12,8 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import { useClient } from '../clients/client-queries';
 import { ClientRow } from '../clients/client-row';
 import { ContactButtons } from '../clients/contact-buttons';
+import { EmailConflictNotice } from '../clients/email-conflict-notice';
 import { NotesRow } from '../notes/notes-row';
-import { EmailConflictNotice } from './email-conflict-notice';
 import { EnteredContactDetails } from './entered-contact-details';
 import { StampSummary } from './stamp-summary';
 

@@ -12,6 +12,7 @@ import { RecordContent } from '../../components/record-content';
 import { Screen } from '../../components/screen';
 import { useClient, useClientHistory } from '../clients/client-queries';
 import { ContactButtons } from '../clients/contact-buttons';
+import { EmailConflictNotice } from '../clients/email-conflict-notice';
 import { NotesRow } from '../notes/notes-row';
 import { ClientActions } from './client-actions';
 import { ClientHeader } from './client-header';
@@ -28,6 +29,7 @@ function ClientDetail({ client }: { client: Client }): ReactNode {
   const { t } = useLingui();
   const { id } = client;
   const historyQuery = useClientHistory(id);
+  const conflictingAppointment = historyQuery.data?.appointments.find(({ hasEmailConflict }) => hasEmailConflict);
 
   return (
     <Screen
@@ -38,6 +40,7 @@ function ClientDetail({ client }: { client: Client }): ReactNode {
       onRefresh={historyQuery.refetch}
     >
       <ClientHeader client={client} />
+      {conflictingAppointment && <EmailConflictNotice appointment={conflictingAppointment} client={client} />}
       <Column gap="sm">
         <Button
           icon={CalendarPlus}

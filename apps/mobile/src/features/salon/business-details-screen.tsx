@@ -70,6 +70,7 @@ function BusinessDetailsForm({ business }: { business: Business }): ReactNode {
         name="contactEmail"
         nextName="kvkNumber"
         label={t`E-mail address for clients (optional)`}
+        hint={t`Replies to confirmations and reminders go here. Without it, we ask clients to call.`}
         {...emailInputProps}
       />
       <FormTextField

@@ -6,6 +6,7 @@ import { Notice } from '@salon/ui/components/notice';
 import { Section } from '@salon/ui/components/section';
 import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Download from 'lucide-react-native/icons/download';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import Store from 'lucide-react-native/icons/store';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -49,6 +50,11 @@ function BusinessConsequences(): ReactNode {
           icon={Users}
           title={t`Your clients' appointments are cancelled`}
           subtitle={t`They get an e-mail, and a refund of what they paid online.`}
+        />
+        <ListRow
+          icon={Download}
+          title={t`First export what you want to keep`}
+          subtitle={t`Clients, appointments and payments are under Salon › Import and export.`}
         />
       </ListCard>
     </Section>

@@ -13,11 +13,11 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useDependencies } from '../../dependencies';
-import { useApi } from '../../session/session-context';
+import { useSession } from '../../session/session-context';
 
 export function PrivacySection(): ReactNode {
   const { t } = useLingui();
-  const api = useApi();
+  const { api, user } = useSession();
   const { apiUrl, openUrl, shareJsonFile } = useDependencies();
   const { runAction, isRunning } = useActionRunner();
 
@@ -40,6 +40,9 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon={Download}
           title={t`Download my data`}
+          subtitle={
+            user?.businessId ? t`Clients, appointments and payments are under Salon › Import and export.` : undefined
+          }
           disabled={isRunning}
           onPress={() => runAction(downloadData)}
         />
