@@ -297,3 +297,12 @@ describe('date-specific hours', () => {
     expect(await listSlotTimes(business, '2027-06-08')).toContain('10:00');
   });
 });
+
+test('offers notifications on a new phone of a published salon', async () => {
+  const { session } = await createTestBusiness(server);
+  const { device } = await renderApp({ session, url: '/salon' });
+
+  await pressButton('Turn on notifications');
+
+  await waitFor(() => expect(device.dependencies.push.getToken).toHaveBeenCalled());
+});

@@ -17,6 +17,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen';
 import { useBusiness } from '../business/business-queries';
+import { PushHint } from '../push/push-hint';
+import { usePushPermission } from '../push/push-queries';
 import { useServices } from '../services/service-queries';
 import { useSubscription } from '../subscription/subscription-queries';
 import { SalonHeader } from './salon-header';
@@ -27,12 +29,16 @@ export function SalonScreen(): ReactNode {
   const businessQuery = useBusiness();
   const { data: services } = useServices();
   const { data: subscription } = useSubscription();
+  const pushPermission = usePushPermission();
+  // Publishing asks for the permission only on the phone that was used for it.
+  const needsPushPermission = businessQuery.data?.published && pushPermission === 'requestable';
   const loyaltyState = businessQuery.data && (businessQuery.data.loyaltyEnabled ? t`On` : t`Off`);
   const planName = subscription && (subscription.plan === 'pro' ? t`Pro` : t({ message: 'Free', context: 'plan' }));
 
   return (
     <Screen title={t`Salon`} onRefresh={businessQuery.refetch}>
       <QueryContent query={businessQuery}>{(business) => <SalonHeader business={business} />}</QueryContent>
+      {needsPushPermission && <PushHint />}
       <Section title={t`Your salon`}>
         <ListCard>
           <SalonLink icon={Scissors} title={t`Services`} href="/services" value={services?.length} />
