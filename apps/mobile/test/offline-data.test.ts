@@ -27,7 +27,7 @@ import { getClientCacheKey, getQueryCacheKey } from '../src/offline/storage-keys
 import { storeClient } from '../src/offline/store-records';
 import { WriteQueue } from '../src/offline/write-queue';
 import storedQueue from './fixtures/write-queue-v1.json';
-import { getCurrentTime, server } from './support/server';
+import { getCurrentTime, server, setCurrentTime } from './support/server';
 import { createTestDevice } from './support/test-device';
 
 const MONDAYS = ['2027-05-31', '2027-06-07'];
@@ -222,6 +222,23 @@ describe('a queued write', () => {
     const write = createWrite(cache, prepareRequest({ routeKey, params: { id }, body: {} }, randomUUID));
 
     await expect(sendWrite(business.api, cache, write)).rejects.toMatchObject({ code: 'invalid_transition' });
+  });
+
+  test.each([
+    ['POST /api/appointments/:id/no-show', {}],
+    ['POST /api/appointments/:id/cancel', { reason: 'by_client' }],
+  ])('to %s shows the deposit that the server keeps', async (routeKey, body) => {
+    await setCurrentTime('2027-06-08T09:55');
+    const business = await createDepositBusiness(server, { minNoticeMinutes: 0 });
+    const { appointment } = await createPaidBooking(business, { start: '2027-06-08T10:00' });
+    await setCurrentTime('2027-06-08T10:05');
+    const cache = await fetchCache(business);
+    const write = createWrite(cache, prepareRequest({ routeKey, params: { id: appointment.id }, body }, randomUUID));
+    const dataBeforeSending = getVisibleData(cache, [write]);
+
+    await sendWrite(business.api, cache, write);
+
+    expect(dataBeforeSending).toEqual(getVisibleData(await fetchCache(business), []));
   });
 
   test('keeps the references of data that it does not affect', () => {

@@ -4,7 +4,7 @@ import { isPastDeadline } from './cancellation';
 import { calculateRetainedCents, type PaymentAmounts } from './payment-summary';
 import type { DateTimeString } from './wall-clock';
 
-/** How the money is divided when an appointment does not take place. */
+/** How a cancellation, a no-show or a refund divides a payment. */
 export interface Settlement {
   /** Includes the retry of a failed refund. */
   refundCents: number;
@@ -28,9 +28,10 @@ export function calculateNoShowSettlement(appointment: PaidAppointment): Settlem
   return calculateSettlement(appointment, appointment.depositCents);
 }
 
-/** Returns what the owner's refund action sends: a failed refund again, or else all that the salon has retained. */
-export function calculateOwnerRefundCents(amounts: PaymentAmounts): number {
-  return amounts.failedRefundCents > 0 ? amounts.failedRefundCents : calculateRetainedCents(amounts);
+/** The owner's refund action retries a failed refund, or else refunds all that the salon has retained. */
+export function calculateOwnerRefundSettlement(amounts: PaymentAmounts): Settlement {
+  const isRetry = amounts.failedRefundCents > 0;
+  return calculateSettlement(amounts, isRetry ? calculateRetainedCents(amounts) : 0);
 }
 
 function calculateSettlement(amounts: PaymentAmounts, maxKeptCents: number): Settlement {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   calculateCancellationSettlement,
   calculateNoShowSettlement,
-  calculateOwnerRefundCents,
+  calculateOwnerRefundSettlement,
 } from '../src/settlement';
 
 const prepaidAppointment = {
@@ -42,10 +42,10 @@ test('never keeps the amount of a failed refund', () => {
 });
 
 test.each([
-  [{}, 2500],
-  [{ failedRefundCents: 2000 }, 2000],
-  [{ refundedCents: 2000 }, 500],
-  [{ pendingRefundCents: 2500 }, 0],
-])("with %o, the owner's refund is %i", (amounts, expectedCents) => {
-  expect(calculateOwnerRefundCents({ ...prepaidAppointment, ...amounts })).toBe(expectedCents);
+  [{}, { refundCents: 2500, keptCents: 0 }],
+  [{ failedRefundCents: 2000 }, { refundCents: 2000, keptCents: 500 }],
+  [{ refundedCents: 2000 }, { refundCents: 500, keptCents: 0 }],
+  [{ pendingRefundCents: 2500 }, { refundCents: 0, keptCents: 0 }],
+])("with %o, the owner's refund gives %o", (amounts, expectedSettlement) => {
+  expect(calculateOwnerRefundSettlement({ ...prepaidAppointment, ...amounts })).toEqual(expectedSettlement);
 });

@@ -10,6 +10,7 @@ import {
   getCountsAfterUndo,
   type LoyaltySettings,
 } from '@salon/domain/loyalty';
+import { calculateRetainedCents } from '@salon/domain/payment-summary';
 import type { RecordPatches, WriteRequest } from './queued-write';
 import { findRecord } from './record-lists';
 
@@ -97,16 +98,24 @@ function predictNoShow(id: string, data: VisibleData): RecordPatches {
   const [appointment] = listEligibleAppointments('no_show', [id], data);
   if (!appointment) return {};
   return {
-    appointments: { [id]: { status: 'no_show', dueCents: 0 } },
+    appointments: { [id]: { status: 'no_show', ...predictSettlement(appointment) } },
     ...patchClient(appointment.clientId, data, ({ noShowCount }) => ({ noShowCount: noShowCount + 1 })),
   };
 }
 
 function predictCancellations(ids: string[], reason: CancellationReason | undefined, data: VisibleData): RecordPatches {
-  const patch: Partial<Appointment> = { status: 'cancelled', cancellationReason: reason ?? 'by_salon', dueCents: 0 };
-  return {
-    appointments: Object.fromEntries(listEligibleAppointments('cancel', ids, data).map(({ id }) => [id, patch])),
-  };
+  const patch: Partial<Appointment> = { status: 'cancelled', cancellationReason: reason ?? 'by_salon' };
+  const appointments: RecordPatches['appointments'] = {};
+  for (const appointment of listEligibleAppointments('cancel', ids, data)) {
+    appointments[appointment.id] = { ...patch, ...predictSettlement(appointment) };
+  }
+  return { appointments };
+}
+
+/** A queued write refunds nothing, so the salon keeps all that it has retained. */
+function predictSettlement(appointment: Appointment): Partial<Appointment> {
+  const keptCents = calculateRetainedCents(appointment);
+  return keptCents > 0 ? { dueCents: 0, keptCents, paymentStatus: 'kept' } : { dueCents: 0 };
 }
 
 function predictCopiedContactDetails(id: string, data: VisibleData): RecordPatches {

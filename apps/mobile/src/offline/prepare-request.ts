@@ -9,6 +9,7 @@ export function prepareRequest(request: WriteRequest, createUuid: () => string):
     case 'POST /api/clients/:id/redeem':
       return extendBody(request, { id: request.body.id ?? createUuid() });
     // A queued write never starts a refund: if one is due by the time it arrives, the server answers `refund_changed`.
+    case 'POST /api/appointments/:id/no-show':
     case 'POST /api/appointments/:id/cancel':
     case 'POST /api/appointments/:id/cancel-following':
       return extendBody(request, { expectedRefundCents: 0 });

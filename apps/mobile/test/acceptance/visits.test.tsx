@@ -17,8 +17,8 @@ test('acceptance check 10: a no-show keeps the payment and leaves visitCount unc
   await answerDialog(device, 'Mark no-show');
 
   expect(await screen.findByLabelText('Deposit kept: €5.00')).toBeOnTheScreen();
-  const { paymentStatus, clientId } = await getAppointment(business, appointment);
-  expect(paymentStatus).toBe('kept');
+  await waitFor(async () => expect((await getAppointment(business, appointment)).paymentStatus).toBe('kept'));
+  const { clientId } = await getAppointment(business, appointment);
   expect(await getClient(business, clientId)).toMatchObject({ visitCount: 0 });
 });
 

@@ -94,6 +94,20 @@ test('keeps the deposit when a failed partial refund is retried', async () => {
   });
 });
 
+test('keeps a deposit of the same amount as the failed refund when retry is tapped twice', async () => {
+  const business = await createDepositBusiness(server, { service: { depositValue: 50 } });
+  const booking = await createPastPaidBooking(server, business, { paymentOption: 'full' });
+  await setProviderBehavior(server, business, { refundOutcome: 'failed' });
+  await applyAction(business, 'no-show', booking.appointment);
+  await runDueJobs(server);
+  const retryRefund = () =>
+    applyAction(business, 'refund', booking.appointment, { expectedRefundCents: 1250, expectedKeptCents: 1250 });
+
+  await retryRefund();
+
+  await expect(retryRefund()).rejects.toMatchObject({ code: 'refund_changed' });
+});
+
 test('lets the owner refund a kept deposit', async () => {
   const business = await createDepositBusiness(server);
   const booking = await createPastPaidBooking(server, business);

@@ -76,6 +76,24 @@ test('does not keep the deposit of a client who releases a hold that was just pa
   });
 });
 
+test('does not keep the deposit when the owner cancels a hold that was just paid', async () => {
+  const business = await createDepositBusiness(server);
+  const { appointment } = await createPaidBooking(business, { start: IN_TWO_HOURS });
+
+  const request = applyAction(business, 'cancel', appointment, { reason: 'by_client', expectedKeptCents: 0 });
+
+  await expect(request).rejects.toMatchObject({ code: 'refund_changed' });
+});
+
+test('refuses a no-show that starts a refund that the owner did not confirm', async () => {
+  const business = await createDepositBusiness(server);
+  const { appointment } = await createPastPaidBooking(server, business, { paymentOption: 'full' });
+
+  const request = applyAction(business, 'no-show', appointment, { expectedRefundCents: 0 });
+
+  await expect(request).rejects.toMatchObject({ code: 'refund_changed' });
+});
+
 test('applies the cutoff that was in force at booking', async () => {
   const business = await createDepositBusiness(server, { cancelCutoffHours: 24 });
   const booking = await createPaidBooking(business);

@@ -4,7 +4,7 @@ import type { RouteDefinitions } from '../route-definition';
 import { idParamsSchema, idSchema } from '../schemas/id';
 import { notesSchema } from '../schemas/text';
 import { dateTimeSchema } from '../schemas/time';
-import { paymentSummarySchema, refundConfirmationSchema } from './payments';
+import { expectedSettlementSchema, paymentSummarySchema } from './payments';
 import { serviceIdsSchema, serviceSchema } from './services';
 
 /** A service as it was when the appointment was booked. */
@@ -93,15 +93,15 @@ export const appointmentRoutes = {
   'POST /api/appointments/:id/move': { ...appointmentRoute, body: moveRequestSchema },
   'POST /api/appointments/:id/cancel': {
     ...appointmentRoute,
-    body: refundConfirmationSchema.merge({ reason: "'by_salon' | 'by_client' = 'by_salon'" }),
+    body: expectedSettlementSchema.merge({ reason: "'by_salon' | 'by_client' = 'by_salon'" }),
   },
   'POST /api/appointments/:id/complete': appointmentRoute,
-  'POST /api/appointments/:id/no-show': appointmentRoute,
+  'POST /api/appointments/:id/no-show': { ...appointmentRoute, body: expectedSettlementSchema },
   'POST /api/appointments/:id/reopen': {
     ...appointmentRoute,
     /** With `expectedStatus`, an appointment that has another status by now gives `invalid_transition`. */
     body: type({ 'expectedStatus?': "'completed' | 'no_show'" }),
   },
-  /** Sends the amount of `calculateOwnerRefundCents`. */
-  'POST /api/appointments/:id/refund': { ...appointmentRoute, body: refundConfirmationSchema },
+  /** Sends the `refundCents` of `calculateOwnerRefundSettlement`. */
+  'POST /api/appointments/:id/refund': { ...appointmentRoute, body: expectedSettlementSchema },
 } satisfies RouteDefinitions;

@@ -7,7 +7,7 @@ import { allowBlank, tokenSchema } from '../schemas/text';
 import { dateTimeSchema, limitDateRange, localDateSchema } from '../schemas/time';
 import { appointmentSchema, serviceLineSchema } from './appointments';
 import { businessSchema } from './business';
-import { cancellationConfirmationSchema, paymentSummarySchema } from './payments';
+import { expectedSettlementSchema, paymentSummarySchema } from './payments';
 import { availabilitySchema, MAX_AVAILABILITY_DAY_COUNT, slugParamsSchema } from './public-business';
 import { serviceIdsSchema } from './services';
 import { localeSchema } from './users';
@@ -90,5 +90,5 @@ export const bookingRoutes = {
     response: availabilitySchema,
   },
   'POST /api/public/bookings/:managementToken/move': { ...managementRoute, body: type({ start: dateTimeSchema }) },
-  'POST /api/public/bookings/:managementToken/cancel': { ...managementRoute, body: cancellationConfirmationSchema },
+  'POST /api/public/bookings/:managementToken/cancel': { ...managementRoute, body: expectedSettlementSchema },
 } satisfies RouteDefinitions;

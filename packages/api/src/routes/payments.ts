@@ -20,11 +20,9 @@ export const paymentSummarySchema = type({
 
 const expectedCentsSchema = type('0 <= number.integer <= 1000000');
 
-/** `expectedRefundCents` is the amount that the user confirmed. Any other amount gives 409 `refund_changed`. */
-export const refundConfirmationSchema = type({ 'expectedRefundCents?': expectedCentsSchema });
-
-/** `expectedKeptCents: 0` protects a client who releases a hold just after its payment has arrived. */
-export const cancellationConfirmationSchema = refundConfirmationSchema.merge({
+/** The amounts that the user confirmed. Any other amount gives 409 `refund_changed`. */
+export const expectedSettlementSchema = type({
+  'expectedRefundCents?': expectedCentsSchema,
   'expectedKeptCents?': expectedCentsSchema,
 });
 
@@ -42,8 +40,7 @@ const paymentSchema = paymentSummarySchema.merge({
 
 const paymentPageSchema = type({ items: paymentSchema.array(), nextCursor: 'string | null' });
 
-export type RefundConfirmation = typeof refundConfirmationSchema.infer;
-export type CancellationConfirmation = typeof cancellationConfirmationSchema.infer;
+export type ExpectedSettlement = typeof expectedSettlementSchema.infer;
 export type Payment = typeof paymentSchema.infer;
 export type PaymentPage = typeof paymentPageSchema.infer;
 

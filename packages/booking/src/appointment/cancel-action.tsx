@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@salon/api/routes/bookings';
-import type { CancellationConfirmation } from '@salon/api/routes/payments';
+import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
 import { Text } from '@salon/ui/components/text';
@@ -20,7 +20,7 @@ export function CancelAction({ booking: { appointment, business, managementToken
   const [isConfirming, setIsConfirming] = useState(false);
   const cancelBooking = useMutation({
     // The server refuses if the amounts differ from those shown, as happens when the deadline has just passed.
-    mutationFn: (body: CancellationConfirmation) =>
+    mutationFn: (body: ExpectedSettlement) =>
       api.request('POST /api/public/bookings/:managementToken/cancel', { params: { managementToken }, body }),
     onSuccess: (booking) => storeBooking(queryClient, booking),
     onError: () => invalidateBookings(queryClient),

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
-import { calculateOwnerRefundCents } from '@salon/domain/settlement';
+import { calculateOwnerRefundSettlement } from '@salon/domain/settlement';
 import { Button } from '@salon/ui/components/button';
 import { Chip } from '@salon/ui/components/chip';
 import { Notice } from '@salon/ui/components/notice';
@@ -17,8 +17,8 @@ export function RefundControls({ appointment }: { appointment: Appointment }): R
   const { runAction, isRunning } = useActionRunner();
   const { refundPayment } = useAppointmentWrites(appointment);
   const askConfirmation = useConfirmation();
-  const refundCents = calculateOwnerRefundCents(appointment);
-  const refund = formatPrice(refundCents);
+  const settlement = calculateOwnerRefundSettlement(appointment);
+  const refund = formatPrice(settlement.refundCents);
 
   async function confirmAndRefund(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -27,18 +27,14 @@ export function RefundControls({ appointment }: { appointment: Appointment }): R
       confirmLabel: t`Refund ${refund}`,
       isDestructive: true,
     });
-    if (isConfirmed) await refundPayment(refundCents);
+    if (isConfirmed) await refundPayment(settlement);
   }
 
-  if (refundCents === 0) return null;
+  if (settlement.refundCents === 0) return null;
   if (appointment.refundStatus === 'failed') {
     return (
       <Notice tone="danger" message={t`The refund of ${refund} failed. The client hasn't received it.`}>
-        <Chip
-          label={t`Retry refund`}
-          disabled={isRunning}
-          onPress={() => runAction(() => refundPayment(refundCents))}
-        />
+        <Chip label={t`Retry refund`} disabled={isRunning} onPress={() => runAction(() => refundPayment(settlement))} />
       </Notice>
     );
   }

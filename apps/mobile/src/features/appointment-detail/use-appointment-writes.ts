@@ -1,4 +1,5 @@
 import type { Appointment } from '@salon/api/routes/appointments';
+import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import type { Settlement } from '@salon/domain/settlement';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
@@ -15,7 +16,7 @@ interface AppointmentWrites {
   reopenAppointment: () => Promise<void>;
   markNoShow: (settlement: Settlement) => Promise<void>;
   cancelAppointment: (cancellation: Cancellation, settlement: Settlement) => Promise<void>;
-  refundPayment: (expectedRefundCents: number) => Promise<void>;
+  refundPayment: (settlement: Settlement) => Promise<void>;
 }
 
 /** A write that claims a slot or starts a refund needs a connection. Every other write is queued. */
@@ -43,21 +44,28 @@ export function useAppointmentWrites({ id, status }: Appointment): AppointmentWr
       return enqueueWrite({ routeKey, params, body: {} });
     },
 
-    markNoShow({ refundCents }) {
+    markNoShow(settlement) {
       const routeKey = 'POST /api/appointments/:id/no-show';
-      if (refundCents > 0) return writeOnline(() => api.request(routeKey, { params }));
-      return enqueueWrite({ routeKey, params });
-    },
-
-    cancelAppointment({ reason, scope }, { refundCents }) {
-      const routeKey =
-        scope === 'following' ? 'POST /api/appointments/:id/cancel-following' : 'POST /api/appointments/:id/cancel';
-      const body = { reason, expectedRefundCents: refundCents };
-      if (refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
+      const body = toExpectedSettlement(settlement);
+      if (settlement.refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
       return enqueueWrite({ routeKey, params, body });
     },
 
-    refundPayment: (expectedRefundCents) =>
-      writeOnline(() => api.request('POST /api/appointments/:id/refund', { params, body: { expectedRefundCents } })),
+    cancelAppointment({ reason, scope }, settlement) {
+      const routeKey =
+        scope === 'following' ? 'POST /api/appointments/:id/cancel-following' : 'POST /api/appointments/:id/cancel';
+      const body = { reason, ...toExpectedSettlement(settlement) };
+      if (settlement.refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
+      return enqueueWrite({ routeKey, params, body });
+    },
+
+    refundPayment(settlement) {
+      const body = toExpectedSettlement(settlement);
+      return writeOnline(() => api.request('POST /api/appointments/:id/refund', { params, body }));
+    },
   };
+}
+
+function toExpectedSettlement({ refundCents, keptCents }: Settlement): ExpectedSettlement {
+  return { expectedRefundCents: refundCents, expectedKeptCents: keptCents };
 }

@@ -1,15 +1,15 @@
-import type { CancellationConfirmation } from '@salon/api/routes/payments';
+import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import type { Actor, CancellationReason } from '@salon/domain/appointment-status';
 import { calculateCancellationSettlement } from '@salon/domain/settlement';
 import type { BusinessWriteContext } from '../../context';
-import { assertExpectedAmount } from '../payments/assert-expected-amount';
+import { assertExpectedSettlement } from '../payments/assert-expected-settlement';
 import { failPayment } from '../payments/fail-payment';
 import { findPaymentRow } from '../payments/payment-row';
 import { settlePayment } from '../payments/settle-payment';
 import { enqueueAppointmentEvents } from './appointment-events';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow, type AppointmentRow } from './appointment-row';
 
-export interface Cancellation extends CancellationConfirmation {
+export interface Cancellation extends ExpectedSettlement {
   reason: CancellationReason;
   actor: Actor;
   /** Selects the client's message. The default is `cancelled`. */
@@ -47,7 +47,7 @@ export async function cancelAppointments(
 async function applyCancellation(
   context: BusinessWriteContext,
   appointment: AppointmentRow,
-  { reason, actor, expectedRefundCents, expectedKeptCents }: Cancellation,
+  { reason, actor, ...expectedSettlement }: Cancellation,
 ): Promise<void> {
   assertActionAllowed('cancel', appointment);
 
@@ -64,7 +64,6 @@ async function applyCancellation(
   if (!payment.paidAt) return failPayment(context, payment.id);
 
   const settlement = calculateCancellationSettlement({ ...payment, ...appointment }, reason, context.now);
-  assertExpectedAmount('refundCents', settlement.refundCents, expectedRefundCents);
-  assertExpectedAmount('keptCents', settlement.keptCents, expectedKeptCents);
+  assertExpectedSettlement(settlement, expectedSettlement);
   await settlePayment(context, payment, settlement, actor);
 }

@@ -61,7 +61,7 @@ export function registerAppointmentRoutes(router: Router, { database }: ServerCo
   });
 
   router.addWriteRoute('POST /api/appointments/:id/no-show', {
-    execute: (context, { params }) => markNoShow(context, params.id),
+    execute: (context, { params, body }) => markNoShow(context, params.id, body),
     respond: getRequestedAppointment,
   });
 

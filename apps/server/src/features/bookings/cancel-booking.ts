@@ -1,5 +1,5 @@
 import { ApiError } from '@salon/api/errors';
-import type { CancellationConfirmation } from '@salon/api/routes/payments';
+import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { canClientCancel } from '@salon/domain/cancellation';
 import type { WriteContext } from '../../context';
@@ -11,7 +11,7 @@ import { lockBooking } from './lock-booking';
 export async function cancelBooking(
   writeContext: WriteContext,
   managementToken: string,
-  confirmation: CancellationConfirmation,
+  expectedSettlement: ExpectedSettlement,
 ): Promise<void> {
   const { context, appointment } = await lockBooking(writeContext, managementToken);
   assertActionAllowed('cancel', appointment);
@@ -22,5 +22,5 @@ export async function cancelBooking(
     );
   }
 
-  await cancelAppointment(context, appointment.id, { ...confirmation, reason: 'by_client', actor: 'client' });
+  await cancelAppointment(context, appointment.id, { ...expectedSettlement, reason: 'by_client', actor: 'client' });
 }

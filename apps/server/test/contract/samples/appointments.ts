@@ -28,14 +28,17 @@ export const samples: RouteSamples = {
   },
   'POST /api/appointments/:id/cancel': async (business) => {
     const { id } = await createTestAppointment(business);
-    return { params: { id }, body: { reason: 'by_client', expectedRefundCents: 0 } };
+    return { params: { id }, body: { reason: 'by_client', expectedRefundCents: 0, expectedKeptCents: 0 } };
   },
   'POST /api/appointments/:id/complete': createPastAppointmentRequest,
-  'POST /api/appointments/:id/no-show': createPastAppointmentRequest,
+  'POST /api/appointments/:id/no-show': async (business) => ({
+    ...(await createPastAppointmentRequest(business)),
+    body: { expectedRefundCents: 0, expectedKeptCents: 0 },
+  }),
   'POST /api/appointments/:id/refund': async (business) => {
     await connectPayouts(business);
     const { appointment } = await createPaidBooking(business, { paymentOption: 'full' });
-    return { params: { id: appointment.id }, body: { expectedRefundCents: 2500 } };
+    return { params: { id: appointment.id }, body: { expectedRefundCents: 2500, expectedKeptCents: 0 } };
   },
   'POST /api/appointments/:id/reopen': async (business) => {
     const request = await createPastAppointmentRequest(business);
