@@ -37,6 +37,7 @@ export interface DemoSalon {
   /** How far the calendar is filled on either side of today. */
   pastDayCount: number;
   futureDayCount: number;
+  busyDayVisitCount: number;
   lunchBreak: TimeRange;
   /** The staff members besides the owner, who performs every service during the opening hours. */
   colleagues: DemoColleague[];

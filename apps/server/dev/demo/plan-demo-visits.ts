@@ -18,6 +18,7 @@ interface PlanInput extends DateRange {
   schedule: DemoSchedule;
   clients: DemoClient[];
   today: LocalDate;
+  busyDayVisitCount: number;
   /** A date on which no slot stays free. */
   fullDate: LocalDate | null;
 }
@@ -29,7 +30,8 @@ export interface DemoVisit {
 }
 
 /** Gives each open day's free slots to the clients whose next visit is due first. */
-export function planDemoVisits({ schedule, clients, from, to, today, fullDate }: PlanInput): DemoVisit[] {
+export function planDemoVisits(input: PlanInput): DemoVisit[] {
+  const { schedule, clients, from, to, today, busyDayVisitCount, fullDate } = input;
   const dueVisits = clients.map((client, index) => ({
     client,
     dueDate: addDays(from, (index * SPREAD_FACTOR) % client.visitIntervalDays),
@@ -37,7 +39,7 @@ export function planDemoVisits({ schedule, clients, from, to, today, fullDate }:
 
   const visits: DemoVisit[] = [];
   for (const date of listDates(from, to)) {
-    const usualCount = getVisitCountPerStaffMember(countDaysBetween(today, date)) * schedule.staff.length;
+    const usualCount = Math.round(busyDayVisitCount * getDemandRatio(countDaysBetween(today, date)));
     const visitCount = date === fullDate ? clients.length : usualCount;
     dueVisits.sort((first, second) => first.dueDate.localeCompare(second.dueDate));
 
@@ -58,9 +60,9 @@ export function planDemoVisits({ schedule, clients, from, to, today, fullDate }:
 }
 
 /** The days around today are the busiest. */
-function getVisitCountPerStaffMember(daysFromToday: number): number {
-  if (daysFromToday < -3 || daysFromToday > 14) return 3;
-  return daysFromToday <= 7 ? 7 : 5;
+function getDemandRatio(daysFromToday: number): number {
+  if (daysFromToday < -3 || daysFromToday > 14) return 0.4;
+  return daysFromToday <= 7 ? 1 : 0.7;
 }
 
 /** Lists a start time once for each staff member who is free then. */

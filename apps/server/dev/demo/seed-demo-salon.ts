@@ -36,7 +36,8 @@ export async function seedDemoSalon(writeContext: WriteContext, ownerId: string,
 
   const schedule = await loadSchedule(transaction, { ...dateRange, slug: salon.business.slug, serviceIds: [], now });
   const fullDate = salon.waitingClients.length > 0 ? saturday : null;
-  const visits = planDemoVisits({ ...dateRange, schedule, clients: otherClients, today, fullDate });
+  const { busyDayVisitCount } = salon;
+  const visits = planDemoVisits({ ...dateRange, schedule, clients: otherClients, today, busyDayVisitCount, fullDate });
   await createDemoAppointments(context, visits);
   await createWaitlist(context, salon, saturday);
 }

@@ -24,6 +24,7 @@ export const SOLO_SALON: DemoSalon = {
   },
   pastDayCount: 120,
   futureDayCount: 21,
+  busyDayVisitCount: 7,
   lunchBreak: { start: '12:30', end: '13:00' },
   colleagues: [],
   waitingClients: [],

@@ -26,12 +26,13 @@ export const TEAM_SALON: DemoSalon = {
   },
   pastDayCount: 7,
   futureDayCount: 14,
+  busyDayVisitCount: 13,
   lunchBreak: { start: '13:00', end: '13:30' },
   colleagues: [
     {
       name: 'Noor',
       serviceNames: [WOMENS_CUT, MENS_CUT, ROOT_COLOR, HIGHLIGHTS],
-      workingHours: createHours([2, 4, 5, 6], '09:00', '16:00'),
+      workingHours: createHours([2, 3, 4, 5, 6], '09:00', '16:00'),
     },
     {
       name: 'Daan',

@@ -89,6 +89,17 @@ describe('the team salon', () => {
     expect(appointments.filter(isNested)).not.toEqual([]);
   });
 
+  test('can be booked on most open days of the coming week', async () => {
+    const { items: services } = await api.request('GET /api/services', {});
+
+    const { days } = await api.request('GET /api/public/businesses/:slug/availability', {
+      params: { slug: 'team' },
+      query: { serviceIds: services[0].id, from: '2027-06-01', to: '2027-06-07' },
+    });
+
+    expect(days.filter(({ slots }) => slots.length > 0).length).toBeGreaterThanOrEqual(3);
+  });
+
   test('has a repeating appointment', () => {
     expect(appointments.filter(({ series }) => series !== null)).not.toEqual([]);
   });

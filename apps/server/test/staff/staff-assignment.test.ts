@@ -1,13 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { countOutcomes } from '../support/count-outcomes';
-import {
-  createTestAppointment,
-  createTestBooking,
-  createTestBusiness,
-  createTestStaffMember,
-  createTestTimeBlock,
-  listAppointments,
-} from '../support/factories';
+import { createTestAppointment, createTestBooking, createTestTimeBlock, listAppointments } from '../support/factories';
 import { listMoveStarts, moveBooking } from '../support/payment-factories';
 import { archiveStaffMember, createTeam, updateStaffMember } from '../support/staff-actions';
 import { startTestServer } from '../support/test-server';
