@@ -96,6 +96,17 @@ describe('layOutColumn', () => {
     ]);
   });
 
+  test('lists only the free part of processing time as a gap', () => {
+    const timing = { processingOffsetMinutes: 30, processingDurationMinutes: 45 };
+
+    const { gaps } = layOutAppointments([
+      createAppointment('10:00', '12:00', { timing }),
+      createAppointment('10:30', '11:00'),
+    ]);
+
+    expect(gaps).toMatchObject([{ kind: 'processing', range: { start: 660, end: 675 } }]);
+  });
+
   test.each(['cancelled', 'no_show'])('puts a %s appointment beside the one that took its slot', (status) => {
     const layout = layOutAppointments([
       createAppointment('10:00', '10:30', { status }),

@@ -72,6 +72,7 @@ export function layOutColumn({ date, appointments, timeBlocks }: CalendarColumn,
       range: toVisibleRange(range),
     })),
   );
+  const cardRanges = parts.map(({ range }) => range);
   const blocks = timeBlocks.map((timeBlock) => ({ timeBlock, range: toVisibleRange(toMinuteRange(date, timeBlock)) }));
 
   const isFullWidth = width < NARROW_CARD_WIDTH;
@@ -99,7 +100,7 @@ export function layOutColumn({ date, appointments, timeBlocks }: CalendarColumn,
       isFullWidth,
       frame: { ...toVerticalFrame(range), left: width - markerWidth, width: markerWidth },
     })),
-    gaps: holdingAppointments.flatMap((appointment) => listGaps(date, appointment)),
+    gaps: holdingAppointments.flatMap((appointment) => listGaps(date, appointment, cardRanges)),
     blocks: assignLanes(blocks).map(({ timeBlock, ...position }) => ({ timeBlock, frame: toFrame(position, width) })),
   };
 }
@@ -118,11 +119,14 @@ function listWorkRanges(date: LocalDate, appointment: Appointment): MinuteRange[
   return clipRanges(ranges, WHOLE_DAY);
 }
 
-function listGaps(date: LocalDate, appointment: Appointment): GapLayout[] {
+/** Leaves out what `cardRanges` cover, so that a card never hides part of a gap's label. */
+function listGaps(date: LocalDate, appointment: Appointment, cardRanges: MinuteRange[]): GapLayout[] {
   const { end } = toMinuteRange(date, appointment);
   const bufferRange = { start: end, end: end + sumBy(appointment.services, (service) => service.bufferMinutes) };
   const createGaps = (kind: GapLayout['kind'], ranges: MinuteRange[]): GapLayout[] =>
-    clipRanges(ranges, WHOLE_DAY).map((range) => ({ appointment, kind, range }));
+    clipRanges(ranges, WHOLE_DAY)
+      .flatMap((range) => subtractRanges(range, cardRanges))
+      .map((range) => ({ appointment, kind, range }));
   return [...createGaps('processing', listProcessingRanges(date, appointment)), ...createGaps('buffer', [bufferRange])];
 }
 
