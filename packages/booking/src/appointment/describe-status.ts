@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import type { Booking } from '@salon/api/routes/bookings';
 import type { CancellationReason } from '@salon/domain/appointment-status';
 import { getTimePart } from '@salon/domain/wall-clock';
+import { canReceiveLatePayment } from './late-payment';
 
 const MESSAGE_BY_CANCELLATION_REASON: Record<CancellationReason, MessageDescriptor> = {
   by_client: msg`You're welcome to book a new time.`,
@@ -41,7 +42,9 @@ export function describeStatus(
     case 'cancelled':
       return {
         title: msg`Appointment cancelled`,
-        message: cancellationReason && MESSAGE_BY_CANCELLATION_REASON[cancellationReason],
+        message: canReceiveLatePayment(appointment)
+          ? msg`No payment arrived in time, so the time was released. If you did pay, you still get the appointment or your money back.`
+          : cancellationReason && MESSAGE_BY_CANCELLATION_REASON[cancellationReason],
       };
   }
 }

@@ -4,6 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useBookingContext } from '../booking-provider';
 import { createBookingQuery } from '../queries';
+import { canReceiveLatePayment } from './late-payment';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 60 * SECOND_MS;
@@ -25,7 +26,7 @@ export function usePolledBooking(managementToken: string): PolledBooking {
     ...createBookingQuery(api, managementToken),
     refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) =>
-      state.data?.appointment.status === 'pending_payment' && !hasPollingTimedOut ? POLL_INTERVAL_MS : false,
+      state.data && isAwaitingPayment(state.data) && !hasPollingTimedOut ? POLL_INTERVAL_MS : false,
   });
 
   useEffect(() => {
@@ -39,4 +40,8 @@ export function usePolledBooking(managementToken: string): PolledBooking {
   }
 
   return { query, hasPollingTimedOut, restartPolling };
+}
+
+function isAwaitingPayment({ appointment }: Booking): boolean {
+  return appointment.status === 'pending_payment' || canReceiveLatePayment(appointment);
 }
