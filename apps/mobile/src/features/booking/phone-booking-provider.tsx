@@ -37,7 +37,8 @@ export function PhoneBookingProvider({ children }: { children: ReactNode }): Rea
     leaveForm,
     onBooked: handleBooked,
     openUrl: (url) => void openUrl(url).catch(showError),
-    openCheckout: (checkoutUrl) => openHostedPage(checkoutUrl),
+    // If the browser cannot open, the client continues to the hold, from where they can try again or release it.
+    openCheckout: (checkoutUrl) => openHostedPage(checkoutUrl).catch(showError),
     createIdempotencyKey: createUuid,
     getCurrentTime,
   };
