@@ -14,6 +14,9 @@ test.each([
   ['UTC', 'DTSTART:20270608T080000Z'],
   ['no zone', 'DTSTART:20270608T100000'],
   ['an IANA zone that the file does not define', 'DTSTART;TZID=Europe/London:20270608T090000'],
+  ['a Windows zone that the file does not define', 'DTSTART;TZID=W. Europe Standard Time:20270608T100000'],
+  ["Outlook's name for Amsterdam time", 'DTSTART;TZID="(UTC+01:00) Amsterdam, Berlijn":20270608T100000'],
+  ['UTC as a named zone', 'DTSTART;TZID=UTC:20270608T080000'],
 ])('reads a time in %s', (_description, startLine) => {
   expect(listStarts(createCalendarFile([startLine, 'DURATION:PT30M']))).toEqual(['2027-06-08T10:00']);
 });
@@ -26,6 +29,20 @@ test('reads a time in a zone that the file defines', () => {
   );
 
   expect(listStarts(file)).toEqual(['2027-06-08T10:00']);
+});
+
+test("ignores a file's incomplete definition of an IANA zone", () => {
+  const file = createTextFile(
+    'BEGIN:VCALENDAR\nBEGIN:VTIMEZONE\nTZID:Europe/Amsterdam\nEND:VTIMEZONE\nBEGIN:VEVENT',
+    ...createEventLines('Bram'),
+    'END:VEVENT\nEND:VCALENDAR',
+  );
+
+  expect(listStarts(file)).toEqual(['2027-06-08T10:00']);
+});
+
+test.each(['DTSTART;VALUE=DATE:20270608', 'DTSTART:20270608'])('starts %s at midnight in Amsterdam', (startLine) => {
+  expect(listStarts(createCalendarFile([startLine]))).toEqual(['2027-06-08T00:00']);
 });
 
 test.each(['\n', '\r', '  \r\n'])('reads a file whose lines end in %j', (lineEnding) => {
@@ -45,6 +62,50 @@ test('keeps the wall-clock time of a recurrence across the end of summer time', 
   const event = createEventLines('Bram', { properties: ['RRULE:FREQ=MONTHLY;INTERVAL=6;COUNT=2'] });
 
   expect(listStarts(createCalendarFile(event))).toEqual(['2027-06-08T10:00', '2027-12-08T10:00']);
+});
+
+test('keeps the wall-clock time on both sides of a transition within a month', () => {
+  const event = ['DTSTART:20271030T100000', 'DURATION:PT30M', 'RRULE:FREQ=DAILY;COUNT=2'];
+
+  expect(listStarts(createCalendarFile(event))).toEqual(['2027-10-30T10:00', '2027-10-31T10:00']);
+});
+
+test.each(['20270615', '20270615T080000Z', '20270615T100000'])('includes the occurrence at UNTIL=%s', (until) => {
+  const event = ['DTSTART:20270608T100000', 'DURATION:PT30M', `RRULE:FREQ=WEEKLY;UNTIL=${until}`];
+
+  expect(listStarts(createCalendarFile(event))).toEqual(['2027-06-08T10:00', '2027-06-15T10:00']);
+});
+
+test.each([
+  ['a date', 'EXDATE;VALUE=DATE:20270615'],
+  ['a time without a zone', 'EXDATE:20270615T100000'],
+  ['a time that follows an outdated one', 'EXDATE:20270610T080000Z,20270615T080000Z'],
+])('leaves out an occurrence that is excluded by %s', (_description, exclusionLine) => {
+  const event = createEventLines('Bram', { properties: ['RRULE:FREQ=WEEKLY;COUNT=2', exclusionLine] });
+
+  expect(listStarts(createCalendarFile(event))).toEqual(['2027-06-08T10:00']);
+});
+
+test.each([
+  'RECURRENCE-ID:20270615T100000',
+  'RECURRENCE-ID;VALUE=DATE:20270615',
+  'RECURRENCE-ID;TZID=Europe/London:20270615T090000',
+  'RECURRENCE-ID;TZID=Europe/Amsterdam:20270615T000000',
+])('moves the occurrence with %s', (recurrenceIdLine) => {
+  const file = createCalendarFile(createEventLines('Bram', { properties: ['RRULE:FREQ=WEEKLY;COUNT=2'] }), [
+    'UID:Bram',
+    recurrenceIdLine,
+    'DTSTART:20270616T140000',
+    'DURATION:PT30M',
+  ]);
+
+  expect(listStarts(file)).toEqual(['2027-06-08T10:00', '2027-06-16T14:00']);
+});
+
+test("does not repeat a moved occurrence that carries its series' rule", () => {
+  const properties = ['RECURRENCE-ID:20270607T080000Z', 'RRULE:FREQ=WEEKLY'];
+
+  expect(listStarts(createCalendarFile(createEventLines('Bram', { properties })))).toEqual(['2027-06-08T10:00']);
 });
 
 test('expands an endless recurrence for a year', () => {
@@ -72,6 +133,8 @@ test('includes the start of an event that only has extra dates', () => {
 test.each([
   ['invalid_time', ['DTSTART:20270608T100000']],
   ['invalid_time', ['DTSTART:20270631T100000', 'DURATION:PT30M']],
+  ['invalid_time', ['DTSTART:20270608T250000', 'DURATION:PT30M']],
+  ['invalid_time', ['DTSTART:20270630T100000', 'DTEND:20270631T100000']],
   ['invalid_time', ['DTSTART:morgen', 'DURATION:PT30M']],
   ['unknown_time_zone', ['DTSTART;TZID=Salon:20270608T100000', 'DURATION:PT30M']],
   ['unsupported_recurrence', ['DTSTART:20270608T100000Z', 'DURATION:PT30M', 'RRULE:FREQ=SECONDLY']],

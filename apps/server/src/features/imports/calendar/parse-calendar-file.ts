@@ -4,13 +4,14 @@ import type { EventWarning } from '@salon/api/routes/imports';
 import { MAX_NOTES_LENGTH } from '@salon/api/schemas/text';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { containsInterval, type Interval } from '@salon/domain/intervals';
-import { isLocalDate } from '@salon/domain/local-date';
-import { getDatePart } from '@salon/domain/wall-clock';
 import ICAL from 'ical.js';
 import { assertRowLimit } from '../assert-row-limit';
 import { cleanText, decodeText, truncateText, unifyLineEndings } from '../file-text';
 import { listEventIntervals } from './list-event-intervals';
-import { registerTimeZones } from './time-zones';
+import { removeIanaDefinitions, resolveTimeZones } from './time-zones';
+
+// Accepts an all-day event that lacks `VALUE=DATE`.
+ICAL.design.strict = false;
 
 /** The limit of a time block's reason. */
 const MAX_TITLE_LENGTH = 100;
@@ -54,7 +55,7 @@ export function parseCalendarFile({ file, now }: CalendarFileInput): CalendarFil
 
 function parseEvents(components: ICAL.Component[], now: Date): CalendarFile {
   assertRowLimit(components.length, 'events');
-  const unknownZoneComponents = new Set(components.filter((component) => !registerTimeZones(component)));
+  const unknownZoneComponents = new Set(components.filter((component) => !resolveTimeZones(component)));
   const exceptionsByUid = groupExceptionsByUid(components);
 
   const calendarFile: CalendarFile = { events: [], warnings: [] };
@@ -90,6 +91,7 @@ function readEventComponents(file: Uint8Array): ICAL.Component[] {
     .trim();
   const calendars = parseComponents(text).filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0) throw new ApiError('invalid_calendar_file', 'file has no VCALENDAR component');
+  calendars.forEach(removeIanaDefinitions);
   return calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
 }
 
@@ -116,17 +118,19 @@ function readIntervals(component: ICAL.Component, exceptions: ICAL.Component[], 
   try {
     const event = new ICAL.Event(component, { exceptions: component.hasProperty('recurrence-id') ? [] : exceptions });
     const intervals = listEventIntervals(event, now);
-    const isValid = hasExistingStartDate(component) && intervals.every(isSupportedInterval);
+    const isValid = hasExistingTimes(component) && intervals.every(isSupportedInterval);
     return isValid ? { intervals, isAllDay: event.startDate.isDate } : { reason: 'invalid_time' };
   } catch {
     return { reason: component.hasProperty('rrule') ? 'unsupported_recurrence' : 'invalid_time' };
   }
 }
 
-/** ical.js would read 31 June as 1 July. */
-function hasExistingStartDate(component: ICAL.Component): boolean {
-  const [, , , value] = component.getFirstProperty('dtstart')?.toJSON() as unknown[];
-  return isLocalDate(getDatePart(String(value)));
+/** ical.js would read 31 June as 1 July, and 25:00 as 01:00. */
+function hasExistingTimes(component: ICAL.Component): boolean {
+  return [...component.getAllProperties('dtstart'), ...component.getAllProperties('dtend')].every((property) => {
+    const [, , , writtenValue] = property.toJSON() as unknown[];
+    return String(property.getFirstValue()).startsWith(String(writtenValue));
+  });
 }
 
 function isSupportedInterval(interval: Interval): boolean {

@@ -1,26 +1,48 @@
-import { parseDateTime } from '@salon/domain/amsterdam-time';
+import { parseDateTime, TIME_ZONE } from '@salon/domain/amsterdam-time';
 import { SECOND_MS } from '@salon/domain/duration';
 import { memoize } from '@salon/domain/memoize';
 import ICAL from 'ical.js';
 import { Temporal } from 'temporal-polyfill';
 
-/** ical.js has no zone data of its own, and many files name an IANA zone without defining it. */
+const TIME_PROPERTY_NAMES = ['dtstart', 'dtend', 'exdate', 'rdate', 'recurrence-id'];
+/** The names that Windows, Outlook and Thunderbird give to the time of Amsterdam and Brussels. */
+const AMSTERDAM_ALIAS_PATTERN = /Amsterdam|^(W\. Europe|Romance) Standard Time$/i;
+
+/** ical.js has no zone data of its own. */
 class IanaTimeZone extends ICAL.Timezone {
-  // ical.js asks for the offset of one time repeatedly.
   private readonly getOffsetSeconds = memoize(
     (wallClock: string) => Temporal.PlainDateTime.from(wallClock).toZonedDateTime(this.tzid).offsetNanoseconds / 1e9,
   );
 
+  private readonly hasTransition = memoize((month: string) => {
+    const nextMonth = Temporal.PlainYearMonth.from(month).add({ months: 1 }).toString();
+    return this.getOffsetSeconds(`${month}-01`) !== this.getOffsetSeconds(`${nextMonth}-01`);
+  });
+
+  // ical.js calls this for every past occurrence of a series too, so most months share one conversion.
   override utcOffset(time: ICAL.Time): number {
-    return this.getOffsetSeconds(time.toString().replace(/Z$/, ''));
+    const wallClock = time.toString().replace(/Z$/, '');
+    const month = wallClock.slice(0, 'YYYY-MM'.length);
+    return this.getOffsetSeconds(this.hasTransition(month) ? wallClock : `${month}-01`);
   }
 }
 
-/** Makes the zones that `event` names known to ical.js. Returns false if one is neither in the file nor an IANA zone. */
-export function registerTimeZones(event: ICAL.Component): boolean {
-  return event.getAllProperties().every((property) => {
-    const tzid = property.getFirstParameter('tzid');
-    if (!tzid || event.getTimeZoneByID(tzid) || ICAL.TimezoneService.has(tzid)) return true;
+/** A file's own definition of an IANA zone can be empty or end too early, which would shift its events. */
+export function removeIanaDefinitions(calendar: ICAL.Component): void {
+  for (const definition of calendar.getAllSubcomponents('vtimezone')) {
+    if (isIanaTimeZone(String(definition.getFirstPropertyValue('tzid')))) calendar.removeSubcomponent(definition);
+  }
+}
+
+/** Gives each time of `event` a zone that ical.js knows. Returns false if a zone is unknown. */
+export function resolveTimeZones(event: ICAL.Component): boolean {
+  return TIME_PROPERTY_NAMES.flatMap((name) => event.getAllProperties(name)).every((property) => {
+    const zoneName = property.getFirstParameter('tzid') || TIME_ZONE;
+    if (event.getTimeZoneByID(zoneName)) return true;
+
+    const tzid = AMSTERDAM_ALIAS_PATTERN.test(zoneName) ? TIME_ZONE : zoneName;
+    property.setParameter('tzid', tzid);
+    if (ICAL.TimezoneService.has(tzid)) return true;
     if (!isIanaTimeZone(tzid)) return false;
 
     ICAL.TimezoneService.register(new IanaTimeZone({ tzid }));
