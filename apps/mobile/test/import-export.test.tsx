@@ -109,6 +109,14 @@ describe('calendar import', () => {
     expect(await listAppointments(business)).toMatchObject([{ notes: 'Bram' }]);
   });
 
+  test('promises no exact count when two events of the file overlap', async () => {
+    const file = createCalendarFile(createEventLines('Anna'), createEventLines('Bram'));
+
+    await chooseFile(await createTestBusiness(server), '/import/calendar', file);
+
+    expect(await screen.findByRole('button', { name: 'Add up to 2 items' })).toBeEnabled();
+  });
+
   test('lists a conflict in the preview', async () => {
     const business = await createTestBusiness(server);
     await createTestAppointment(business, { start: '2027-06-08T10:00' });

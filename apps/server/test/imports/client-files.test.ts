@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { parseClientFile } from '../../src/features/imports/clients/parse-client-file';
+import { parseEmailCell } from '../../src/features/imports/clients/parse-email-cell';
 import { parsePhoneCell } from '../../src/features/imports/clients/parse-phone-cell';
 import { createTextFile } from '../support/import-files';
 
@@ -15,7 +16,8 @@ function parseFile(file, mapping = {}) {
   return parseClientFile({ file: Buffer.from(file), mapping });
 }
 
-function createWorkbook(rows) {
+/** Returns a workbook with one sheet per list of rows, named Blad1, Blad2 and so on. */
+function createWorkbook(...sheets) {
   const formatCell = (value, address) =>
     typeof value === 'number'
       ? `<c r="${address}"><v>${value}</v></c>`
@@ -24,17 +26,24 @@ function createWorkbook(rows) {
     `<row r="${rowNumber}">${values.map((value, index) => formatCell(value, 'ABCD'[index] + rowNumber)).join('')}</row>`;
   const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
+  const sheetIds = sheets.map((_rows, index) => index + 1);
+  const sheetTags = sheetIds.map((id) => `<sheet name="Blad${id}" sheetId="${id}" r:id="r${id}"/>`);
+  const relationshipTags = sheetIds.map(
+    (id) => `<Relationship Id="r${id}" Type="${relationships}/worksheet" Target="sheet${id}.xml"/>`,
+  );
+
   const entries = {
     'xl/workbook.xml': strToU8(
-      `<workbook xmlns:r="${relationships}"><sheets><sheet name="Klanten" sheetId="1" r:id="r1"/></sheets></workbook>`,
+      `<workbook xmlns:r="${relationships}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
     ),
-    'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships><Relationship Id="r1" Type="${relationships}/worksheet" Target="sheet.xml"/></Relationships>`,
-    ),
-    'xl/sheet.xml': strToU8(
-      `<worksheet><sheetData>${rows.map((values, index) => formatRow(values, index + 1)).join('')}</sheetData></worksheet>`,
-    ),
+    'xl/_rels/workbook.xml.rels': strToU8(`<Relationships>${relationshipTags.join('')}</Relationships>`),
   };
+  for (const [sheetIndex, rows] of sheets.entries()) {
+    const rowTags = rows.map((values, index) => formatRow(values, index + 1));
+    entries[`xl/sheet${sheetIndex + 1}.xml`] = strToU8(
+      `<worksheet><sheetData>${rowTags.join('')}</sheetData></worksheet>`,
+    );
+  }
   return zipSync(entries, { level: 0 });
 }
 
@@ -58,30 +67,71 @@ test.each([
 });
 
 describe('phone numbers', () => {
-  test.each(['612345678', '31612345678', '+31 (0)6-1234 5678', '612345678,00', '3,1612345678E+10', '="0612345678"'])(
-    'recovers %s',
-    (cell) => expect(parsePhoneCell(cell)).toEqual({ phone: '+31612345678' }),
-  );
+  test.each([
+    '612345678',
+    '31612345678',
+    '+31 (0)6-1234 5678',
+    '612345678,00',
+    '612,345,678',
+    '3.16123456780E+10',
+    '3,1612345678E+10',
+    '="0612345678"',
+  ])('recovers %s', (cell) => expect(parsePhoneCell(cell)).toEqual({ value: '+31612345678' }));
 
   test.each([
     ['3,16123E+10', 'rounded_phone'],
+    ['31612300000', 'rounded_phone'],
     ['6.12E+08', 'rounded_phone'],
     ['-612345647', 'invalid_phone'],
+    ['31-12-1980', 'invalid_phone'],
     ['onbekend', 'invalid_phone'],
   ])('leaves out %s with the warning %s', (cell, warning) => {
-    expect(parsePhoneCell(cell)).toEqual({ phone: null, warning });
+    expect(parsePhoneCell(cell)).toEqual({ value: null, warning });
   });
+
+  test.each(['0612345678 / 0201234567', '06-12345678, 020-1234567', '0612345678 0201234567', '06-12345678 (moeder)'])(
+    'takes the first number of %s, with a warning',
+    (cell) => expect(parsePhoneCell(cell)).toEqual({ value: '+31612345678', warning: 'partial_value' }),
+  );
 
   test('warns about a number that lacks a digit', () => {
     expect(parsePhoneCell('061234567').warning).toBe('unusual_phone');
   });
 });
 
-describe('column mapping', () => {
-  test('reads "Naam" beside a first name as the last name', async () => {
-    const { clients } = await parseFile('Naam;Tussenvoegsel;Voornaam\nWit;de;Chloë');
+describe('e-mail addresses', () => {
+  test('takes the first of two addresses, with a warning', () => {
+    expect(parseEmailCell('a@example.com; b@example.com')).toEqual({
+      value: 'a@example.com',
+      warning: 'partial_value',
+    });
+  });
 
-    expect(clients[0].name).toBe('Chloë de Wit');
+  test('does not take the end of an address that contains a space', () => {
+    expect(parseEmailCell('de wit@example.com')).toEqual({ value: null, warning: 'invalid_email' });
+  });
+});
+
+test('names the sheets of a workbook that it does not read', async () => {
+  const file = createWorkbook([['Uitleg']], [['Naam'], ['Anna']], [['Naam'], ['Zoë']]);
+
+  expect(await parseFile(file)).toMatchObject({ clients: [{ name: 'Anna' }], skippedSheetNames: ['Blad1', 'Blad3'] });
+});
+
+describe('column mapping', () => {
+  test.each([
+    ['Naam;Tussenvoegsel;Voornaam', 'Wit;de;Chloë', 'Chloë de Wit'],
+    ['Naam;Tussenvoegsel;Achternaam', 'Chloë;de;Wit', 'Chloë de Wit'],
+    ['Naam;Achternaam', 'Chloë de Wit;Wit', 'Chloë de Wit'],
+    ['Naam;Achternaam', 'Lisa;Li', 'Lisa Li'],
+    ['Klant;Voornaam;Achternaam', '1001;Chloë;de Wit', 'Chloë de Wit'],
+    ['Klant;Mobiel', 'Chloë de Wit;', 'Chloë de Wit'],
+    ['Voorletters;Voorvoegsel;Achternaam', 'C.;de;Wit', 'C. de Wit'],
+    ['Naam;Tussenvoegsel', 'Wit;de', 'de Wit'],
+  ])('reads the name from the columns %s with the values %s', async (header, line, expectedName) => {
+    const { clients } = await parseFile(createTextFile(header, line));
+
+    expect(clients[0].name).toBe(expectedName);
   });
 
   test('prefers the mobile number, and falls back per row', async () => {
@@ -90,16 +140,39 @@ describe('column mapping', () => {
     expect(clients.map(({ phone }) => phone)).toEqual(['+31612345678', '+31301234567']);
   });
 
+  test('falls back to the next phone column after an invalid value', async () => {
+    const { clients } = await parseFile('Naam;Mobiel;Telefoon\nBram;nvt;0301234567');
+
+    expect(clients[0].phone).toBe('+31301234567');
+  });
+
+  test('warns about a note in a second notes column', async () => {
+    const { warnings } = await parseFile('Name;Note;Staff alert\nBram;kleur 6;allergie');
+
+    expect(warnings).toMatchObject([{ rowNumber: 2, reason: 'extra_notes', value: 'allergie' }]);
+  });
+
   test("takes the first of Google's joined values", async () => {
     const { clients } = await parseFile('First Name,Phone 1 - Value\nChloë,0612345678 ::: 0301234567');
 
     expect(clients[0].phone).toBe('+31612345678');
   });
 
-  test('keeps the first row of a file without a header', async () => {
-    const { clients } = await parseFile('Chloë;0612345678\nBram;', { fullName: [0], phone: [1] });
+  test.each([
+    'Chloë;0612345678\nBram;',
+    'Chloë;;vast\nBram;0612345678;',
+    'Chloë;vast\nBram;',
+    'Chloë;0612345678;mobiel;mail\nBram;',
+  ])('keeps the first row of %j, which has no header', async (text) => {
+    const { clients } = await parseFile(text, { fullName: [0] });
 
     expect(clients.map(({ name }) => name)).toEqual(['Chloë', 'Bram']);
+  });
+
+  test('lists a header without a known word as a skipped row, since it can be a client', async () => {
+    const { skippedRows } = await parseFile('Chloë;geen\nBram;0612345678', { fullName: [0] });
+
+    expect(skippedRows).toEqual([{ rowNumber: 1, name: 'Chloë geen', reason: 'heading_or_total' }]);
   });
 
   test('refuses a column that the file does not have', async () => {
@@ -125,6 +198,7 @@ describe('row problems', () => {
 
   test.each([
     ['truncated_notes', `Bram;;;${'x'.repeat(2001)}`],
+    ['missing_cells', 'tweede regel van een notitie'],
     ['extra_cells', 'Bram;;;kleur 6;met toner'],
   ])('warns about %s', async (reason, line) => {
     expect((await parseFile(createTextFile(LINES[0], line))).warnings).toMatchObject([{ rowNumber: 2, reason }]);
@@ -133,6 +207,8 @@ describe('row problems', () => {
   test.each([
     ['missing_name', ';0612345678;;'],
     ['missing_name', '-----;-----'],
+    ['heading_or_total', 'Totaal: 912 klanten'],
+    ['heading_or_total', 'Aantal klanten;912;;'],
     ['invalid_name', 'x'.repeat(101)],
     ['unbalanced_quotes', 'Bram;;;"kleur 6\nChloë;;;'],
   ])('skips a row for %s', async (reason, line) => {

@@ -23,18 +23,30 @@ const importedClientSchema = type({ name: 'string', phone: 'string | null', emai
 const skippedRowSchema = type({
   rowNumber: 'number',
   name: 'string',
-  reason: "'duplicate' | 'missing_name' | 'invalid_name' | 'unbalanced_quotes'",
+  reason: "'duplicate' | 'heading_or_total' | 'missing_name' | 'invalid_name' | 'unbalanced_quotes'",
 });
 
 /** The row is imported, but `value` needs the owner's attention. */
 const rowWarningSchema = skippedRowSchema.merge({
-  reason: "'invalid_phone' | 'rounded_phone' | 'unusual_phone' | 'invalid_email' | 'truncated_notes' | 'extra_cells'",
+  reason: type.enumerated(
+    'invalid_phone',
+    'rounded_phone',
+    'unusual_phone',
+    'invalid_email',
+    'partial_value',
+    'truncated_notes',
+    'extra_notes',
+    'extra_cells',
+    'missing_cells',
+  ),
   value: 'string',
 });
 
 const clientImportResultSchema = type({
   newClientCount: 'number',
   skippedRows: skippedRowSchema.array(),
+  /** The sheets of a workbook that have content and were not read. */
+  skippedSheetNames: 'string[]',
   warnings: rowWarningSchema.array(),
 });
 

@@ -30,10 +30,12 @@ export function CalendarPreviewStep({ flow, upload }: CalendarPreviewStepProps):
 
   const events = preview.events.map((event) => ({ ...event, kind: chosenKinds[event.eventNumber] ?? event.kind }));
   const itemCount = sumBy(events, countAddedOccurrences);
+  // Whether an overlap inside the file remains depends on `chosenKinds`, which the server gets only with the import.
+  const isUpperBound = events.some(hasOverlapInFile);
   const confirmation = {
-    label: t({
-      message: plural(itemCount, { one: 'Add # item to the calendar', other: 'Add # items to the calendar' }),
-    }),
+    label: isUpperBound
+      ? t({ message: plural(itemCount, { one: 'Add up to # item', other: 'Add up to # items' }) })
+      : t({ message: plural(itemCount, { one: 'Add # item to the calendar', other: 'Add # items to the calendar' }) }),
     query: { ...upload.query, ...toKindQuery(chosenKinds) },
   };
   const duplicateMessage = t({
@@ -66,6 +68,10 @@ function countAddedOccurrences({ kind, occurrenceCount, conflicts }: PreviewEven
   if (kind === 'skipped') return 0;
   if (kind === 'timeBlock') return occurrenceCount;
   return occurrenceCount - conflicts.filter(({ reason }) => reason === 'overlaps_appointment').length;
+}
+
+function hasOverlapInFile({ kind, conflicts }: PreviewEvent): boolean {
+  return kind === 'appointment' && conflicts.some(({ reason }) => reason === 'overlaps_event');
 }
 
 function toKindQuery(chosenKinds: KindByEventNumber): ImportQuery {

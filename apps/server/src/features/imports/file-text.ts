@@ -13,7 +13,7 @@ export function unifyLineEndings(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-/** A text file can contain a stray control character. In binary data, at least one character in ten is one. */
+/** A text file can contain a stray control character. Binary data has more than one in twenty. */
 export function isBinaryData(text: string): boolean {
   const sample = text.slice(0, 1000);
   return (sample.match(INVISIBLE_CHARACTERS)?.length ?? 0) > sample.length / 20;

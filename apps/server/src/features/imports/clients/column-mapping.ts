@@ -3,13 +3,13 @@ import { normalizeText } from '@salon/domain/normalize-text';
 
 /** In order of preference. */
 const HEADERS_BY_FIELD: Record<ClientField, string[]> = {
-  fullName: parseHeaders('Full name, Volledige naam, Klantnaam, Name, Naam, Client name, Customer name, Klant, Client'),
-  firstName: parseHeaders('First name, Given name, Voornaam, Roepnaam'),
-  middleName: parseHeaders('Tussenvoegsel, Tussenvoegsels, Middle name, Additional name, Middelste naam'),
+  fullName: parseHeaders('Full name, Volledige naam, Klantnaam, Name, Naam, Client name, Customer name'),
+  firstName: parseHeaders('First name, Given name, Voornaam, Roepnaam, Voorletters'),
+  middleName: parseHeaders('Tussenvoegsel, Tussenvoegsels, Voorvoegsel, Middle name, Additional name, Middelste naam'),
   lastName: parseHeaders('Last name, Family name, Achternaam, Surname'),
   phone: parseHeaders(
-    `Mobile phone, Mobile number, Mobiele telefoon, Mobiel, Mobiel nummer, Mobile, GSM, Phone 1 - Value, Phone,
-    Phone number, Telephone, Telefoon, Telefoonnummer, Tel, Tel nr, Home phone, Telefoon thuis`,
+    `Mobile phone, Mobile number, Mobiele telefoon, Mobiel, Mobiel nummer, Mobiel nr, Mobile, GSM, Phone 1 - Value,
+    Phone, Phone number, Telephone, Telefoon, Telefoonnummer, Telefoon 1, Tel, Tel nr, Home phone, Telefoon thuis`,
   ),
   email: parseHeaders('E-mail, E-mail address, E-mailadres, E-mail 1 - Value, Mail, Mailadres'),
   notes: parseHeaders(
@@ -17,7 +17,10 @@ const HEADERS_BY_FIELD: Record<ClientField, string[]> = {
   ),
 };
 
-const KNOWN_HEADERS = new Set(Object.values(HEADERS_BY_FIELD).flat());
+/** These hold the name, unless another column does: they can also hold a client number. */
+const FALLBACK_NAME_HEADERS = parseHeaders('Klant, Client');
+
+const KNOWN_HEADERS = new Set([...Object.values(HEADERS_BY_FIELD).flat(), ...FALLBACK_NAME_HEADERS]);
 
 export function countKnownHeaders(cells: readonly string[]): number {
   return cells.filter((cell) => KNOWN_HEADERS.has(normalizeHeader(cell))).length;
@@ -29,13 +32,20 @@ export function detectColumnMapping(headerCells: readonly string[]): ColumnMappi
     names.flatMap((name) => headers.flatMap((header, columnIndex) => (header === name ? [columnIndex] : [])));
 
   const firstName = findColumns(HEADERS_BY_FIELD.firstName);
-  // Beside a first name, "Naam" is the last name.
-  const surnameColumns = firstName.length > 0 ? findColumns(['naam']) : [];
+  const middleName = findColumns(HEADERS_BY_FIELD.middleName);
+  const lastName = findColumns(HEADERS_BY_FIELD.lastName);
+  // "Naam" is the last name beside a first name, and beside a middle name that lacks one.
+  const needsSurname = firstName.length > 0 || (middleName.length > 0 && lastName.length === 0);
+  const surnameColumns = needsSurname ? findColumns(['naam']) : [];
+  const fullName = findColumns(HEADERS_BY_FIELD.fullName);
+  const hasNameColumn = [...fullName, ...firstName, ...lastName].length > 0;
   return {
-    fullName: findColumns(HEADERS_BY_FIELD.fullName).filter((columnIndex) => !surnameColumns.includes(columnIndex)),
+    fullName: hasNameColumn
+      ? fullName.filter((columnIndex) => !surnameColumns.includes(columnIndex))
+      : findColumns(FALLBACK_NAME_HEADERS),
     firstName,
-    middleName: findColumns(HEADERS_BY_FIELD.middleName),
-    lastName: [...findColumns(HEADERS_BY_FIELD.lastName), ...surnameColumns],
+    middleName,
+    lastName: [...lastName, ...surnameColumns],
     phone: findColumns(HEADERS_BY_FIELD.phone),
     email: findColumns(HEADERS_BY_FIELD.email),
     notes: findColumns(HEADERS_BY_FIELD.notes),

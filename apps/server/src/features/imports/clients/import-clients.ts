@@ -50,7 +50,7 @@ export async function getClientImportResult(
 }
 
 function summarizeImport(
-  { clients, skippedRows, warnings }: ClientFile,
+  { clients, skippedRows, skippedSheetNames, warnings }: ClientFile,
   duplicateRowNumbers: Set<number>,
 ): ClientImportResult {
   const duplicateRows = clients
@@ -59,6 +59,7 @@ function summarizeImport(
   return {
     newClientCount: clients.length - duplicateRows.length,
     skippedRows: [...skippedRows, ...duplicateRows].sort((first, second) => first.rowNumber - second.rowNumber),
+    skippedSheetNames,
     warnings,
   };
 }

@@ -1,5 +1,10 @@
 import { ApiError, createValidationError } from '@salon/api/errors';
-import { CLIENT_FIELDS, type ClientImportPreview, type ColumnMapping } from '@salon/api/routes/imports';
+import {
+  CLIENT_FIELDS,
+  type ClientImportPreview,
+  type ColumnMapping,
+  type SkippedRow,
+} from '@salon/api/routes/imports';
 import { assertRowLimit } from '../assert-row-limit';
 import { detectColumnMapping } from './column-mapping';
 import { createExcerpt, parseClientRow, type ClientRow } from './parse-client-row';
@@ -15,22 +20,25 @@ export interface ClientFileInput {
   mapping: Partial<ColumnMapping>;
 }
 
-export interface ClientFile extends Pick<ClientImportPreview, 'columns' | 'mapping' | 'skippedRows' | 'warnings'> {
+export interface ClientFile extends Omit<ClientImportPreview, 'rows' | 'newClientCount'> {
   /** Includes duplicates. */
   clients: ClientRow[];
 }
 
 export async function parseClientFile({ file, mapping: editedMapping }: ClientFileInput): Promise<ClientFile> {
-  const rows = isZipFile(file) ? await readXlsxRows(file) : readCsvRows(file);
+  const { rows, skippedSheetNames } = isZipFile(file)
+    ? await readXlsxRows(file)
+    : { rows: readCsvRows(file), skippedSheetNames: [] };
   if (rows.length === 0) throw new ApiError('invalid_client_file', 'file is empty');
 
-  const { headers, dataRows } = splitTable(rows);
+  const { headers, dataRows, guessedHeadingRows } = splitTable(rows);
   assertRowLimit(dataRows.length, 'rows');
   const columns = describeColumns(headers, dataRows);
   const mapping = { ...detectColumnMapping(headers), ...editedMapping };
   assertColumnsExist(mapping, columns.length);
 
-  const clientFile: ClientFile = { columns, mapping, clients: [], skippedRows: [], warnings: [] };
+  const skippedRows = guessedHeadingRows.map(toSkippedHeading);
+  const clientFile: ClientFile = { columns, mapping, skippedSheetNames, skippedRows, clients: [], warnings: [] };
   for (const row of dataRows) {
     const parsedRow = parseClientRow(row, mapping, columns.length);
     if ('skippedRow' in parsedRow) {
@@ -41,6 +49,10 @@ export async function parseClientFile({ file, mapping: editedMapping }: ClientFi
     }
   }
   return clientFile;
+}
+
+function toSkippedHeading({ rowNumber, cells }: TableRow): SkippedRow {
+  return { rowNumber, name: createExcerpt(cells.filter(Boolean).join(' ')), reason: 'heading_or_total' };
 }
 
 function describeColumns(headers: string[], dataRows: TableRow[]): ClientFile['columns'] {

@@ -12,10 +12,16 @@ export function isZipFile(file: Uint8Array): boolean {
   return ZIP_SIGNATURE.equals(file.subarray(0, ZIP_SIGNATURE.length));
 }
 
-/** Reads the sheet with the most known headers. */
-export async function readXlsxRows(file: Uint8Array): Promise<TableRow[]> {
-  const tables = (await readSheets(file)).map(toTableRows).filter((rows) => rows.length > 0);
-  return findBestItem(tables, (rows) => scoreHeaders(rows.map(({ cells }) => cells))) ?? [];
+/** Reads the sheet with the most known headers, and names the other sheets that are not empty. */
+export async function readXlsxRows(file: Uint8Array): Promise<{ rows: TableRow[]; skippedSheetNames: string[] }> {
+  const sheets = (await readSheets(file))
+    .map((sheet) => ({ name: sheet.sheet, rows: toTableRows(sheet) }))
+    .filter(({ rows }) => rows.length > 0);
+  const clientSheet = findBestItem(sheets, ({ rows }) => scoreHeaders(rows.map(({ cells }) => cells)));
+  return {
+    rows: clientSheet?.rows ?? [],
+    skippedSheetNames: sheets.filter((sheet) => sheet !== clientSheet).map(({ name }) => name),
+  };
 }
 
 async function readSheets(file: Uint8Array): Promise<Sheet[]> {

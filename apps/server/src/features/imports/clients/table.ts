@@ -1,3 +1,4 @@
+import type { RowWarning } from '@salon/api/routes/imports';
 import { parsePhone } from '@salon/domain/phone';
 import { countKnownHeaders } from './column-mapping';
 
@@ -12,6 +13,19 @@ export interface TableRow {
   hasUnbalancedQuotes?: boolean;
 }
 
+export interface ParsedCell {
+  value: string | null;
+  warning?: RowWarning['reason'];
+}
+
+interface Table {
+  /** Empty for a table without a header. */
+  headers: string[];
+  dataRows: TableRow[];
+  /** A header without a known word, and the rows above it. They can be clients, so the owner must see them. */
+  guessedHeadingRows: TableRow[];
+}
+
 /** Returns the first of the `items` with the highest score. */
 export function findBestItem<Item>(items: readonly Item[], getScore: (item: Item) => number): Item | undefined {
   const scores = items.map(getScore);
@@ -23,28 +37,36 @@ export function scoreHeaders(rows: readonly string[][]): number {
   return Math.max(0, ...rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(countKnownHeaders));
 }
 
-/** Separates the header from the data, and drops titles above it. `headers` is empty for a table without one. */
-export function splitTable(rows: TableRow[]): { headers: string[]; dataRows: TableRow[] } {
+/** Separates the header from the data, and drops titles above it. */
+export function splitTable(rows: TableRow[]): Table {
   const headerRow = findHeaderRow(rows.slice(0, HEADER_SEARCH_ROW_COUNT));
-  if (!headerRow) return { headers: [], dataRows: rows };
+  if (!headerRow) return { headers: [], dataRows: rows, guessedHeadingRows: [] };
 
-  // A paginated report repeats its header.
+  const firstDataIndex = rows.indexOf(headerRow) + 1;
   const headerText = headerRow.cells.join();
-  const dataRows = rows.filter(
-    ({ rowNumber, cells }) => rowNumber > headerRow.rowNumber && cells.join() !== headerText,
-  );
-  return { headers: headerRow.cells, dataRows };
+  return {
+    headers: headerRow.cells,
+    // A paginated report repeats its header.
+    dataRows: rows.slice(firstDataIndex).filter(({ cells }) => cells.join() !== headerText),
+    guessedHeadingRows: countKnownHeaders(headerRow.cells) === 0 ? rows.slice(0, firstDataIndex) : [],
+  };
 }
 
 function findHeaderRow(rows: TableRow[]): TableRow | undefined {
-  const firstContactIndex = rows.findIndex(({ cells }) => cells.some((cell) => cell.includes('@') || parsePhone(cell)));
-  const knownRow = findBestItem(rows, ({ cells }) => countKnownHeaders(cells));
-  if (knownRow && countKnownHeaders(knownRow.cells) > 1) return knownRow;
+  const candidateRows = rows.filter(({ cells }) => !cells.some(isContactDetail));
+  const knownRow = findBestItem(candidateRows, ({ cells }) => countKnownHeaders(cells));
+  const knownHeaderCount = countKnownHeaders(knownRow?.cells ?? []);
+  if (knownHeaderCount > 1) return knownRow;
 
-  // One known word can also be a value or a title, so the header is then the widest row above the contact details.
-  const leadingRows = firstContactIndex === -1 ? rows : rows.slice(0, firstContactIndex);
-  const scoreRow = ({ cells }: TableRow): number =>
-    2 * countKnownHeaders(cells) + Number(cells.filter(Boolean).length > 1);
-  const headerRow = findBestItem(leadingRows, scoreRow);
-  return headerRow && scoreRow(headerRow) > 0 ? headerRow : undefined;
+  const firstContactRow = rows.find(({ cells }) => cells.some(isContactDetail));
+  if (!firstContactRow) return knownHeaderCount > 0 ? knownRow : undefined;
+
+  // One known word can also be a value or a title, so the header must then label the first contact detail.
+  const contactIndex = firstContactRow.cells.findIndex(isContactDetail);
+  const labellingRows = rows.slice(0, rows.indexOf(firstContactRow)).filter(({ cells }) => cells[contactIndex]);
+  return findBestItem(labellingRows, ({ cells }) => countKnownHeaders(cells));
+}
+
+function isContactDetail(cell: string): boolean {
+  return cell.includes('@') || parsePhone(cell) !== null;
 }
