@@ -27,7 +27,10 @@ export function parsePhone(text: string): string | null {
 
 /** Returns the first assignable number in a short text such as `06-12345678 (moeder)`, in E.164. */
 export function findFirstPhone(text: string): string | undefined {
-  return text.length > MAX_SEARCH_LENGTH ? undefined : findPhoneNumbersInText(text, 'NL')[0]?.number.number;
+  if (text.length > MAX_SEARCH_LENGTH) return undefined;
+
+  const phones = findPhoneNumbersInText(text, 'NL').map((match) => match.number.number);
+  return phones.find(hasValidDigitCount);
 }
 
 /** Tells whether an E.164 number fits its country's numbering plan, which `parsePhone` does not require. */
