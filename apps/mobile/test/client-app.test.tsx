@@ -1,0 +1,123 @@
+import {
+  createTestBooking,
+  createTestBusiness,
+  createTestClient,
+  createUniqueEmail,
+} from '@salon/server/test/factories';
+import { cancelBooking } from '@salon/server/test/payment-factories';
+import { screen, waitFor } from '@testing-library/react-native';
+import { followLink, getPickTimeUrl, signInClient } from './support/client-actions';
+import { readStoredCache } from './support/offline';
+import { renderApp } from './support/render-app';
+import { server } from './support/server';
+import { fillField, pressButton } from './support/user-actions';
+
+describe('My Appointments', () => {
+  test('shows a booking that was made as a guest', async () => {
+    const email = createUniqueEmail();
+    await createTestBooking(await createTestBusiness(server), { email, start: '2027-06-08T10:00' });
+    const { session } = await signInClient({ email });
+
+    await renderApp({ session });
+
+    expect(await screen.findByText('Tuesday 8 June')).toBeOnTheScreen();
+  });
+
+  test("shows the salon's stamp card", async () => {
+    const { session, email } = await signInClient();
+    const business = await createTestBusiness(server, { loyaltyEnabled: true, loyaltyVisitsNeeded: 5 });
+    await createTestClient(business, { email, stampCount: 3 });
+
+    await renderApp({ session });
+
+    expect(await screen.findByText('3 of 5 stamps')).toBeOnTheScreen();
+  });
+
+  test('opens an appointment after a restart without a connection', async () => {
+    const { session, email } = await signInClient();
+    const { appointment } = await createTestBooking(await createTestBusiness(server), { email });
+    const { device, closeApp } = await renderApp({ session });
+    await waitFor(() => expect(readStoredCache(device, session)).toContain(appointment.id));
+    closeApp();
+    device.network.setOnline(false);
+    await renderApp({ device });
+
+    await pressButton(/10:00 – 10:30/);
+
+    expect(await screen.findByText("You're booked")).toBeOnTheScreen();
+  });
+
+  test('moves the next appointment', async () => {
+    const { session, email } = await signInClient();
+    await createTestBooking(await createTestBusiness(server), { email, start: '2027-06-08T10:00' });
+    await renderApp({ session });
+
+    await pressButton('Move appointment');
+    await pressButton('14:00');
+    await pressButton('Move to Tue 8 Jun 14:00');
+    await screen.findByText("You're booked");
+    await pressButton('Close');
+
+    expect(await screen.findByText('14:00 – 14:30')).toBeOnTheScreen();
+  });
+
+  test('offers times for the service of a cancelled appointment', async () => {
+    const { session, email } = await signInClient();
+    const business = await createTestBusiness(server);
+    await cancelBooking(business, await createTestBooking(business, { email }));
+    await renderApp({ session });
+
+    await pressButton("Rebook Men's cut");
+
+    expect(await screen.findByText('16:30')).toBeOnTheScreen();
+    expect(screen.getByText("Men's cut")).toBeOnTheScreen();
+  });
+});
+
+describe('booking', () => {
+  test('saves the details of the first booking to an empty profile', async () => {
+    const { session, api } = await signInClient({ profile: {} });
+    await renderApp({ session, url: getPickTimeUrl(await createTestBusiness(server)) });
+    await followLink('10:00');
+    await fillField('Your name', 'Fleur Bakker');
+    await fillField('Phone number', '06 1234 5678');
+
+    await pressButton('Book with obligation to pay');
+
+    await waitFor(async () =>
+      expect(await api.request('GET /api/me', {})).toMatchObject({ name: 'Fleur Bakker', phone: '+31612345678' }),
+    );
+  });
+
+  test('lets a guest book, and then closes to sign-in', async () => {
+    await renderApp({ url: getPickTimeUrl(await createTestBusiness(server)) });
+    await followLink('10:00');
+    await fillField('Your name', 'Fleur Bakker');
+    await fillField('Phone number', '06 1234 5678');
+    await fillField('E-mail address', createUniqueEmail());
+    await pressButton('Book with obligation to pay');
+    await screen.findByText("You're booked");
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  });
+
+  test("opens another salon's page for an owner", async () => {
+    const { session } = await createTestBusiness(server);
+    const { slug } = await createTestBusiness(server, { service: { name: 'Beard trim' } });
+
+    await renderApp({ session, url: `/businesses/${slug}` });
+
+    expect(await screen.findByRole('link', { name: /Beard trim/ })).toBeOnTheScreen();
+  });
+});
+
+test('leads from an unknown link to the home screen', async () => {
+  const { session } = await signInClient();
+  await renderApp({ session, url: '/unknown' });
+
+  await pressButton('Go back');
+
+  expect(await screen.findByText('No upcoming appointments')).toBeOnTheScreen();
+});
