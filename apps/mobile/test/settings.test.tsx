@@ -21,7 +21,7 @@ test('saves the name and phone number', async () => {
   await fillField('Phone number', '+31 6-12345678');
   await pressButton('Save');
 
-  expect(await screen.findByText('Noor Visser · 06 12345678')).toBeOnTheScreen();
+  expect(await screen.findByText('Noor Visser 06 12345678')).toBeOnTheScreen();
 });
 
 test('changes the language', async () => {

@@ -48,7 +48,7 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactNode {
         </Column>
         <Icon icon={ChevronRight} color="onPrimary" size={24} />
       </Touchable>
-      <Column gap="xs" style={styles.body}>
+      <Column gap="sm" style={styles.body}>
         {isHold && <StatusBadge status={appointment.status} />}
         <Column>
           <Text isStrong>{business.name}</Text>

@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactNode {
             <ListRow
               icon={UserRound}
               title={t`Name and phone`}
-              subtitle={[user.name, user.phone && formatPhone(user.phone)].filter(Boolean).join(' · ')}
+              subtitle={[user.name, user.phone && formatPhone(user.phone)].filter(Boolean).join('\n')}
               onPress={() => router.push('/profile')}
             />
             <RoleSwitchRow user={user} />
