@@ -68,7 +68,7 @@ function AccountConsequences(): ReactNode {
       <ListCard>
         <ListRow
           icon={CalendarX}
-          title={t`Appointments you booked are cancelled`}
+          title={t`Your own upcoming appointments are cancelled`}
           subtitle={t`If free cancellation has ended, the salon keeps your deposit.`}
         />
         <ListRow
