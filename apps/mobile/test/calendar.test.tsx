@@ -275,7 +275,7 @@ describe('checklist', () => {
   test('marks the steps that are done', async () => {
     await openCalendar(await createTestBusiness(server, { published: false }));
 
-    expect(await findButton('Add a service, done')).toBeOnTheScreen();
+    expect(await findButton('Add your first service, done')).toBeOnTheScreen();
     expect(await findButton(/^Publish/)).toHaveAccessibleName('Publish your booking page');
   });
 

@@ -20,7 +20,7 @@ export function PaymentSection({ appointment }: { appointment: Appointment }): R
   const paymentLines = [
     { label: t`Paid with iDEAL`, cents: appointment.paidCents },
     { label: t`Deposit kept`, cents: appointment.keptCents },
-    { label: t`Refund in progress`, cents: appointment.pendingRefundCents },
+    { label: t`Refund pending`, cents: appointment.pendingRefundCents },
     { label: t`Refunded`, cents: appointment.refundedCents },
   ].filter(({ cents }) => cents > 0);
 

@@ -41,7 +41,7 @@ export function SetupChecklist({ business }: { business: Business }): ReactNode 
         <IconButton icon={X} color="textMuted" label={t`Hide checklist`} onPress={dismissChecklist} />
       </Row>
       <ScrollView alwaysBounceVertical={false}>
-        <Step title={t`Add a service`} isDone={hasService} onPress={() => router.push('/services')} />
+        <Step title={t`Add your first service`} isDone={hasService} onPress={() => router.push('/services')} />
         <Step
           title={t`Publish your booking page`}
           isDone={business.published}

@@ -15,7 +15,7 @@ interface StaffFilterProps {
 export function StaffOrEveryoneChoice({ staff, staffId, onChange }: StaffFilterProps): ReactNode {
   const { t } = useLingui();
   const options = [{ value: null, label: t`Everyone` }, ...staff.map(({ id, name }) => ({ value: id, label: name }))];
-  return <ChoiceGroup label={t`Staff member`} options={options} value={staffId} onChange={onChange} />;
+  return <ChoiceGroup label={t`Team member`} options={options} value={staffId} onChange={onChange} />;
 }
 
 export function StaffFilter(props: StaffFilterProps): ReactNode {

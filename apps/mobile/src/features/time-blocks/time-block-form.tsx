@@ -57,7 +57,7 @@ export function TimeBlockForm({ defaultValues, onSubmit, ...screenProps }: TimeB
     <FormScreen form={form} onSubmit={confirmAndSubmit} {...screenProps}>
       <FormTextField form={form} name="reason" label={t`Reason (optional)`} placeholder={t`Break, day off, holiday`} />
       {selectableStaff.length > 1 && (
-        <Field label={t`Staff member`}>
+        <Field label={t`Team member`}>
           <StaffOrEveryoneChoice staff={selectableStaff} staffId={staffId} onChange={staffField.onChange} />
         </Field>
       )}

@@ -21,8 +21,8 @@ export const TITLE_BY_ROUTE_KEY: Record<WriteRequest['routeKey'], MessageDescrip
   'POST /api/clients/:id/redeem': msg`Redeem reward`,
   'POST /api/clients/:id/adjust-stamps': msg`Adjust stamps`,
   'POST /api/time-blocks': msg`Block time`,
-  'PATCH /api/time-blocks/:id': msg`Edit blocked time`,
-  'DELETE /api/time-blocks/:id': msg`Delete blocked time`,
+  'PATCH /api/time-blocks/:id': msg`Edit time block`,
+  'DELETE /api/time-blocks/:id': msg`Delete time block`,
 };
 
 /** Names the records that a write is about, as far as the phone has them. */

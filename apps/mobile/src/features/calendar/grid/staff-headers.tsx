@@ -33,7 +33,7 @@ export function StaffHeaders({
     <Row>
       <View style={styles.corner}>
         {maxScrollX > 0 && (
-          <IconButton icon={ChevronsLeftRight} label={t`Show other staff members`} onPress={showNextColumns} />
+          <IconButton icon={ChevronsLeftRight} label={t`Show other team members`} onPress={showNextColumns} />
         )}
       </View>
       <ScrollingRow pager={pager}>
