@@ -267,7 +267,7 @@ describe('several staff members', () => {
 
     await pressControl('radio', 'Week');
 
-    expect(screen.queryByLabelText('Staff member')).toBeNull();
+    expect(screen.queryByLabelText('Team member')).toBeNull();
   });
 });
 
