@@ -65,8 +65,10 @@ test("shares the account's data as a JSON file", async () => {
 });
 
 test('deletes the account and its data on the device', async () => {
-  const { device, session, api } = await openClientSettings();
-  await waitFor(() => expect(readStoredCache(device, session)).toBeDefined());
+  const { session, api } = await signInClient();
+  const { device } = await renderApp({ session });
+  await waitFor(() => expect(readStoredCache(device, session)).toContain('bookings'));
+  await pressButton('Settings');
 
   await pressButton('Delete account');
   await pressButton('Delete my account');
