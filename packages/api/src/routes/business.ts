@@ -6,7 +6,7 @@ import { timeRangeSchema, weekdayHoursSchema, weeklyHoursSchema } from '../schem
 import { allowBlank, createTextSchema } from '../schemas/text';
 import { reportError } from '../schemas/validation-reason';
 
-export const slugSchema = type('string').pipe((text, traversal) => {
+const slugSchema = type('string').pipe((text, traversal) => {
   const slug = normalizeSlug(text);
   const reason = findSlugError(slug);
   return reason ? reportError(traversal, reason) : slug;
