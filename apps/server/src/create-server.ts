@@ -2,7 +2,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import { ApiError } from '@salon/api/errors';
 import { FILE_CONTENT_TYPE } from '@salon/api/route-definition';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { registerChangeEventsRoute } from './change-events/websocket-route';
+import { registerChangeEventsRoute, WEBSOCKET_SERVER_OPTIONS } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
 import { clonePool, createDatabase, NO_QUERY_TIMEOUTS } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -21,7 +21,6 @@ import { migrateJobQueue } from './jobs/worker';
 import { registerRoutes } from './register-routes';
 
 const MAX_JSON_BODY_BYTES = 100_000;
-const MAX_WEBSOCKET_MESSAGE_BYTES = 4096;
 /** Long enough to upload an import file over a mobile connection. */
 const REQUEST_RECEIVE_TIMEOUT_MS = 120_000;
 
@@ -54,7 +53,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.setNotFoundHandler(({ method }) => {
     throw new ApiError('not_found', `No ${method} route matches the URL`);
   });
-  await app.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  await app.register(fastifyWebsocket, { options: WEBSOCKET_SERVER_OPTIONS });
   await registerSecurityHeaders(app);
   await registerRequestLimit(app, context.config);
 

@@ -9,9 +9,16 @@ import { parseInput } from '../http/validation';
 import { ChangeListener, type Subscriber } from './change-listener';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-// Keeps proxies from closing an idle socket, and makes TCP detect a phone that has gone.
+// Keeps proxies from closing an idle socket, and makes TCP detect an unreachable client.
 const PING_INTERVAL_MS = 30_000;
 const TRY_AGAIN_CLOSE_CODE = 1013;
+
+export const WEBSOCKET_SERVER_OPTIONS = {
+  // In bytes. The only message from a client is its access token.
+  maxPayload: 4096,
+  // An unreachable client never answers a close frame, and the default of 30 seconds exceeds the shutdown timeout.
+  closeTimeout: 2000,
+};
 
 const firstMessageSchema = type('string.json.parse').to({ accessToken: 'string' });
 

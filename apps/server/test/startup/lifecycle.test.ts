@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { CHANGE_EVENTS_PATH } from '@salon/api/change-events';
 import { expect, inject, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { findFreePort } from '../../dev/find-free-port';
 import { startDevServer } from '../../dev/start-dev-server';
@@ -19,6 +22,12 @@ async function startServer(databaseUrl) {
   return startDevServer({ databaseUrl, host: '127.0.0.1', port: await findFreePort(), logger: createLogger('error') });
 }
 
+async function startServerWithWorker() {
+  const server = await startServer(await createTestDatabase(inject('templateUrl')));
+  onTestFinished(() => server.context.inbox.close());
+  return { server, worker: startWorker(server.context, jobRegistry) };
+}
+
 test('two servers that start together both migrate an empty database', async () => {
   const databaseUrl = await createTestDatabase();
 
@@ -29,9 +38,7 @@ test('two servers that start together both migrate an empty database', async () 
 });
 
 test('a shutdown lets a request in progress finish', async () => {
-  const server = await startServer(await createTestDatabase(inject('templateUrl')));
-  onTestFinished(() => server.context.inbox.close());
-  const worker = startWorker(server.context, jobRegistry);
+  const { server, worker } = await startServerWithWorker();
   const business = await createTestBusiness(server);
   const releaseLock = await holdBusinessLock(server.context.database, business.id);
   const response = createTestService(business, { name: 'Föhnen' });
@@ -43,4 +50,14 @@ test('a shutdown lets a request in progress finish', async () => {
   await shutdown;
 
   expect(await response).toMatchObject({ name: 'Föhnen' });
+});
+
+test('a shutdown completes when a WebSocket client no longer answers', async () => {
+  const { server, worker } = await startServerWithWorker();
+  const socket = new WebSocket(server.url + CHANGE_EVENTS_PATH);
+  onTestFinished(() => socket.terminate());
+  await once(socket, 'open');
+  socket.pause();
+
+  await expect(shutDownServer(server, worker)).resolves.toBeUndefined();
 });
