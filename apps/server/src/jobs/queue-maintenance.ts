@@ -1,5 +1,6 @@
 // graphile-worker writes its timestamps with the database's clock, so these jobs compare them with SQL `now()`.
 import { sql } from 'kysely';
+import { runTransaction, type WriteContext } from '../context';
 import { JOB_TIMEOUT_MS, type ScheduledJob } from './job';
 
 const STALE_LOCK_AGE_MS = 1.5 * JOB_TIMEOUT_MS;
@@ -8,18 +9,10 @@ const STALE_LOCK_AGE_MS = 1.5 * JOB_TIMEOUT_MS;
 export const unlockStaleJobsJob: ScheduledJob = {
   name: 'unlock-stale-jobs',
   cronPattern: '* * * * *',
-  async run({ database }) {
-    await sql`
-      select graphile_worker.force_unlock_workers(array(
-        select distinct locked_by
-        from graphile_worker.jobs
-        where locked_at < now() - ${STALE_LOCK_AGE_MS} * interval '1 millisecond'
-      ))
-    `.execute(database);
-  },
+  run: (context) => runTransaction(context, unlockStaleJobs),
 };
 
-/** A job without attempts left stays for the operator to retry, but not forever: its payload can hold personal data. */
+/** A job without attempts left is kept for 14 days, in which the operator can retry it. */
 export const deleteFailedJobsJob: ScheduledJob = {
   name: 'delete-failed-jobs',
   cronPattern: '0 * * * *',
@@ -31,3 +24,21 @@ export const deleteFailedJobsJob: ScheduledJob = {
     `.execute(database);
   },
 };
+
+async function unlockStaleJobs({ transaction }: WriteContext): Promise<void> {
+  const { rows: interruptedJobs } = await sql<{ id: number; attempts: number; lockedBy: string }>`
+    select id, attempts, locked_by
+    from graphile_worker.jobs
+    where locked_by in (
+      select locked_by
+      from graphile_worker.jobs
+      where locked_at < now() - ${STALE_LOCK_AGE_MS} * interval '1 millisecond'
+    )
+  `.execute(transaction);
+
+  for (const { id, attempts, lockedBy } of interruptedJobs) {
+    await sql`select graphile_worker.force_unlock_workers(${[lockedBy]})`.execute(transaction);
+    // The interrupted attempt does not count, because it may have been the last one.
+    await sql`select from graphile_worker.reschedule_jobs(${[id]}, attempts => ${attempts - 1})`.execute(transaction);
+  }
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runTransaction } from '../../src/context';
-import { enqueueJob, JOB_TIMEOUT_MS } from '../../src/jobs/job';
+import { enqueueJob, enqueueJobs, JOB_TIMEOUT_MS } from '../../src/jobs/job';
 import { deleteFailedJobsJob, unlockStaleJobsJob } from '../../src/jobs/queue-maintenance';
 import { createRunnerOptions, startWorker } from '../../src/jobs/worker';
 import { startTestServer } from '../support/test-server';
@@ -15,8 +15,17 @@ function createTestJob(overrides = {}) {
   return { name: `job-${randomUUID()}`, maxAttempts: 3, run: vi.fn(), ...overrides };
 }
 
-function commitJob(job) {
-  return runTransaction(server, (context) => enqueueJob(context, job, PAYLOAD));
+function commitJob(job, options = {}) {
+  return runTransaction(server, (context) => enqueueJobs(context, job, [PAYLOAD], options));
+}
+
+/** Leaves the job as another process does that started its first attempt `lockAge` ago. */
+async function lockJob(job, lockAge) {
+  await server.pool.query(
+    `update graphile_worker._private_jobs set attempts = 1, locked_by = $1, locked_at = now() - $2::interval
+     where id = (select id from graphile_worker.jobs where task_identifier = $1)`,
+    [job.name, lockAge],
+  );
 }
 
 /** Runs the queue once, without waiting for the backoff of a failed attempt. */
@@ -74,6 +83,16 @@ test("waits for the job's own delay before each retry", async () => {
   expect(rows).toEqual([{ delay: '00:01:00' }, { delay: '01:00:00' }]);
 });
 
+test('keeps the low priority of a job for its delayed retry', async () => {
+  const job = createTestJob({ retryDelaysMs: [1000, 1000], run: () => Promise.reject(new Error('Simulated failure')) });
+  await commitJob(job, { isLowPriority: true });
+
+  await runQueue(job);
+
+  const priorityQuery = 'select priority from graphile_worker.jobs where task_identifier = $1';
+  expect((await server.pool.query(priorityQuery, [job.name])).rows).toEqual([{ priority: 1 }]);
+});
+
 test('hands a new job to a running worker', async () => {
   const job = createTestJob();
   const receivedPayload = new Promise((resolve) => job.run.mockImplementation((_context, payload) => resolve(payload)));
@@ -104,11 +123,7 @@ test.each([
   async ({ lockAge, expectedRunCount }) => {
     const job = createTestJob();
     await commitJob(job);
-    await server.pool.query(
-      `update graphile_worker._private_jobs set locked_by = $1, locked_at = now() - $2::interval
-     where id = (select id from graphile_worker.jobs where task_identifier = $1)`,
-      [job.name, lockAge],
-    );
+    await lockJob(job, lockAge);
 
     await unlockStaleJobsJob.run(server);
     await runQueue(job);
@@ -116,6 +131,17 @@ test.each([
     expect(job.run).toHaveBeenCalledTimes(expectedRunCount);
   },
 );
+
+test('runs a job again whose process was killed during its last attempt', async () => {
+  const job = createTestJob({ maxAttempts: 1 });
+  await commitJob(job);
+  await lockJob(job, '2 minutes');
+
+  await unlockStaleJobsJob.run(server);
+  await runQueue(job);
+
+  expect(job.run).toHaveBeenCalledOnce();
+});
 
 test.each([
   { age: '13 days', attemptCount: 3, expectedRowCount: 1 },
