@@ -75,7 +75,9 @@ const environmentSchema = type({
 
 /** Validates the production settings. The error lists every missing or invalid one, without its value. */
 export function parseEnvironment(environment: NodeJS.ProcessEnv): typeof environmentSchema.infer {
-  const result = environmentSchema({ ...environment });
+  // Docker Compose and `.env` files pass a setting without a value as an empty string.
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
+  const result = environmentSchema(Object.fromEntries(nonEmptyEntries));
   if (result instanceof type.errors) {
     const lines = [...result].map(({ code, propString, expected }) =>
       code === 'required' ? `  ${propString} is missing` : `  ${propString} must be ${expected}`,

@@ -25,6 +25,10 @@ test('trusts no proxy by default', () => {
   expect(parseSettings({})).not.toHaveProperty('TRUSTED_PROXIES');
 });
 
+test('treats an empty setting as not set', () => {
+  expect(parseSettings({ HOST: '', TRUSTED_PROXIES: '', EXPO_ACCESS_TOKEN: '' })).toEqual(parseSettings({}));
+});
+
 test('splits TRUSTED_PROXIES', () => {
   expect(parseSettings({ TRUSTED_PROXIES: '10.0.0.0/8, ::1' }).TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
 });
