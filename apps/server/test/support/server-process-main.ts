@@ -14,6 +14,8 @@ const server = await startDevServer({
   port: await findFreePort(),
   logger: createLogger('error'),
 });
+// A cold Jest transform can block a test for longer than the timeout, and it would then reuse a closed socket.
+server.app.server.keepAliveTimeout = 0;
 const worker = startWorker(server.context, jobRegistry);
 
 process.once('disconnect', async () => {
