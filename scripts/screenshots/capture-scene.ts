@@ -36,6 +36,10 @@ export async function captureScene(
     await page.goto(url, { waitUntil: 'networkidle', timeout: NAVIGATION_TIMEOUT_MS });
     await page.getByText(/\S/).filter({ visible: true }).first().waitFor();
     await scene.interact?.(context);
+    await page
+      .getByRole('progressbar', { name: /^(Loading|Laden)$/ })
+      .first()
+      .waitFor({ state: 'hidden' });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } finally {
     // After a failure, the screenshot shows where the scene stopped.

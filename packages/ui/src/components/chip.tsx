@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: BORDER_RADIUS,
   },

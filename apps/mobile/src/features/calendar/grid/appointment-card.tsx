@@ -17,6 +17,8 @@ import { GridText } from './grid-text';
 const MIN_WIDTH_FOR_TEXT = 28;
 const MIN_WIDTH_FOR_TIME = 220;
 const MIN_HEIGHT_FOR_TWO_LINES = 40;
+const MIN_HEIGHT_FOR_THREE_LINES = 64;
+const MIN_HEIGHT_FOR_FOUR_LINES = 88;
 
 export function AppointmentCard({ card, columnLabel }: { card: CardLayout; columnLabel: string }): ReactNode {
   const { appointment, partIndex, frame } = card;
@@ -46,12 +48,16 @@ function WideCardText({ card: { appointment, frame } }: { card: CardLayout }): R
   const { clientName, serviceNames, timeRange } = useAppointmentText(appointment);
   const { foreground } = TONES[STATUS_APPEARANCE[appointment.status].tone];
   const hasSecondLine = frame.height >= MIN_HEIGHT_FOR_TWO_LINES;
+  const nameLineCount = frame.height >= MIN_HEIGHT_FOR_THREE_LINES ? 2 : 1;
+  const serviceLineCount = frame.height >= MIN_HEIGHT_FOR_FOUR_LINES ? 2 : 1;
 
   return (
     <>
       <Row gap="xs">
-        <GridText style={styles.flexible}>
-          <GridText isStrong>{clientName}</GridText>
+        <GridText numberOfLines={nameLineCount} style={styles.flexible}>
+          <GridText isStrong numberOfLines={nameLineCount}>
+            {clientName}
+          </GridText>
           {!hasSecondLine && <GridText color={foreground}> · {serviceNames}</GridText>}
         </GridText>
         <StatusIcon status={appointment.status} />
@@ -61,7 +67,11 @@ function WideCardText({ card: { appointment, frame } }: { card: CardLayout }): R
           </GridText>
         )}
       </Row>
-      {hasSecondLine && <GridText color={foreground}>{serviceNames}</GridText>}
+      {hasSecondLine && (
+        <GridText color={foreground} numberOfLines={serviceLineCount}>
+          {serviceNames}
+        </GridText>
+      )}
     </>
   );
 }
