@@ -42,7 +42,7 @@ describe('My Appointments', () => {
     device.network.setOnline(false);
     await renderApp({ device });
 
-    await pressButton(/10:00 – 10:30/);
+    await pressButton(/10:00–10:30/);
 
     expect(await screen.findByText("You're booked")).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('My Appointments', () => {
     await screen.findByText("You're booked");
     await pressButton('Close');
 
-    expect(await screen.findByText('14:00 – 14:30')).toBeOnTheScreen();
+    expect(await screen.findByText('14:00–14:30')).toBeOnTheScreen();
   });
 
   test('offers times for the service of a cancelled appointment', async () => {

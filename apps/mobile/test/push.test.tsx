@@ -69,7 +69,7 @@ test('refreshes My Appointments when a push arrives', async () => {
 
   await act(async () => device.dependencies.push.receivePush());
 
-  expect(await screen.findByText('10:00 – 10:30')).toBeOnTheScreen();
+  expect(await screen.findByText('10:00–10:30')).toBeOnTheScreen();
 });
 
 test("opens a client's appointment from a cold start, above My Appointments", async () => {

@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
     name: 'client-app-appointment',
     account,
     url: '/my-appointments',
-    interact: ({ page }) => page.getByRole('button', { name: /\d – \d/ }).click(),
+    interact: ({ page }) => page.getByRole('button', { name: /\d–\d/ }).click(),
   },
   { name: 'client-app-find-business', account, url: '/find-business' },
   { name: 'client-app-business', url: '/businesses/demo' },

@@ -104,7 +104,7 @@ test('acceptance check 9: cancelling 2 hours ahead keeps the deposit', async () 
   await createPaidBooking(await createDepositBusiness(server), { email, start: '2027-06-01T10:00' });
   await renderApp({ session });
 
-  await pressButton(/10:00 – 10:30/);
+  await pressButton(/10:00–10:30/);
   await pressButton('Cancel appointment');
   await pressButton('Yes, cancel it');
 

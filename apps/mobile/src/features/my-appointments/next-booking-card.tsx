@@ -40,7 +40,7 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactNode {
             {capitalizeText(formatLongDate(getDatePart(appointment.start)))}
           </Text>
           <Text variant="title" color="onPrimary" isNumeric>
-            {`${getTimePart(appointment.start)} – ${getTimePart(appointment.end)}`}
+            {`${getTimePart(appointment.start)}–${getTimePart(appointment.end)}`}
           </Text>
           <Text variant="detail" color="onPrimary">
             {describeServices(appointment)}
