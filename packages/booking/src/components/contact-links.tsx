@@ -44,6 +44,12 @@ function ContactLink({ icon, label, url }: { icon: LucideIcon; label: string; ur
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1, minWidth: 0 },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   row: { padding: spacing.lg },
   titleRow: { columnGap: spacing.md },
   // With large text, the price wraps to its own line.
-  name: { flexGrow: 1, flexBasis: '40%' },
+  name: { flexGrow: 1, flexBasis: '40%', maxWidth: '100%' },
 });

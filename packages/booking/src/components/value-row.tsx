@@ -16,4 +16,5 @@ export function ValueRow({ label, value, isStrong }: { label: string; value: str
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+// Without `minWidth`, a long word pushes the value out of the row on the booking page.
+const styles = StyleSheet.create({ label: { flex: 1, minWidth: 0 } });

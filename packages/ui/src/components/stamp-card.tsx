@@ -52,7 +52,7 @@ export function StampCard({ businessName, stampCount, visitsNeeded, reward, chil
         )}
         {reward ? (
           <Text variant="detail" color="textMuted" isCentered>
-            {t`Full card: ${reward}`}
+            {t`With a full card: ${reward}`}
           </Text>
         ) : null}
         {children}
