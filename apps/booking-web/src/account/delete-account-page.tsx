@@ -4,6 +4,7 @@ import type { Session } from '@salon/api/routes/auth';
 import { useBookingContext } from '@salon/booking/booking-provider';
 import { ResultHeader } from '@salon/booking/components/result-header';
 import { Button } from '@salon/ui/components/button';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Column } from '@salon/ui/components/layout';
 import { Notice } from '@salon/ui/components/notice';
 import { QueryContent } from '@salon/ui/components/query-content';
@@ -60,7 +61,7 @@ export function DeleteAccountPage(): ReactNode {
             message={t`Your salon is deleted too, with its calendar and clients. Clients with an upcoming appointment are told and refunded, and your subscription ends. To keep your clients and appointments, first export them in the app.`}
           />
         )}
-        {deleteAccount.error && <Notice tone="danger" message={t(getErrorMessage(deleteAccount.error))} />}
+        <ErrorNotice error={deleteAccount.error} />
         <Button
           variant="destructive"
           label={t`Delete permanently`}

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { codeRequestSchema, type Session } from '@salon/api/routes/auth';
 import { useBookingContext } from '@salon/booking/booking-provider';
 import { Button } from '@salon/ui/components/button';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { FormTextField } from '@salon/ui/components/form-text-field';
 import { Column } from '@salon/ui/components/layout';
-import { Notice } from '@salon/ui/components/notice';
 import { TextField } from '@salon/ui/components/text-field';
 import { emailInputProps } from '@salon/ui/forms/input-props';
 import { useSchemaForm } from '@salon/ui/forms/use-schema-form';
@@ -39,7 +39,7 @@ export function SignInForm({ onSignedIn }: SignInFormProps): ReactNode {
         onSubmitEditing={() => void submitForm()}
         {...emailInputProps}
       />
-      {requestCode.error && <Notice tone="danger" message={t(getErrorMessage(requestCode.error))} />}
+      <ErrorNotice error={requestCode.error} />
       <Button
         variant={requestCode.isSuccess ? 'secondary' : 'primary'}
         label={requestCode.isSuccess ? t`Send a new code` : t`Send code`}

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
-import { Notice } from '@salon/ui/components/notice';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -58,7 +57,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
 
   const footer = (
     <>
-      {action.error && <Notice tone="danger" message={t(getErrorMessage(action.error))} />}
+      <ErrorNotice error={action.error} />
       <Button
         label={submitLabel ?? t`Save`}
         disabled={isSubmitDisabled || isFinished}

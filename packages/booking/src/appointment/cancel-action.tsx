@@ -8,7 +8,7 @@ import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useBookingContext } from '../booking-provider';
-import { ErrorNotice } from '../components/notices';
+import { BookingErrorNotice } from '../components/notices';
 import { invalidateBookings, storeBooking } from '../queries';
 
 /** Cancels an appointment or releases a hold, after stating what happens to the money. */
@@ -51,7 +51,7 @@ export function CancelAction({ booking: { appointment, business, managementToken
                 : t`Cancelling costs nothing.`}
             </Text>
           )}
-          <ErrorNotice error={cancelBooking.error} business={business} />
+          <BookingErrorNotice error={cancelBooking.error} business={business} />
           <Button
             variant="destructive"
             label={isHold ? t`Yes, release it` : t`Yes, cancel it`}

@@ -14,7 +14,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useBookingContext, type ScreenContainerProps } from '../booking-provider';
 import { PhoneLink } from '../components/contact-links';
-import { ErrorNotice } from '../components/notices';
+import { BookingErrorNotice } from '../components/notices';
 import { QueryScreen } from '../components/query-screen';
 import { getAppointmentHref } from '../hrefs';
 import { createBookingQuery, createMoveAvailabilityQuery, resetAvailability, storeBooking } from '../queries';
@@ -84,7 +84,7 @@ function MoveForm({ booking: { appointment, business, managementToken }, contain
 
   const footer = (
     <>
-      <ErrorNotice error={moveBooking.error} business={business} />
+      <BookingErrorNotice error={moveBooking.error} business={business} />
       {newStart ? (
         <Button
           label={t`Move to ${{ time: formatDateTime(newStart) }}`}

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type ErrorCode } from '@salon/api/errors';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Notice } from '@salon/ui/components/notice';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import type { ReactNode } from 'react';
 import { PhoneLink, type BusinessPhone } from './contact-links';
 
-const CODES_THAT_NEED_A_CALL: ErrorCode[] = [
+const NON_RETRYABLE_ERROR_CODES: ErrorCode[] = [
   'booking_unavailable',
   'service_not_bookable',
   'too_many_bookings',
@@ -23,12 +23,7 @@ export function BookingUnavailableNotice({ business }: { business: BusinessPhone
 }
 
 /** Shows a failed write, with the salon's phone number if trying again will not help. */
-export function ErrorNotice({ error, business }: { error: Error | null; business: BusinessPhone }): ReactNode {
-  const { t } = useLingui();
-  if (!error) return null;
-  return (
-    <Notice tone="danger" message={t(getErrorMessage(error))}>
-      {CODES_THAT_NEED_A_CALL.some((code) => hasErrorCode(error, code)) && <PhoneLink business={business} />}
-    </Notice>
-  );
+export function BookingErrorNotice({ error, business }: { error: Error | null; business: BusinessPhone }): ReactNode {
+  const isNonRetryable = NON_RETRYABLE_ERROR_CODES.some((code) => hasErrorCode(error, code));
+  return <ErrorNotice error={error}>{isNonRetryable && <PhoneLink business={business} />}</ErrorNotice>;
 }

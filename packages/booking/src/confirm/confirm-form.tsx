@@ -7,7 +7,7 @@ import { Column } from '@salon/ui/components/layout';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useBookingContext } from '../booking-provider';
-import { ErrorNotice } from '../components/notices';
+import { BookingErrorNotice } from '../components/notices';
 import { ContactFields } from '../forms/contact-fields';
 import type { FormProps } from '../forms/form-step';
 import { AttendeeField } from './attendee-field';
@@ -35,7 +35,7 @@ export function ConfirmForm({ selection, start, containerProps, summary }: FormP
   const footer = (
     <>
       {!hasErrorCode(createBooking.error, 'slot_taken') && (
-        <ErrorNotice error={createBooking.error} business={business} />
+        <BookingErrorNotice error={createBooking.error} business={business} />
       )}
       <CancellationTerms
         start={start}

@@ -4,10 +4,9 @@ import { capitalizeText } from '@salon/domain/formatters';
 import { joinServiceNames } from '@salon/domain/service-names';
 import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Column } from '@salon/ui/components/layout';
-import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -82,7 +81,7 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
         <Text color="textMuted">{details.filter(Boolean).join(' · ')}</Text>
       </Card>
       <Column gap="sm">
-        {leaveWaitlist.error && <Notice tone="danger" message={t(getErrorMessage(leaveWaitlist.error))} />}
+        <ErrorNotice error={leaveWaitlist.error} />
         <Button label={t`View free times`} {...createLinkProps(pickTimeHref)} />
         <Button
           variant="secondary"

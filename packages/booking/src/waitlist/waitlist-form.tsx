@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useBookingContext } from '../booking-provider';
-import { ErrorNotice } from '../components/notices';
+import { BookingErrorNotice } from '../components/notices';
 import { ContactFields } from '../forms/contact-fields';
 import type { FormProps } from '../forms/form-step';
 import { getStepHref, getWaitlistHref } from '../hrefs';
@@ -44,7 +44,7 @@ export function WaitlistForm({ selection, start: date, containerProps, summary }
 
   const footer = (
     <>
-      <ErrorNotice error={joinWaitlist.error} business={business} />
+      <BookingErrorNotice error={joinWaitlist.error} business={business} />
       {hasErrorCode(joinWaitlist.error, 'slots_available') ? (
         <Button label={t`View free times`} {...createLinkProps(pickTimeHref, router.dismissTo)} />
       ) : (

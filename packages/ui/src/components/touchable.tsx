@@ -6,7 +6,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** The base of every control: it dims when pressed or disabled, and can be the child of `<Link asChild>`. */
+/** The base of every control: it dims when pressed or disabled. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable

@@ -2,14 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import { calculateCancellationSettlement } from '@salon/domain/settlement';
 import { Button } from '@salon/ui/components/button';
-import { ListCard } from '@salon/ui/components/card';
 import { ChoiceGroup } from '@salon/ui/components/choice-group';
-import { Notice } from '@salon/ui/components/notice';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../components/bottom-sheet';
-import { SelectableRow } from '../../components/selectable-row';
+import { RadioList } from '../../components/radio-list';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useAppointmentWrites, type Cancellation } from './use-appointment-writes';
 import { useDescribeSettlement } from './use-describe-settlement';
@@ -32,8 +30,16 @@ export function CancellationSheet({ appointment, onClose }: CancellationSheetPro
   });
 
   const reasonOptions = [
-    { value: 'by_salon', label: t`The salon cancels` },
-    { value: 'by_client', label: t`The client cancels` },
+    {
+      value: 'by_salon',
+      label: t`The salon cancels`,
+      description: describeSettlement(calculateCancellationSettlement(appointment, 'by_salon', now)),
+    },
+    {
+      value: 'by_client',
+      label: t`The client cancels`,
+      description: describeSettlement(calculateCancellationSettlement(appointment, 'by_client', now)),
+    },
   ] as const;
   const scopeOptions = [
     { value: 'single', label: t`Only this one` },
@@ -42,22 +48,11 @@ export function CancellationSheet({ appointment, onClose }: CancellationSheetPro
 
   return (
     <BottomSheet title={t`Who cancels?`} onClose={onClose}>
-      <ListCard>
-        {reasonOptions.map(({ value, label }) => (
-          <SelectableRow
-            key={value}
-            role="radio"
-            title={label}
-            subtitle={describeSettlement(calculateCancellationSettlement(appointment, value, now))}
-            isSelected={value === reason}
-            onPress={() => setReason(value)}
-          />
-        ))}
-      </ListCard>
+      <RadioList options={reasonOptions} value={reason} onChange={setReason} />
       {appointment.series && (
         <ChoiceGroup label={t`Which appointments`} options={scopeOptions} value={scope} onChange={setScope} />
       )}
-      {cancellation.error && <Notice tone="danger" message={t(getErrorMessage(cancellation.error))} />}
+      <ErrorNotice error={cancellation.error} />
       <Button
         variant="destructive"
         label={t`Cancel appointment`}

@@ -3,8 +3,6 @@ import type { Appointment } from '@salon/api/routes/appointments';
 import type { ClientHistory } from '@salon/api/routes/clients';
 import { formatServiceNames } from '@salon/domain/service-names';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
-import { Button } from '@salon/ui/components/button';
-import { ListCard } from '@salon/ui/components/card';
 import { Icon } from '@salon/ui/components/icon';
 import { ListRow } from '@salon/ui/components/list-row';
 import { QueryContent, type QueryState } from '@salon/ui/components/query-content';
@@ -13,11 +11,11 @@ import { StatusBadge } from '@salon/ui/components/status-badge';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { PagedList } from '../../components/paged-list';
 import { useCurrentTime } from '../../components/use-current-time';
 import { listPastEvents, listUpcomingAppointments, type HistoryEvent } from './history-events';
 
-const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 20;
 
 export function ClientHistorySections({ historyQuery }: { historyQuery: QueryState<ClientHistory | null> }): ReactNode {
@@ -40,46 +38,39 @@ function UpcomingSection({ appointments }: { appointments: Appointment[] }): Rea
   const { t } = useLingui();
   if (appointments.length === 0) return null;
 
-  const rows = appointments.map((appointment) => <AppointmentRow key={appointment.id} appointment={appointment} />);
-  return <PagedSection title={t`Upcoming`} rows={rows} />;
+  return (
+    <Section title={t`Upcoming`}>
+      <PagedList
+        items={appointments}
+        pageSize={PAGE_SIZE}
+        renderItem={(appointment) => <AppointmentRow appointment={appointment} />}
+      />
+    </Section>
+  );
 }
 
 function PastSection({ events }: { events: HistoryEvent[] }): ReactNode {
   const { t } = useLingui();
-  const { formatDateWithYear } = useFormatters();
   if (events.length === 0) return null;
 
-  const rows = events.map(({ id, time, appointment }) =>
-    appointment ? (
-      <AppointmentRow key={id} appointment={appointment} />
-    ) : (
-      <ListRow
-        key={id}
-        title={t`Reward redeemed`}
-        subtitle={formatDateWithYear(getDatePart(time))}
-        trailing={<Icon icon={Gift} color="warning" />}
-      />
-    ),
+  return (
+    <Section title={t`History`}>
+      <PagedList items={events} pageSize={PAGE_SIZE} renderItem={(event) => <HistoryEventRow event={event} />} />
+    </Section>
   );
-  return <PagedSection title={t`History`} rows={rows} />;
 }
 
-function PagedSection({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
+function HistoryEventRow({ event: { time, appointment } }: { event: HistoryEvent }): ReactNode {
   const { t } = useLingui();
-  const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
+  const { formatDateWithYear } = useFormatters();
+  if (appointment) return <AppointmentRow appointment={appointment} />;
+
   return (
-    <Section title={title}>
-      <ListCard>
-        {rows.slice(0, visibleRowCount)}
-        {rows.length > visibleRowCount && (
-          <Button
-            variant="plain"
-            label={t`Show more`}
-            onPress={() => setVisibleRowCount(visibleRowCount + PAGE_SIZE)}
-          />
-        )}
-      </ListCard>
-    </Section>
+    <ListRow
+      title={t`Reward redeemed`}
+      subtitle={formatDateWithYear(getDatePart(time))}
+      trailing={<Icon icon={Gift} color="warning" />}
+    />
   );
 }
 

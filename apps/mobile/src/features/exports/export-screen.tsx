@@ -2,17 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { getPeriodRange, type PeriodUnit } from '@salon/domain/reporting-period';
 import { Button } from '@salon/ui/components/button';
-import { ListCard } from '@salon/ui/components/card';
 import { ChoiceGroup } from '@salon/ui/components/choice-group';
-import { Notice } from '@salon/ui/components/notice';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Section } from '@salon/ui/components/section';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { KeyboardLayout } from '../../components/keyboard-layout';
-import { SelectableRow } from '../../components/selectable-row';
+import { RadioList } from '../../components/radio-list';
 import { useDependencies } from '../../dependencies';
 import { useApi } from '../../session/session-context';
 import { PeriodStepper } from '../periods/period-stepper';
@@ -36,9 +34,9 @@ export function ExportScreen(): ReactNode {
   const { mutate, isPending, error } = useMutation({ mutationFn: shareExport });
 
   const exportOptions = [
-    { name: 'clients', title: t`Clients`, subtitle: t`Contact details, notes and visits` },
-    { name: 'appointments', title: t`Appointments`, subtitle: t`Services, prices and status` },
-    { name: 'payments', title: t`Payments`, subtitle: t`Online payments and refunds` },
+    { value: 'clients', label: t`Clients`, description: t`Contact details, notes and visits` },
+    { value: 'appointments', label: t`Appointments`, description: t`Services, prices and status` },
+    { value: 'payments', label: t`Payments`, description: t`Online payments and refunds` },
   ] as const;
   const unitOptions = [
     { value: 'month', label: t`Month` },
@@ -47,7 +45,7 @@ export function ExportScreen(): ReactNode {
   ] as const;
   const footer = (
     <>
-      {error && <Notice tone="danger" message={t(getErrorMessage(error))} />}
+      <ErrorNotice error={error} />
       <Button icon={Share} label={t`Share CSV file`} isLoading={isPending} onPress={() => mutate()} />
     </>
   );
@@ -55,17 +53,7 @@ export function ExportScreen(): ReactNode {
   return (
     <KeyboardLayout footer={footer}>
       <Stack.Screen options={{ title: t`Export to Excel` }} />
-      <ListCard>
-        {exportOptions.map(({ name, ...texts }) => (
-          <SelectableRow
-            key={name}
-            {...texts}
-            role="radio"
-            isSelected={name === exportName}
-            onPress={() => setExportName(name)}
-          />
-        ))}
-      </ListCard>
+      <RadioList options={exportOptions} value={exportName} onChange={setExportName} />
       {exportName !== 'clients' && (
         <Section title={t`Period`}>
           <ChoiceGroup label={t`Period`} options={unitOptions} value={unit} onChange={setUnit} />

@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
 import { EmptyState } from '@salon/ui/components/empty-state';
-import { Notice } from '@salon/ui/components/notice';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { QueryContent } from '@salon/ui/components/query-content';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import { Stack } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import { useState, type ReactNode } from 'react';
@@ -46,7 +45,7 @@ export function ContactImportScreen(): ReactNode {
         {(contacts) =>
           contacts ? (
             <ContactList contacts={contacts} selectedIds={selectedIds} onChange={setSelectedIds}>
-              {flow.error && <Notice tone="danger" message={t(getErrorMessage(flow.error))} />}
+              <ErrorNotice error={flow.error} />
             </ContactList>
           ) : (
             <NoPermissionState onRetry={contactsQuery.refetch} />

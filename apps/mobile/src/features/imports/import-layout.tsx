@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
-import { Notice } from '@salon/ui/components/notice';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { closeScreen } from '../../components/close-screen';
@@ -21,11 +20,10 @@ interface ImportLayoutProps {
 
 /** The progress bar, the error and the primary button around each step of an import. */
 export function ImportLayout({ title, flow, confirmation, children }: ImportLayoutProps): ReactNode {
-  const { t } = useLingui();
   const step = getStep(flow);
   const footer = (
     <>
-      {flow.error && <Notice tone="danger" message={t(getErrorMessage(flow.error))} />}
+      <ErrorNotice error={flow.error} />
       <PrimaryButton flow={flow} confirmation={confirmation} />
     </>
   );

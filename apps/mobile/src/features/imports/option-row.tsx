@@ -1,12 +1,10 @@
 import { Badge } from '@salon/ui/components/badge';
-import { ListCard } from '@salon/ui/components/card';
 import { ListRow } from '@salon/ui/components/list-row';
 import type { Tone } from '@salon/ui/theme/colors';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../components/bottom-sheet';
-import { SelectableRow } from '../../components/selectable-row';
+import { RadioSheet } from '../../components/radio-sheet';
 
 export interface RowOption<Value> {
   value: Value;
@@ -25,7 +23,12 @@ interface OptionRowProps<Value> {
 }
 
 /** A row that shows its current option as a badge, and opens a sheet to change it. */
-export function OptionRow<Value>({ options, value, onChange, ...rowProps }: OptionRowProps<Value>): ReactNode {
+export function OptionRow<Value extends string | null>({
+  options,
+  value,
+  onChange,
+  ...rowProps
+}: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const badge = selectedOption && (
@@ -34,28 +37,17 @@ export function OptionRow<Value>({ options, value, onChange, ...rowProps }: Opti
     </View>
   );
 
-  function selectValue(newValue: Value): void {
-    setIsOpen(false);
-    if (newValue !== value) onChange(newValue);
-  }
-
   return (
     <>
       <ListRow {...rowProps} trailing={badge} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <BottomSheet title={rowProps.title} onClose={() => setIsOpen(false)}>
-          <ListCard>
-            {options.map((option) => (
-              <SelectableRow
-                key={option.label}
-                role="radio"
-                title={option.label}
-                isSelected={option === selectedOption}
-                onPress={() => selectValue(option.value)}
-              />
-            ))}
-          </ListCard>
-        </BottomSheet>
+        <RadioSheet
+          title={rowProps.title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

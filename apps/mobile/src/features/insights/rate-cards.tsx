@@ -8,8 +8,8 @@ import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ColorName } from '@salon/ui/theme/colors';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RatioBar } from '../../components/ratio-bar';
 import { Figure } from './figure';
-import { RatioBar } from './ratio-bar';
 import { calculateRatio, formatPercentage } from './ratios';
 
 export function RateCards({ insights }: { insights: Insights }): ReactNode {

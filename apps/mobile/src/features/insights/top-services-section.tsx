@@ -6,7 +6,7 @@ import { Section } from '@salon/ui/components/section';
 import { Text } from '@salon/ui/components/text';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ReactNode } from 'react';
-import { RatioBar } from './ratio-bar';
+import { RatioBar } from '../../components/ratio-bar';
 import { calculateRatio } from './ratios';
 
 export function TopServicesSection({ services }: { services: Insights['topServices'] }): ReactNode {

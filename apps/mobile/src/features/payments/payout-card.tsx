@@ -5,10 +5,9 @@ import type { PayoutAccount } from '@salon/api/routes/payouts';
 import { Badge } from '@salon/ui/components/badge';
 import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Row } from '@salon/ui/components/layout';
-import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import type { Tone } from '@salon/ui/theme/colors';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -76,7 +75,7 @@ export function PayoutCard({ account: { status, dashboardUrl } }: { account: Pay
       <Text variant="detail" color="textMuted">
         {t(message)}
       </Text>
-      {connectAccount.error && <Notice tone="danger" message={t(getErrorMessage(connectAccount.error))} />}
+      <ErrorNotice error={connectAccount.error} />
       {connectLabel && (
         <Button label={t(connectLabel)} isLoading={connectAccount.isPending} onPress={() => connectAccount.mutate()} />
       )}

@@ -7,8 +7,7 @@ import { spacing } from '@salon/ui/theme/metrics';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BottomSheet } from '../../components/bottom-sheet';
-import { SelectableRow } from '../../components/selectable-row';
+import { RadioSheet } from '../../components/radio-sheet';
 
 interface RuleFieldProps {
   label: string;
@@ -22,11 +21,7 @@ interface RuleFieldProps {
 /** Shows the value of a booking rule, and opens a sheet of common values to change it. */
 export function RuleField({ label, hint, presets, value, formatValue, onChange }: RuleFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectPreset(preset: number): void {
-    setIsOpen(false);
-    onChange(preset);
-  }
+  const options = presets.map((preset) => ({ value: preset, label: formatValue(preset) }));
 
   const valueLabel = (
     <Row gap="xs">
@@ -46,19 +41,13 @@ export function RuleField({ label, hint, presets, value, formatValue, onChange }
         {hint}
       </Text>
       {isOpen && (
-        <BottomSheet title={label} onClose={() => setIsOpen(false)}>
-          <ListCard>
-            {presets.map((preset) => (
-              <SelectableRow
-                key={preset}
-                role="radio"
-                title={formatValue(preset)}
-                isSelected={preset === value}
-                onPress={() => selectPreset(preset)}
-              />
-            ))}
-          </ListCard>
-        </BottomSheet>
+        <RadioSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Column>
   );

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { ListRow } from '@salon/ui/components/list-row';
-import { Notice } from '@salon/ui/components/notice';
 import { Section } from '@salon/ui/components/section';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
@@ -25,7 +24,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen title={t`Delete account`}>
       {user?.businessId ? <BusinessConsequences /> : null}
       <AccountConsequences />
-      {deleteAccount.error && <Notice tone="danger" message={t(getErrorMessage(deleteAccount.error))} />}
+      <ErrorNotice error={deleteAccount.error} />
       <Button
         variant="destructive"
         label={t`Delete my account`}

@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
+import { ErrorNotice } from '@salon/ui/components/error-notice';
 import { Icon } from '@salon/ui/components/icon';
 import { Column, Row } from '@salon/ui/components/layout';
-import { Notice } from '@salon/ui/components/notice';
 import { Text } from '@salon/ui/components/text';
-import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useOpenBillingPage } from './subscription-queries';
@@ -29,7 +28,7 @@ export function UpgradeCard(): ReactNode {
         ))}
       </Column>
       <Column gap="sm">
-        {upgrade.error && <Notice tone="danger" message={t(getErrorMessage(upgrade.error))} />}
+        <ErrorNotice error={upgrade.error} />
         <Button label={t`Upgrade to Pro`} isLoading={upgrade.isPending} onPress={() => upgrade.mutate()} />
         <Text variant="caption" color="textMuted" isCentered>{t`You see the price before you pay.`}</Text>
       </Column>

@@ -1,11 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
-import { TONES, useColors, type Tone } from '@salon/ui/theme/colors';
+import { TONES, type Tone } from '@salon/ui/theme/colors';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-const TRACK_HEIGHT = 8;
+import { RatioBar } from '../../components/ratio-bar';
 
 interface UsageMeterProps {
   label: string;
@@ -17,8 +15,6 @@ interface UsageMeterProps {
 
 export function UsageMeter({ label, count, limit, tone = 'primary' }: UsageMeterProps): ReactNode {
   const { t } = useLingui();
-  const colors = useColors();
-  const fillColor = colors[TONES[tone].foreground];
 
   return (
     <Column accessible gap="sm">
@@ -30,15 +26,7 @@ export function UsageMeter({ label, count, limit, tone = 'primary' }: UsageMeter
           {limit === null ? count : t`${count} of ${limit}`}
         </Text>
       </Row>
-      {limit !== null && (
-        <Row align="stretch" style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
-          <View style={{ width: `${Math.min(count / limit, 1) * 100}%`, backgroundColor: fillColor }} />
-        </Row>
-      )}
+      {limit !== null && <RatioBar ratio={Math.min(count / limit, 1)} color={TONES[tone].foreground} height={8} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2, overflow: 'hidden' },
-});
