@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useDependencies } from '../dependencies';
 import { prepareRequest } from './prepare-request';
 import type { WriteRequest } from './queued-write';
@@ -8,8 +7,5 @@ import { useWriteQueue } from './write-queue-context';
 export function useEnqueueWrite(): (request: WriteRequest) => Promise<void> {
   const { createUuid } = useDependencies();
   const writeQueue = useWriteQueue();
-  return useCallback(
-    (request) => writeQueue.enqueueWrite(prepareRequest(request, createUuid), createUuid()),
-    [writeQueue, createUuid],
-  );
+  return (request) => writeQueue.enqueueWrite(prepareRequest(request, createUuid), createUuid());
 }

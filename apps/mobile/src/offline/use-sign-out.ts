@@ -1,8 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useMutation } from '@tanstack/react-query';
+import { useActionRunner } from '../components/use-action-runner';
 import { useConfirmation } from '../components/use-confirmation';
-import { useToasts } from '../components/use-toasts';
 import { useSession } from '../session/session-context';
 import { useWriteQueue } from './write-queue-context';
 
@@ -10,7 +9,7 @@ import { useWriteQueue } from './write-queue-context';
 export function useSignOut(): () => void {
   const { t } = useLingui();
   const { sessionStore } = useSession();
-  const { showError } = useToasts();
+  const { runAction } = useActionRunner();
   const askConfirmation = useConfirmation();
   const writeQueue = useWriteQueue();
 
@@ -37,6 +36,5 @@ export function useSignOut(): () => void {
     await sessionStore.endSession();
   }
 
-  const { mutate } = useMutation({ mutationFn: signOut, onError: showError });
-  return () => mutate();
+  return () => runAction(signOut);
 }

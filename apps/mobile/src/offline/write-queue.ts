@@ -91,6 +91,10 @@ export class WriteQueue {
     void this.drainQueue();
   }
 
+  /**
+   * An online-only write awaits this, so that it cannot arrive before a queued write that it depends on.
+   * Rejects with `NetworkError` when the pending writes cannot be sent.
+   */
   async waitUntilDrained(): Promise<void> {
     const isDrained = await this.drainQueue();
     if (!isDrained) throw new NetworkError(`${this.state.pendingWrites.length} queued writes could not be sent`);

@@ -2,7 +2,7 @@ import type { Appointment } from '@salon/api/routes/appointments';
 import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import type { Settlement } from '@salon/domain/settlement';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useStoreAppointment } from '../schedule/calendar-queries';
 
@@ -23,12 +23,12 @@ interface AppointmentWrites {
 export function useAppointmentWrites({ id, status }: Appointment): AppointmentWrites {
   const api = useApi();
   const enqueueWrite = useEnqueueWrite();
-  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const writeQueue = useWriteQueue();
   const storeAppointment = useStoreAppointment();
   const params = { id };
 
   async function writeOnline(sendRequest: () => Promise<Appointment>): Promise<void> {
-    await waitForQueuedWrites();
+    await writeQueue.waitUntilDrained();
     storeAppointment(await sendRequest());
   }
 

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { DateTimeString } from '@salon/domain/wall-clock';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useStoreAppointment } from '../schedule/calendar-queries';
 import { useConfirmBookingWarnings } from './use-confirm-booking-warnings';
@@ -16,12 +16,12 @@ export interface AppointmentSlot {
 export function useMoveAppointment(): (appointment: Appointment, slot: AppointmentSlot) => Promise<boolean> {
   const { t } = useLingui();
   const api = useApi();
-  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const writeQueue = useWriteQueue();
   const confirmBookingWarnings = useConfirmBookingWarnings();
   const storeAppointment = useStoreAppointment();
 
   return async ({ id, services }, { start, staffId }) => {
-    await waitForQueuedWrites();
+    await writeQueue.waitUntilDrained();
     const isConfirmed = await confirmBookingWarnings({ start, staffId, services }, t`Move anyway`);
     if (!isConfirmed) return false;
 

@@ -8,7 +8,7 @@ import { closeScreen } from '../../components/close-screen';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
 import { useDependencies } from '../../dependencies';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useStoreClient } from '../clients/client-queries';
 import { listUpcomingAppointments } from './history-events';
@@ -21,7 +21,7 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
   const { formatPrice } = useFormatters();
   const { showSuccess } = useToasts();
   const askConfirmation = useConfirmation();
-  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const writeQueue = useWriteQueue();
   const storeClient = useStoreClient();
 
   function describeEffects(history: ClientHistory, now: Date): string {
@@ -47,7 +47,7 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
   }
 
   return async () => {
-    await waitForQueuedWrites();
+    await writeQueue.waitUntilDrained();
     const history = await api.request('GET /api/clients/:id/history', { params: { id } });
     const isConfirmed = await askConfirmation({
       title: t`Delete ${name}?`,

@@ -3,7 +3,7 @@ import type { Client } from '@salon/api/routes/clients';
 import { closeScreen } from '../../components/close-screen';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useStoreClient } from '../clients/client-queries';
 
@@ -13,7 +13,7 @@ export function useMergeClient({ id, name }: Client): (duplicate: Client) => Pro
   const api = useApi();
   const { showSuccess } = useToasts();
   const askConfirmation = useConfirmation();
-  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const writeQueue = useWriteQueue();
   const storeClient = useStoreClient();
 
   return async ({ id: duplicateId, name: duplicateName }) => {
@@ -25,7 +25,7 @@ export function useMergeClient({ id, name }: Client): (duplicate: Client) => Pro
     });
     if (!isConfirmed) return;
 
-    await waitForQueuedWrites();
+    await writeQueue.waitUntilDrained();
     storeClient(id, await api.request('POST /api/clients/:id/merge', { params: { id }, body: { duplicateId } }));
     storeClient(duplicateId, null);
     closeScreen();

@@ -58,7 +58,7 @@ export function useClientHistory(id: string): QueryState<ClientHistory | null> {
 /** Returns a function that puts the result of an online write in the cache. `null` removes the client. */
 export function useStoreClient(): (id: string, client: Client | null) => void {
   const queryClient = useQueryClient();
-  return useCallback((id, client) => storeClient(queryClient, id, client), [queryClient]);
+  return (id, client) => storeClient(queryClient, id, client);
 }
 
 function applyWritesToLoadedClients(list: CachedClientList | undefined, writes: QueuedWrite[]): Client[] | undefined {

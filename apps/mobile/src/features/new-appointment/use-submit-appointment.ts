@@ -4,7 +4,7 @@ import type { Service } from '@salon/api/routes/services';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { KEEP_FORM_OPEN } from '../../components/form-screen';
 import { useToasts } from '../../components/use-toasts';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useIdempotencyKey } from '../../session/use-idempotency-key';
 import { useConfirmBookingWarnings } from '../appointments/use-confirm-booking-warnings';
@@ -21,12 +21,12 @@ export function useSubmitAppointment(
   const idempotencyKey = useIdempotencyKey();
   const { formatDateTime } = useFormatters();
   const { showSuccess } = useToasts();
-  const waitForQueuedWrites = useWaitForQueuedWrites();
+  const writeQueue = useWriteQueue();
   const confirmBookingWarnings = useConfirmBookingWarnings();
   const storeAppointment = useStoreAppointment();
 
   return async ({ recurrence, ...newAppointment }) => {
-    await waitForQueuedWrites();
+    await writeQueue.waitUntilDrained();
     const proposal = { ...newAppointment, services: selectServices(services, newAppointment.serviceIds) };
     const isConfirmed = await confirmBookingWarnings(proposal, t`Book anyway`);
     if (!isConfirmed) return KEEP_FORM_OPEN;

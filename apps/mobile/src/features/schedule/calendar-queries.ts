@@ -61,20 +61,17 @@ export function useFetchCalendarRange(): (range: DateRange) => Promise<Calendar>
   const api = useApi();
   const queryClient = useQueryClient();
   const writeQueue = useWriteQueue();
-  return useCallback(
-    async (range) => {
-      const calendar = await api.request('GET /api/calendar', { query: range }).catch((error: unknown) => {
-        if (error instanceof NetworkError) return getCachedCalendar(queryClient, range);
-        throw error;
-      });
-      return applyWritesToCalendar(calendar, range, writeQueue.getState().pendingWrites);
-    },
-    [api, queryClient, writeQueue],
-  );
+  return async (range) => {
+    const calendar = await api.request('GET /api/calendar', { query: range }).catch((error: unknown) => {
+      if (error instanceof NetworkError) return getCachedCalendar(queryClient, range);
+      throw error;
+    });
+    return applyWritesToCalendar(calendar, range, writeQueue.getState().pendingWrites);
+  };
 }
 
 /** Returns a function that puts the response of an online write in the cache. */
 export function useStoreAppointment(): (appointment: Appointment) => void {
   const queryClient = useQueryClient();
-  return useCallback((appointment) => storeAppointment(queryClient, appointment), [queryClient]);
+  return (appointment) => storeAppointment(queryClient, appointment);
 }

@@ -4,10 +4,11 @@ import { Button } from '@salon/ui/components/button';
 import { Column } from '@salon/ui/components/layout';
 import { QueryContent, type QueryState } from '@salon/ui/components/query-content';
 import type { ReactNode } from 'react';
+import { useActionRunner } from '../../components/use-action-runner';
 import { extendBody, type WriteRequest } from '../../offline/queued-write';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { useClient } from '../clients/client-queries';
 import { useAppointment } from '../schedule/calendar-queries';
-import { useRetryWrite } from './rejected-write-mutations';
 import { QuotedText } from './write-summary';
 
 interface NotesConflictProps {
@@ -29,14 +30,16 @@ function NotesVersions({
   recordQuery,
 }: NotesConflictProps & { recordQuery: QueryState<{ notes: string } | null> }): ReactNode {
   const { t } = useLingui();
-  const retryWrite = useRetryWrite(idempotencyKey);
+  const { runAction } = useActionRunner();
+  const writeQueue = useWriteQueue();
   const ownNotes = request.body.notes ?? '';
   const savedNotes = recordQuery.data?.notes ?? '';
   const combinedNotes = `${savedNotes}\n\n${ownNotes}`.trim();
 
   // Each choice sends the write again, because it can have other fields besides the notes.
   function saveNotes(notes: string): void {
-    retryWrite.mutate(extendBody(request, { notes, previousNotes: savedNotes }));
+    const resolvedRequest = extendBody(request, { notes, previousNotes: savedNotes });
+    runAction(() => writeQueue.enqueueWrite(resolvedRequest, idempotencyKey));
   }
 
   return (

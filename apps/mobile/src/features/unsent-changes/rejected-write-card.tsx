@@ -8,9 +8,11 @@ import { getErrorMessage } from '@salon/ui/i18n/error-messages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useActionRunner } from '../../components/use-action-runner';
+import { useConfirmation } from '../../components/use-confirmation';
 import type { RejectedWrite } from '../../offline/queued-write';
+import { useWriteQueue } from '../../offline/write-queue-context';
 import { AppointmentNotesConflict, ClientNotesConflict } from './notes-conflict';
-import { useDiscardWrite, useRetryWrite } from './rejected-write-mutations';
 import { EnteredValues, WriteHeading } from './write-summary';
 import type { KnownRecords } from './use-known-records';
 
@@ -42,8 +44,22 @@ function Resolution({ write }: { write: RejectedWrite }): ReactNode {
 
 function RetryOrDiscard({ write: { idempotencyKey, request, rejection } }: { write: RejectedWrite }): ReactNode {
   const { t } = useLingui();
-  const retryWrite = useRetryWrite(idempotencyKey);
-  const discardWrite = useDiscardWrite(idempotencyKey);
+  const { runAction } = useActionRunner();
+  const askConfirmation = useConfirmation();
+  const writeQueue = useWriteQueue();
+
+  // Reusing `idempotencyKey` replaces the rejected write, and makes a double tap count once.
+  const retryWrite = (): Promise<void> => writeQueue.enqueueWrite(request, idempotencyKey);
+
+  async function confirmAndDiscard(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t`Discard this change?`,
+      confirmLabel: t`Discard`,
+      isDestructive: true,
+    });
+    if (isConfirmed) await writeQueue.removeWrite(idempotencyKey);
+  }
+
   return (
     <>
       <EnteredValues request={request} />
@@ -52,13 +68,13 @@ function RetryOrDiscard({ write: { idempotencyKey, request, rejection } }: { wri
         <Button label={t`Open appointment`} onPress={() => router.replace(`/appointments/${request.params.id}`)} />
       )}
       <Row gap="sm" canWrap>
+        <Button variant="secondary" label={t`Try again`} style={styles.button} onPress={() => runAction(retryWrite)} />
         <Button
-          variant="secondary"
-          label={t`Try again`}
+          variant="destructive"
+          label={t`Discard`}
           style={styles.button}
-          onPress={() => retryWrite.mutate(request)}
+          onPress={() => runAction(confirmAndDiscard)}
         />
-        <Button variant="destructive" label={t`Discard`} style={styles.button} onPress={() => discardWrite.mutate()} />
       </Row>
     </>
   );

@@ -4,24 +4,22 @@ import { Card } from '@salon/ui/components/card';
 import { EmptyState } from '@salon/ui/components/empty-state';
 import { Section } from '@salon/ui/components/section';
 import { Text } from '@salon/ui/components/text';
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { closeScreen } from '../../components/close-screen';
 import { Screen } from '../../components/screen';
-import { useToasts } from '../../components/use-toasts';
-import { useWaitForQueuedWrites } from '../../offline/use-wait-for-queued-writes';
-import { useWriteQueueState } from '../../offline/write-queue-context';
+import { useActionRunner } from '../../components/use-action-runner';
+import { useWriteQueue, useWriteQueueState } from '../../offline/write-queue-context';
 import { RejectedWriteCard } from './rejected-write-card';
 import { useKnownRecords } from './use-known-records';
 import { EnteredValues, WriteHeading } from './write-summary';
 
 export function UnsentChangesScreen(): ReactNode {
   const { t } = useLingui();
-  const { showError } = useToasts();
+  const { runAction, isRunning } = useActionRunner();
+  const writeQueue = useWriteQueue();
   const { pendingWrites, rejectedWrites } = useWriteQueueState();
   const records = useKnownRecords();
-  const sendWrites = useMutation({ mutationFn: useWaitForQueuedWrites(), onError: showError });
 
   return (
     <Screen title={t`Unsent changes`}>
@@ -46,8 +44,8 @@ export function UnsentChangesScreen(): ReactNode {
           <Button
             variant="secondary"
             label={t`Send now`}
-            isLoading={sendWrites.isPending}
-            onPress={() => sendWrites.mutate()}
+            isLoading={isRunning}
+            onPress={() => runAction(() => writeQueue.waitUntilDrained())}
           />
         </Section>
       )}

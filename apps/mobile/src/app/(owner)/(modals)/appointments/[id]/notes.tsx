@@ -1,1 +1,1 @@
-export { AppointmentNotesScreen as default } from '../../../../../features/appointment-detail/appointment-notes-screen';
+export { AppointmentNotesScreen as default } from '../../../../../features/notes/notes-screens';

@@ -1,1 +1,1 @@
-export { ClientNotesScreen as default } from '../../../../../features/client-detail/client-notes-screen';
+export { ClientNotesScreen as default } from '../../../../../features/notes/notes-screens';
