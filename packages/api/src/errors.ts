@@ -81,3 +81,8 @@ export function createIdTakenError(resourceName: string, id: string | undefined)
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+export function convertNotFoundToNull(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}

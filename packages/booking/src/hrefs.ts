@@ -46,3 +46,11 @@ export function getRebookHref(businessHref: string, { services, staffId, staffNa
   const serviceIds = services.map(({ serviceId }) => serviceId).join(',');
   return getStepHref(businessHref, 'time', { serviceIds, staffId: staffName ? staffId : undefined });
 }
+
+/** Opens Pick Time for what a waitlist entry asks for. */
+export function getWaitlistPickTimeHref(
+  businessHref: string,
+  { serviceIds, staffId, date }: { serviceIds: string[]; staffId: string | null; date: LocalDate },
+): string {
+  return getStepHref(businessHref, 'time', { serviceIds: serviceIds.join(','), staffId: staffId ?? undefined, date });
+}

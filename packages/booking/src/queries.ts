@@ -1,6 +1,6 @@
 import type { ApiClient } from '@salon/api/client';
 import type { RouteRequest } from '@salon/api/contract';
-import { hasErrorCode } from '@salon/api/errors';
+import { convertNotFoundToNull } from '@salon/api/errors';
 import type { Booking } from '@salon/api/routes/bookings';
 import type { Availability, PublicBusiness } from '@salon/api/routes/public-business';
 import type { PublicWaitlistEntry } from '@salon/api/routes/waitlist';
@@ -54,11 +54,7 @@ export function createBookingQuery(api: ApiClient, managementToken: string): Use
 export function createWaitlistEntryQuery(api: ApiClient, token: string): UseQueryOptions<PublicWaitlistEntry | null> {
   return {
     queryKey: ['public-waitlist', token],
-    queryFn: () =>
-      api.request('GET /api/public/waitlist/:token', { params: { token } }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found')) return null;
-        throw error;
-      }),
+    queryFn: () => api.request('GET /api/public/waitlist/:token', { params: { token } }).catch(convertNotFoundToNull),
     staleTime,
   };
 }

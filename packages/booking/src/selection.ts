@@ -1,9 +1,6 @@
 import type { PublicBusiness, PublicService } from '@salon/api/routes/public-business';
-import {
-  calculateDurationMinutes,
-  MAX_APPOINTMENT_MINUTES,
-  MAX_SERVICES_PER_APPOINTMENT,
-} from '@salon/domain/service-timing';
+import { selectByIds } from '@salon/domain/select-by-ids';
+import { fitsOneAppointment } from '@salon/domain/service-timing';
 import { performsServices } from '@salon/domain/staff-services';
 import type { StepParams } from './hrefs';
 
@@ -20,7 +17,7 @@ export interface Selection {
 export function parseSelection(business: PublicBusiness, params: StepParams): Selection | null {
   // The router returns a repeated parameter as an array.
   const serviceIds = [...new Set(String(params.serviceIds).split(','))];
-  const services = serviceIds.flatMap((serviceId) => business.services.filter(({ id }) => id === serviceId));
+  const services = selectByIds(business.services, serviceIds);
   if (services.length < serviceIds.length || !canBookServices(business, services)) return null;
 
   const staffMember = listQualifiedStaff(business, services).find(({ id }) => id === params.staffId);
@@ -44,8 +41,7 @@ export function listQualifiedStaff({ staff }: PublicBusiness, services: PublicSe
 export function canBookServices(business: PublicBusiness, services: PublicService[]): boolean {
   return (
     services.every((service) => service.bookableOnline) &&
-    services.length <= MAX_SERVICES_PER_APPOINTMENT &&
-    calculateDurationMinutes(services) <= MAX_APPOINTMENT_MINUTES &&
+    fitsOneAppointment(services) &&
     listQualifiedStaff(business, services).length > 0
   );
 }

@@ -2,6 +2,7 @@
 import { getWeekday, type LocalDate } from './local-date';
 import type { Locale } from './locale';
 import { memoize } from './memoize';
+import type { TimeRange } from './opening-hours';
 import { getDatePart, getTimePart, type DateTimeString } from './wall-clock';
 
 const CONVENTIONS = {
@@ -56,6 +57,19 @@ export const getFormatters = memoize(createFormatters);
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** `10:00–10:30` */
+export function formatTimeRange({ start, end }: { start: DateTimeString; end: DateTimeString }): string {
+  return `${getTimePart(start)}–${getTimePart(end)}`;
+}
+
+/** `09:00–12:00, 13:00–17:00`, or an empty string for a closed day. */
+export function formatHours(ranges: readonly TimeRange[], separator = ', '): string {
+  return ranges
+    .map(({ start, end }) => `${start}–${end}`)
+    .sort()
+    .join(separator);
 }
 
 function createFormatters(locale: Locale): Formatters {

@@ -24,6 +24,12 @@ export function calculateDurationMinutes(services: readonly { durationMin: numbe
   return sumBy(services, (service) => service.durationMin);
 }
 
+export function fitsOneAppointment(services: readonly { durationMin: number }[]): boolean {
+  return (
+    services.length <= MAX_SERVICES_PER_APPOINTMENT && calculateDurationMinutes(services) <= MAX_APPOINTMENT_MINUTES
+  );
+}
+
 /** Lists when consecutive `services` occupy the staff member: without processing time, with all buffers at the end. */
 export function listBusyIntervals(services: readonly ServiceTiming[], startMs: number): Interval[] {
   const intervals: Interval[] = [];

@@ -2,15 +2,13 @@ import { useLingui } from '@lingui/react';
 import { createLocaleCookie, LOCALE_PARAMETER } from '@salon/api/page-data';
 import { formatQuery } from '@salon/booking/hrefs';
 import { createLinkProps } from '@salon/booking/link-props';
-import type { Locale } from '@salon/domain/locale';
+import { LANGUAGE_NAMES, type Locale } from '@salon/domain/locale';
 import { Button } from '@salon/ui/components/button';
 import { useLocale } from '@salon/ui/i18n/use-formatters';
 import { router, useLocalSearchParams } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { usePageData } from '../page-data';
-
-const LANGUAGE_NAMES = { nl: 'Nederlands', en: 'English' };
 
 /** Switches to the other language. Once the JavaScript has loaded it needs no reload, so typed text stays. */
 export function LanguageLink(): ReactNode {

@@ -1,5 +1,5 @@
 import type { ApiClient } from '@salon/api/client';
-import { hasErrorCode } from '@salon/api/errors';
+import { convertNotFoundToNull } from '@salon/api/errors';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { TimeBlock } from '@salon/api/routes/calendar';
 import type { Client, ClientHistory } from '@salon/api/routes/clients';
@@ -18,9 +18,4 @@ export function fetchClient(api: ApiClient, id: string): Promise<Client | null> 
 
 export function fetchClientHistory(api: ApiClient, id: string): Promise<ClientHistory | null> {
   return api.request('GET /api/clients/:id/history', { params: { id } }).catch(convertNotFoundToNull);
-}
-
-export function convertNotFoundToNull(error: unknown): null {
-  if (hasErrorCode(error, 'not_found')) return null;
-  throw error;
 }

@@ -1,7 +1,8 @@
 import type { ApiClient } from '@salon/api/client';
+import { convertNotFoundToNull } from '@salon/api/errors';
 import type { QueryClient } from '@tanstack/react-query';
 import { getPatchedClientName } from './apply-writes';
-import { convertNotFoundToNull, fetchAppointment, fetchClient } from './fetch-records';
+import { fetchAppointment, fetchClient } from './fetch-records';
 import { CLIENT_HISTORY_KEY } from './query-keys';
 import type { QueuedWrite } from './queued-write';
 import { listCachedAppointments } from './read-cache';

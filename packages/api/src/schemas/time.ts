@@ -5,6 +5,8 @@ import { type, type Traversal } from 'arktype';
 
 const DATE_TIME_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/;
 
+export const MAX_RANGE_DAY_COUNT = 366;
+
 export interface DateRange {
   from: LocalDate;
   /** Inclusive. */
@@ -34,4 +36,6 @@ export function limitDateRange(maxDayCount: number): (range: DateRange, traversa
   };
 }
 
-export const dateRangeSchema = type({ from: localDateSchema, to: localDateSchema }).narrow(limitDateRange(366));
+export const dateRangeSchema = type({ from: localDateSchema, to: localDateSchema }).narrow(
+  limitDateRange(MAX_RANGE_DAY_COUNT),
+);

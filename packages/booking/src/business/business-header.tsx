@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PublicBusiness } from '@salon/api/routes/public-business';
+import { formatHours } from '@salon/domain/formatters';
 import { getOpeningHoursOnDate } from '@salon/domain/opening-hours';
 import { Icon } from '@salon/ui/components/icon';
 import { Column, Row } from '@salon/ui/components/layout';
@@ -11,12 +12,11 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MapLink, PhoneLink } from '../components/contact-links';
-import { formatHours } from './format-hours';
 
 export function BusinessHeader({ business }: { business: PublicBusiness }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const hours = formatHours(getOpeningHoursOnDate(business, business.today), ', ');
+  const hours = formatHours(getOpeningHoursOnDate(business, business.today));
 
   return (
     <Column style={[styles.header, { backgroundColor: colors.primaryTint }]}>

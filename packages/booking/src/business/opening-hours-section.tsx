@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PublicBusiness } from '@salon/api/routes/public-business';
-import { capitalizeText } from '@salon/domain/formatters';
+import { capitalizeText, formatHours } from '@salon/domain/formatters';
 import { addDays, getWeekday, getWeekStart, listDates } from '@salon/domain/local-date';
 import { getWeekdayHours, type TimeRange } from '@salon/domain/opening-hours';
 import { Card, Separator } from '@salon/ui/components/card';
@@ -9,7 +9,6 @@ import { Text } from '@salon/ui/components/text';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import type { ReactNode } from 'react';
 import { ValueRow } from '../components/value-row';
-import { formatHours } from './format-hours';
 
 export function OpeningHoursSection({ business }: { business: PublicBusiness }): ReactNode {
   const { t } = useLingui();

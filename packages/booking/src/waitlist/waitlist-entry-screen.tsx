@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 import { useBookingContext } from '../booking-provider';
 import { QueryScreen } from '../components/query-screen';
 import { ResultHeader } from '../components/result-header';
-import { getStepHref } from '../hrefs';
+import { getWaitlistPickTimeHref } from '../hrefs';
 import { createLinkProps } from '../link-props';
 import { createWaitlistEntryQuery } from '../queries';
 
@@ -52,12 +52,8 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
   const { formatLongDate } = useFormatters();
   const { api, getBusinessHref } = useBookingContext();
   const queryClient = useQueryClient();
-  const { token, business, date, serviceIds, staffId, staffName } = entry;
-  const pickTimeHref = getStepHref(getBusinessHref(business), 'time', {
-    serviceIds: serviceIds.join(','),
-    staffId: staffId ?? undefined,
-    date,
-  });
+  const { token, business, date, staffName } = entry;
+  const pickTimeHref = getWaitlistPickTimeHref(getBusinessHref(business), entry);
   const details = [business.name, joinServiceNames(entry.serviceNames), staffName && t`with ${staffName}`];
   const leaveWaitlist = useMutation({
     mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),

@@ -3,9 +3,9 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { CancellationReason } from '@salon/domain/appointment-status';
-import { capitalizeText } from '@salon/domain/formatters';
+import { capitalizeText, formatTimeRange } from '@salon/domain/formatters';
 import { formatServiceNames } from '@salon/domain/service-names';
-import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
+import { getDatePart } from '@salon/domain/wall-clock';
 import { Icon } from '@salon/ui/components/icon';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
@@ -30,7 +30,7 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
   const { t } = useLingui();
   const colors = useColors();
   const { formatLongDate } = useFormatters();
-  const { status, cancellationReason, start, end, services } = appointment;
+  const { status, cancellationReason, start, services } = appointment;
   const { tone, icon, label } = STATUS_APPEARANCE[status];
   const { foreground, fill } = TONES[tone];
   const year = start.slice(0, 4);
@@ -44,7 +44,9 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
         </Text>
       </Row>
       <Column>
-        <Text variant="title" isNumeric headingLevel={1}>{`${getTimePart(start)}–${getTimePart(end)}`}</Text>
+        <Text variant="title" isNumeric headingLevel={1}>
+          {formatTimeRange(appointment)}
+        </Text>
         <Text>{`${capitalizeText(formatLongDate(getDatePart(start)))} ${year}`}</Text>
       </Column>
       <Column>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Appointment } from '@salon/api/routes/appointments';
+import { formatTimeRange } from '@salon/domain/formatters';
 import { formatServiceNames } from '@salon/domain/service-names';
-import { getTimePart } from '@salon/domain/wall-clock';
 import { STATUS_APPEARANCE } from '@salon/ui/theme/status-appearance';
 import { useDescribeClient } from '../schedule/use-describe-client';
 
@@ -18,7 +18,7 @@ export function useAppointmentText(appointment: Appointment): AppointmentText {
   const describeClient = useDescribeClient();
   const clientName = describeClient(appointment);
   const serviceNames = formatServiceNames(appointment.services);
-  const timeRange = `${getTimePart(appointment.start)}–${getTimePart(appointment.end)}`;
+  const timeRange = formatTimeRange(appointment);
   const status = t(STATUS_APPEARANCE[appointment.status].label);
   return { clientName, serviceNames, timeRange, summary: [timeRange, clientName, serviceNames, status].join(', ') };
 }

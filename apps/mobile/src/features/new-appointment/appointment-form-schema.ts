@@ -4,6 +4,7 @@ import { notesSchema } from '@salon/api/schemas/text';
 import { dateTimeSchema } from '@salon/api/schemas/time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { MINUTE_MS } from '@salon/domain/duration';
+import { selectByIds } from '@salon/domain/select-by-ids';
 import type { DateTimeString } from '@salon/domain/wall-clock';
 import { type } from 'arktype';
 import type { UseFormReturn } from 'react-hook-form';
@@ -41,17 +42,12 @@ export function toDefaultValues(
   const serviceIds = params.serviceIds?.split(',') ?? [];
   return {
     clientId: params.clientId || null,
-    serviceIds: selectServices(services, serviceIds).map(({ id }) => id),
+    serviceIds: selectByIds(services, serviceIds).map(({ id }) => id),
     start: parseStart(params.start) ?? getNextQuarterHour(now),
     staffId: selectStaffId(staff, params.staffId),
     notes: '',
     recurrence: null,
   };
-}
-
-/** Returns the services in the order of `serviceIds`, which is the order in which they are performed. */
-export function selectServices(services: Service[], serviceIds: string[]): Service[] {
-  return serviceIds.flatMap((serviceId) => services.filter(({ id }) => id === serviceId));
 }
 
 function parseStart(text: string | undefined): DateTimeString | null {

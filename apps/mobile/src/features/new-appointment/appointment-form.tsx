@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { AppointmentSeries } from '@salon/api/routes/appointment-series';
 import type { Service } from '@salon/api/routes/services';
+import { selectByIds } from '@salon/domain/select-by-ids';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { FormTextField } from '@salon/ui/components/form-text-field';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { FormScreen } from '../../components/form-screen';
 import { SlotFields } from '../appointments/slot-fields';
 import { StaffField } from '../appointments/staff-field';
-import { selectServices, type AppointmentFormHandle } from './appointment-form-schema';
+import type { AppointmentFormHandle } from './appointment-form-schema';
 import { RecurrenceFields } from './recurrence-fields';
 import { SelectedClientCard } from './selected-client-card';
 import { ServicesField } from './services-field';
@@ -30,7 +31,7 @@ export function AppointmentForm({ form, services, onChangeClient, onDatesSkipped
   const { field: start } = useController({ control, name: 'start' });
   const { field: staffId } = useController({ control, name: 'staffId' });
   const { field: recurrence } = useController({ control, name: 'recurrence' });
-  const selectedServices = selectServices(services, serviceIds.value);
+  const selectedServices = selectByIds(services, serviceIds.value);
 
   return (
     <FormScreen

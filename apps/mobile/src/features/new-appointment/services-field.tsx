@@ -1,10 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Service } from '@salon/api/routes/services';
-import {
-  calculateDurationMinutes,
-  MAX_APPOINTMENT_MINUTES,
-  MAX_SERVICES_PER_APPOINTMENT,
-} from '@salon/domain/service-timing';
+import { calculateDurationMinutes, fitsOneAppointment } from '@salon/domain/service-timing';
 import { Button } from '@salon/ui/components/button';
 import { ListCard } from '@salon/ui/components/card';
 import { Field } from '@salon/ui/components/field';
@@ -69,12 +65,6 @@ export function ServicesField({ services, selectedServices, onChange }: Services
         )}
       </ListCard>
     </Field>
-  );
-}
-
-function fitsOneAppointment(services: Service[]): boolean {
-  return (
-    services.length <= MAX_SERVICES_PER_APPOINTMENT && calculateDurationMinutes(services) <= MAX_APPOINTMENT_MINUTES
   );
 }
 

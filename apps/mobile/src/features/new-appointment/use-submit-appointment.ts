@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { AppointmentSeries } from '@salon/api/routes/appointment-series';
 import type { Service } from '@salon/api/routes/services';
+import { selectByIds } from '@salon/domain/select-by-ids';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { KEEP_FORM_OPEN } from '../../components/form-screen';
 import { useToasts } from '../../components/use-toasts';
@@ -9,7 +10,7 @@ import { useApi } from '../../session/session-context';
 import { useIdempotencyKey } from '../../session/use-idempotency-key';
 import { useConfirmBookingWarnings } from '../appointments/use-confirm-booking-warnings';
 import { useStoreAppointment } from '../schedule/calendar-queries';
-import { selectServices, type AppointmentFormValues } from './appointment-form-schema';
+import type { AppointmentFormValues } from './appointment-form-schema';
 
 /** Returns the form's submit action. After `onDatesSkipped`, the screen stays open so that it can list the dates. */
 export function useSubmitAppointment(
@@ -27,7 +28,7 @@ export function useSubmitAppointment(
 
   return async ({ recurrence, ...newAppointment }) => {
     await writeQueue.waitUntilDrained();
-    const proposal = { ...newAppointment, services: selectServices(services, newAppointment.serviceIds) };
+    const proposal = { ...newAppointment, services: selectByIds(services, newAppointment.serviceIds) };
     const isConfirmed = await confirmBookingWarnings(proposal, t`Book anyway`);
     if (!isConfirmed) return KEEP_FORM_OPEN;
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
-import { capitalizeText } from '@salon/domain/formatters';
+import { capitalizeText, formatHours } from '@salon/domain/formatters';
 import type { LocalDate } from '@salon/domain/local-date';
 import type { DateHours } from '@salon/domain/opening-hours';
 import { ListCard } from '@salon/ui/components/card';
@@ -47,7 +47,7 @@ function DateHoursContent({ dateHours }: { dateHours: DateHours[] }): ReactNode 
             <ListRow
               key={date}
               title={capitalizeText(formatLongDate(date))}
-              subtitle={hours.map(({ start, end }) => `${start}–${end}`).join(', ') || t`Closed`}
+              subtitle={formatHours(hours) || t`Closed`}
               onPress={() => router.push(`/date-hours/${date}`)}
             />
           ))}

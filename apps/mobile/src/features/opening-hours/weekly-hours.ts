@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@salon/domain/duration';
 import { MAX_RANGES_PER_DAY, type TimeRange, type WeekdayHours } from '@salon/domain/opening-hours';
 import { toMinuteOfDay, toTimeOfDay } from '@salon/domain/wall-clock';
 
@@ -7,7 +8,6 @@ export const DEFAULT_TIME_RANGE: TimeRange = { start: '09:00', end: '18:00' };
 
 const ADDED_RANGE_GAP_MINUTES = 60;
 const ADDED_RANGE_DURATION_MINUTES = 120;
-const MINUTES_PER_DAY = 24 * 60;
 
 export function listDayRanges(weeklyHours: readonly WeekdayHours[], weekday: number): TimeRange[] {
   return weeklyHours.filter((hours) => hours.weekday === weekday);

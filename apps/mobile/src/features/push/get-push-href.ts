@@ -1,5 +1,5 @@
 import type { PushData } from '@salon/api/push-data';
-import { getAppointmentHref, getStepHref } from '@salon/booking/hrefs';
+import { getAppointmentHref, getWaitlistPickTimeHref } from '@salon/booking/hrefs';
 import { getBusinessHref } from '../links/get-business-href';
 
 export function getPushHref(data: PushData): string {
@@ -11,10 +11,6 @@ export function getPushHref(data: PushData): string {
     case 'my_appointments':
       return '/my-appointments';
     case 'pick_time':
-      return getStepHref(getBusinessHref(data), 'time', {
-        serviceIds: data.serviceIds.join(','),
-        staffId: data.staffId ?? undefined,
-        date: data.date,
-      });
+      return getWaitlistPickTimeHref(getBusinessHref(data), data);
   }
 }

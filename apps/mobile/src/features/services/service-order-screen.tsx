@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Service } from '@salon/api/routes/services';
+import { selectByIds } from '@salon/domain/select-by-ids';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { Text } from '@salon/ui/components/text';
 import type { ReactNode } from 'react';
@@ -21,7 +22,7 @@ function ServiceOrderForm({ services }: { services: Service[] }): ReactNode {
 
   // Another device can add or delete a service while this form is open.
   const orderedServices = [
-    ...field.value.flatMap((serviceId) => services.filter(({ id }) => id === serviceId)),
+    ...selectByIds(services, field.value),
     ...services.filter(({ id }) => !field.value.includes(id)),
   ];
 

@@ -1,16 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Locale } from '@salon/domain/locale';
+import { LANGUAGE_NAMES, LOCALES, type Locale } from '@salon/domain/locale';
 import { ChoiceGroup } from '@salon/ui/components/choice-group';
 import { Section } from '@salon/ui/components/section';
 import type { ReactNode } from 'react';
 import { useToasts } from '../../components/use-toasts';
 import { useUpdateUser } from '../../session/use-update-user';
 
-// Not translated, so that a user finds their language from any other.
-const LANGUAGE_OPTIONS: { value: Locale; label: string }[] = [
-  { value: 'nl', label: 'Nederlands' },
-  { value: 'en', label: 'English' },
-];
+const LANGUAGE_OPTIONS = LOCALES.map((locale) => ({ value: locale, label: LANGUAGE_NAMES[locale] }));
 
 export function LanguageSection({ locale }: { locale: Locale }): ReactNode {
   const { t } = useLingui();

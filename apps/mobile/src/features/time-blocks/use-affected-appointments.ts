@@ -1,5 +1,6 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { TimeBlock } from '@salon/api/routes/calendar';
+import { MAX_RANGE_DAY_COUNT } from '@salon/api/schemas/time';
 import { addDays } from '@salon/domain/local-date';
 import { listAffectedAppointments } from '@salon/domain/schedule-conflicts';
 import { getDatePart } from '@salon/domain/wall-clock';
@@ -7,9 +8,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useBusiness } from '../business/business-queries';
 import { useFetchCalendarRange } from '../schedule/calendar-queries';
-
-/** The limit of `GET /api/calendar`. */
-const MAX_RANGE_DAY_COUNT = 366;
 
 export interface AffectedAppointmentsResult {
   appointments: Appointment[];

@@ -1,11 +1,11 @@
 import type { Service } from '@salon/api/routes/services';
 import type { WaitlistEntry } from '@salon/api/routes/waitlist';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { selectByIds } from '@salon/domain/select-by-ids';
 import { performsServices } from '@salon/domain/staff-services';
 import { listFreeTimes, type Schedule } from '../appointments/staff-availability';
 import type { SlotParams } from '../calendar/calendar-links';
 import { suggestStart } from '../calendar/day-actions';
-import { selectServices } from '../new-appointment/appointment-form-schema';
 
 /** Returns the earliest free slot that fits `entry`, or the start of its day while that is full. */
 export function suggestEntrySlot(entry: WaitlistEntry, schedule: Schedule, services: Service[], now: Date): SlotParams {
@@ -16,7 +16,7 @@ export function suggestEntrySlot(entry: WaitlistEntry, schedule: Schedule, servi
     .filter((staffId) => entry.staffId === null || staffId === entry.staffId);
 
   const freeSlots = staffIds.flatMap((staffId) => {
-    const proposal = { start: dayStart, staffId, services: selectServices(services, entry.serviceIds) };
+    const proposal = { start: dayStart, staffId, services: selectByIds(services, entry.serviceIds) };
     return listFreeTimes(proposal, schedule, now).map((time) => ({ start: `${entry.date}T${time}`, staffId }));
   });
   const [earliestSlot] = freeSlots.sort((first, second) => first.start.localeCompare(second.start));

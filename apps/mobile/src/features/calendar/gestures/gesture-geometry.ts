@@ -1,7 +1,8 @@
 // A function with the 'worklet' directive runs on the UI thread. It can call only worklets that are defined before it.
 import { isActionAllowed } from '@salon/domain/appointment-status';
+import { MINUTES_PER_DAY } from '@salon/domain/duration';
 import { clampValue, toMinutes, type Frame } from '../layout/grid-geometry';
-import { MINUTES_PER_DAY, toMinute } from '../layout/minute-ranges';
+import { toMinute } from '../layout/minute-ranges';
 import type { PageLayout } from '../layout/page-layout';
 
 const AUTO_SCROLL_EDGE_SIZE = 48;

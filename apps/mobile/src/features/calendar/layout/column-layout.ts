@@ -1,7 +1,7 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { TimeBlock } from '@salon/api/routes/calendar';
 import { SLOT_HOLDING_STATUSES } from '@salon/domain/appointment-status';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS, MINUTES_PER_DAY } from '@salon/domain/duration';
 import type { LocalDate } from '@salon/domain/local-date';
 import { calculateDurationMinutes, listBusyIntervals } from '@salon/domain/service-timing';
 import { sumBy } from '@salon/domain/sum-by';
@@ -12,7 +12,6 @@ import { assignLanes, groupOverlappingItems, type Lane } from './lanes';
 import {
   clipRanges,
   hasRangeOverlap,
-  MINUTES_PER_DAY,
   subtractRanges,
   toMinuteRange,
   WHOLE_DAY,

@@ -1,4 +1,5 @@
-import { MINUTES_PER_DAY, type MinuteRange } from './minute-ranges';
+import { MINUTES_PER_DAY } from '@salon/domain/duration';
+import type { MinuteRange } from './minute-ranges';
 
 /** Makes a 30-minute appointment a full touch target. */
 export const HOUR_HEIGHT = 96;

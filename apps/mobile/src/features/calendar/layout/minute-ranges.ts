@@ -1,8 +1,7 @@
 // The grid shows wall-clock time, so every day has 24 hours and the device's time zone has no effect.
+import { MINUTES_PER_DAY } from '@salon/domain/duration';
 import { addDays, countDaysBetween, type LocalDate } from '@salon/domain/local-date';
 import { getDatePart, getTimePart, toMinuteOfDay, toTimeOfDay, type DateTimeString } from '@salon/domain/wall-clock';
-
-export const MINUTES_PER_DAY = 24 * 60;
 
 /** A half-open range of wall-clock minutes since the midnight that starts a column's date. */
 export interface MinuteRange {
