@@ -13,7 +13,7 @@ type AvailabilityRequest = RouteRequest<'GET /api/public/businesses/:slug/availa
 // Other people's bookings change this data, and a guest receives no change events.
 const staleTime = 10 * SECOND_MS;
 
-export function createBusinessQuery(api: ApiClient, slug: string): UseQueryOptions<PublicBusiness> {
+export function getBusinessQueryOptions(api: ApiClient, slug: string): UseQueryOptions<PublicBusiness> {
   return {
     queryKey: ['public-business', slug],
     queryFn: () => api.request('GET /api/public/businesses/:slug', { params: { slug } }),
@@ -21,7 +21,10 @@ export function createBusinessQuery(api: ApiClient, slug: string): UseQueryOptio
   };
 }
 
-export function createAvailabilityQuery(api: ApiClient, request: AvailabilityRequest): UseQueryOptions<Availability> {
+export function getAvailabilityQueryOptions(
+  api: ApiClient,
+  request: AvailabilityRequest,
+): UseQueryOptions<Availability> {
   return {
     queryKey: ['public-availability', request],
     queryFn: () => api.request('GET /api/public/businesses/:slug/availability', request),
@@ -29,7 +32,7 @@ export function createAvailabilityQuery(api: ApiClient, request: AvailabilityReq
   };
 }
 
-export function createMoveAvailabilityQuery(
+export function getMoveAvailabilityQueryOptions(
   api: ApiClient,
   managementToken: string,
   query: DatePage,
@@ -42,7 +45,7 @@ export function createMoveAvailabilityQuery(
   };
 }
 
-export function createBookingQuery(api: ApiClient, managementToken: string): UseQueryOptions<Booking> {
+export function getBookingQueryOptions(api: ApiClient, managementToken: string): UseQueryOptions<Booking> {
   return {
     queryKey: getBookingQueryKey(managementToken),
     queryFn: () => api.request('GET /api/public/bookings/:managementToken', { params: { managementToken } }),
@@ -51,7 +54,10 @@ export function createBookingQuery(api: ApiClient, managementToken: string): Use
 }
 
 /** The data is `null` once the entry has ended. */
-export function createWaitlistEntryQuery(api: ApiClient, token: string): UseQueryOptions<PublicWaitlistEntry | null> {
+export function getWaitlistEntryQueryOptions(
+  api: ApiClient,
+  token: string,
+): UseQueryOptions<PublicWaitlistEntry | null> {
   return {
     queryKey: ['public-waitlist', token],
     queryFn: () => api.request('GET /api/public/waitlist/:token', { params: { token } }).catch(convertNotFoundToNull),

@@ -1,10 +1,10 @@
 import type { ApiClient } from '@salon/api/client';
 import type { PreloadedData } from '@salon/api/page-data';
 import {
-  createAvailabilityQuery,
-  createBookingQuery,
-  createBusinessQuery,
-  createWaitlistEntryQuery,
+  getAvailabilityQueryOptions,
+  getBookingQueryOptions,
+  getBusinessQueryOptions,
+  getWaitlistEntryQueryOptions,
 } from '@salon/booking/queries';
 import { QueryClient } from '@tanstack/react-query';
 
@@ -18,11 +18,11 @@ export function createQueryClient(
     defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
   });
 
-  if (business) queryClient.setQueryData(createBusinessQuery(api, business.slug).queryKey, business);
-  if (booking) queryClient.setQueryData(createBookingQuery(api, booking.managementToken).queryKey, booking);
-  if (waitlist) queryClient.setQueryData(createWaitlistEntryQuery(api, waitlist.token).queryKey, waitlist.entry);
+  if (business) queryClient.setQueryData(getBusinessQueryOptions(api, business.slug).queryKey, business);
+  if (booking) queryClient.setQueryData(getBookingQueryOptions(api, booking.managementToken).queryKey, booking);
+  if (waitlist) queryClient.setQueryData(getWaitlistEntryQueryOptions(api, waitlist.token).queryKey, waitlist.entry);
   if (availability) {
-    queryClient.setQueryData(createAvailabilityQuery(api, availability.request).queryKey, availability.response);
+    queryClient.setQueryData(getAvailabilityQueryOptions(api, availability.request).queryKey, availability.response);
   }
   return queryClient;
 }

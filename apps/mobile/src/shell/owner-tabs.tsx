@@ -28,7 +28,7 @@ export function OwnerTabs(): ReactNode {
   );
 }
 
-/** The calendar draws its own header. This keeps that and the offline bar clear of the status bar. */
+/** The calendar draws its own header, which this keeps clear of the status bar. */
 function renderStatusBarInset(): ReactNode {
   return <SafeAreaView edges={['top']} />;
 }

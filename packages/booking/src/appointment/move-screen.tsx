@@ -17,14 +17,14 @@ import { PhoneLink } from '../components/contact-links';
 import { BookingErrorNotice } from '../components/notices';
 import { QueryScreen } from '../components/query-screen';
 import { getAppointmentHref } from '../hrefs';
-import { createBookingQuery, createMoveAvailabilityQuery, resetAvailability, storeBooking } from '../queries';
+import { getBookingQueryOptions, getMoveAvailabilityQueryOptions, resetAvailability, storeBooking } from '../queries';
 import { TimePicker } from '../time-picker/time-picker';
 
 export function MoveScreen(): ReactNode {
   const { token: managementToken } = useLocalSearchParams<{ token: string }>();
   const { t } = useLingui();
   const { api, ScreenContainer } = useBookingContext();
-  const query = useQuery(createBookingQuery(api, managementToken));
+  const query = useQuery(getBookingQueryOptions(api, managementToken));
   const containerProps = {
     title: t`Move appointment`,
     backLink: { label: t`Your appointment`, href: getAppointmentHref(managementToken) },
@@ -60,7 +60,7 @@ function MoveForm({ booking: { appointment, business, managementToken }, contain
   const [date, setDate] = useState(getDatePart(appointment.start));
   const [newStart, setNewStart] = useState<DateTimeString | null>(null);
   const availabilityQuery = useQuery(
-    createMoveAvailabilityQuery(api, managementToken, getAvailabilityPage(business, date)),
+    getMoveAvailabilityQueryOptions(api, managementToken, getAvailabilityPage(business, date)),
   );
 
   const moveBooking = useMutation({

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@salon/domain/duration';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useBookingContext } from '../booking-provider';
-import { createBookingQuery } from '../queries';
+import { getBookingQueryOptions } from '../queries';
 import { canReceiveLatePayment } from './late-payment';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
@@ -23,7 +23,7 @@ export function usePolledBooking(managementToken: string): PolledBooking {
   const hasPollingTimedOut = timedOutAttemptNumber === attemptNumber;
 
   const query = useQuery({
-    ...createBookingQuery(api, managementToken),
+    ...getBookingQueryOptions(api, managementToken),
     refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) =>
       state.data && isAwaitingPayment(state.data) && !hasPollingTimedOut ? POLL_INTERVAL_MS : false,

@@ -11,7 +11,7 @@ import { useBookingContext } from '../booking-provider';
 import { SelectionLoader } from '../components/selection-loader';
 import { getStepHref, type StepParams } from '../hrefs';
 import { createLinkProps } from '../link-props';
-import { createAvailabilityQuery } from '../queries';
+import { getAvailabilityQueryOptions } from '../queries';
 import { toStepParams, type Selection } from '../selection';
 import { TimePicker } from '../time-picker/time-picker';
 import { EmptyDay } from './empty-day';
@@ -39,7 +39,7 @@ function PickTime({
   const businessHref = getBusinessHref(business);
   const selectionParams = toStepParams(selection);
   const availabilityQuery = useQuery(
-    createAvailabilityQuery(api, {
+    getAvailabilityQueryOptions(api, {
       params: { slug: business.slug },
       query: { ...selectionParams, ...getAvailabilityPage(business, date) },
     }),

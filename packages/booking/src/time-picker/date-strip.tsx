@@ -19,18 +19,18 @@ const MAX_FONT_SCALE = 1.4;
 
 const DAY_COLORS = {
   selected: { fill: 'primary', border: 'primary', text: 'onPrimary', dot: 'onPrimary' },
-  free: { fill: 'surface', border: 'separator', text: 'text', dot: 'primary' },
+  available: { fill: 'surface', border: 'separator', text: 'text', dot: 'primary' },
   unavailable: { fill: 'background', border: 'background', text: 'textMuted', dot: 'background' },
 } as const;
 
 interface DateStripProps {
   bookableDates: BookableDates;
-  freeDates: LocalDate[];
+  availableDates: LocalDate[];
   selectedDate: LocalDate;
   getDateProps: (date: LocalDate) => TouchableProps;
 }
 
-export function DateStrip({ bookableDates, freeDates, selectedDate, getDateProps }: DateStripProps): ReactNode {
+export function DateStrip({ bookableDates, availableDates, selectedDate, getDateProps }: DateStripProps): ReactNode {
   const { t } = useLingui();
   const { formatLongDate } = useFormatters();
   const page = getStripPage(bookableDates, selectedDate);
@@ -43,7 +43,9 @@ export function DateStrip({ bookableDates, freeDates, selectedDate, getDateProps
   function getArrowProps(date: LocalDate): TouchableProps {
     if (date < bookableDates.today) return { disabled: true };
     const { from, to } = getStripPage(bookableDates, date);
-    return getControlProps(freeDates.find((freeDate) => freeDate >= from && freeDate <= to) ?? from);
+    return getControlProps(
+      availableDates.find((availableDate) => availableDate >= from && availableDate <= to) ?? from,
+    );
   }
 
   return (
@@ -62,7 +64,7 @@ export function DateStrip({ bookableDates, freeDates, selectedDate, getDateProps
           <Day
             key={date}
             date={date}
-            isFree={freeDates.includes(date)}
+            isAvailable={availableDates.includes(date)}
             isSelected={date === selectedDate}
             {...getControlProps(date)}
           />
@@ -74,17 +76,17 @@ export function DateStrip({ bookableDates, freeDates, selectedDate, getDateProps
 
 interface DayProps extends TouchableProps {
   date: LocalDate;
-  isFree: boolean;
+  isAvailable: boolean;
   isSelected: boolean;
 }
 
-function Day({ date, isFree, isSelected, ...props }: DayProps): ReactNode {
+function Day({ date, isAvailable, isSelected, ...props }: DayProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { formatLongDate, formatShortWeekday } = useFormatters();
-  const unselectedState = isFree ? 'free' : 'unavailable';
+  const unselectedState = isAvailable ? 'available' : 'unavailable';
   const { fill, border, text, dot } = DAY_COLORS[isSelected ? 'selected' : unselectedState];
-  const labelParts = [formatLongDate(date), !isFree && t`no free times`, isSelected && t`selected`];
+  const labelParts = [formatLongDate(date), !isAvailable && t`no free times`, isSelected && t`selected`];
 
   return (
     <Touchable {...props} aria-label={labelParts.filter(Boolean).join(', ')} style={styles.day}>
@@ -92,10 +94,10 @@ function Day({ date, isFree, isSelected, ...props }: DayProps): ReactNode {
         <Text variant="caption" color={text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatShortWeekday(getWeekday(date))}
         </Text>
-        <Text color={text} isStrong={isFree} isNumeric maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text color={text} isStrong={isAvailable} isNumeric maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {Number(date.slice(8))}
         </Text>
-        <View style={[styles.dot, isFree && { backgroundColor: colors[dot] }]} />
+        <View style={[styles.dot, isAvailable && { backgroundColor: colors[dot] }]} />
       </Column>
     </Touchable>
   );

@@ -27,18 +27,18 @@ export function TimePicker(props: TimePickerProps): ReactNode {
   const { t } = useLingui();
   const { formatShortDate } = useFormatters();
 
-  const freeDates = availability.days.filter(({ slots }) => slots.length > 0).map(({ date }) => date);
-  const selectedDate = parseBookableDate(bookableDates, requestedDate) ?? freeDates[0] ?? bookableDates.today;
+  const availableDates = availability.days.filter(({ slots }) => slots.length > 0).map(({ date }) => date);
+  const selectedDate = parseBookableDate(bookableDates, requestedDate) ?? availableDates[0] ?? bookableDates.today;
   const selectedDay = availability.days.find(({ date }) => date === selectedDate);
   const slots = selectedDay?.slots ?? [];
-  const nextFreeDate = freeDates.find((date) => date > selectedDate);
+  const nextAvailableDate = availableDates.find((date) => date > selectedDate);
   const firstUnloadedDate = addDays(getAvailabilityPage(bookableDates, selectedDate).to, 1);
 
   return (
     <Column gap="xl">
       <DateStrip
         bookableDates={bookableDates}
-        freeDates={freeDates}
+        availableDates={availableDates}
         selectedDate={selectedDate}
         getDateProps={getDateProps}
       />
@@ -48,10 +48,10 @@ export function TimePicker(props: TimePickerProps): ReactNode {
         <Card gap="md">
           <Text isStrong isCentered>{t`No free times on this day`}</Text>
           {selectedDay && renderEmptyDay?.(selectedDay)}
-          {nextFreeDate ? (
+          {nextAvailableDate ? (
             <Button
-              label={t`Next free day: ${{ date: formatShortDate(nextFreeDate) }}`}
-              {...getDateProps(nextFreeDate)}
+              label={t`Next free day: ${{ date: formatShortDate(nextAvailableDate) }}`}
+              {...getDateProps(nextAvailableDate)}
             />
           ) : (
             firstUnloadedDate <= bookableDates.lastBookableDate && (

@@ -18,13 +18,13 @@ import { QueryScreen } from '../components/query-screen';
 import { ResultHeader } from '../components/result-header';
 import { getWaitlistPickTimeHref } from '../hrefs';
 import { createLinkProps } from '../link-props';
-import { createWaitlistEntryQuery } from '../queries';
+import { getWaitlistEntryQueryOptions } from '../queries';
 
 export function WaitlistEntryScreen(): ReactNode {
   const { t } = useLingui();
   const { token } = useLocalSearchParams<{ token: string }>();
   const { api, ScreenContainer } = useBookingContext();
-  const query = useQuery(createWaitlistEntryQuery(api, token));
+  const query = useQuery(getWaitlistEntryQueryOptions(api, token));
   const endedTitle = t`You're no longer on the waitlist`;
 
   return (
@@ -57,7 +57,7 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
   const details = [business.name, joinServiceNames(entry.serviceNames), staffName && t`with ${staffName}`];
   const leaveWaitlist = useMutation({
     mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),
-    onSuccess: () => queryClient.setQueryData(createWaitlistEntryQuery(api, token).queryKey, null),
+    onSuccess: () => queryClient.setQueryData(getWaitlistEntryQueryOptions(api, token).queryKey, null),
   });
 
   return (

@@ -15,7 +15,7 @@ import { ContactFields } from '../forms/contact-fields';
 import type { FormProps } from '../forms/form-step';
 import { getStepHref, getWaitlistHref } from '../hrefs';
 import { createLinkProps } from '../link-props';
-import { createWaitlistEntryQuery, resetAvailability } from '../queries';
+import { getWaitlistEntryQueryOptions, resetAvailability } from '../queries';
 import { toRequestFields, toStepParams } from '../selection';
 
 export function WaitlistForm({ selection, start: date, containerProps, summary }: FormProps): ReactNode {
@@ -36,7 +36,7 @@ export function WaitlistForm({ selection, start: date, containerProps, summary }
       }),
     onMutate: () => setDraft({ ...draft, ...form.getValues() }),
     onSuccess(entry) {
-      queryClient.setQueryData(createWaitlistEntryQuery(api, entry.token).queryKey, entry);
+      queryClient.setQueryData(getWaitlistEntryQueryOptions(api, entry.token).queryKey, entry);
       leaveForm(getWaitlistHref(entry.token));
     },
     onError: () => resetAvailability(queryClient),

@@ -6,7 +6,7 @@ import { Notice } from '@salon/ui/components/notice';
 import type { ReactNode } from 'react';
 import { PickerButton } from '../../components/picker-button';
 import { useCalendarWeek } from '../schedule/calendar-queries';
-import { FreeTimes } from './free-times';
+import { AvailableTimes } from './available-times';
 import { findOverlappingAppointment, type ProposedAppointment } from './staff-availability';
 
 interface SlotFieldsProps {
@@ -47,7 +47,7 @@ export function SlotFields({ proposal, onChangeStart }: SlotFieldsProps): ReactN
       </Row>
       {overlappingAppointment && <OverlapNotice {...overlappingAppointment} />}
       {calendar && proposal.services.length > 0 && (
-        <FreeTimes proposal={proposal} calendar={calendar} onSelect={changeTime} />
+        <AvailableTimes proposal={proposal} calendar={calendar} onSelect={changeTime} />
       )}
     </>
   );

@@ -33,7 +33,7 @@ export function findOverlappingAppointment(proposal: ProposedAppointment, calend
 }
 
 /** Lists the times on the date of `proposal` at which its staff member is at work and free for its services. */
-export function listFreeTimes(
+export function listAvailableTimes(
   proposal: ProposedAppointment,
   { business, staff, calendar }: Schedule,
   now: Date,

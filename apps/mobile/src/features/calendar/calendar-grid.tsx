@@ -15,7 +15,7 @@ import { StaffHeaders } from './grid/staff-headers';
 import { TimeAxis } from './grid/time-axis';
 import { getOpeningMinute, isWithinBusinessDay } from './layout/calendar-columns';
 import { getPageIndex, moveDateToPage } from './layout/calendar-pages';
-import { toMinute } from './layout/minute-ranges';
+import { toMinuteOffset } from './layout/minute-ranges';
 import type { GridOptions } from './layout/page-layout';
 import { usePageLayout } from './use-page-layout';
 
@@ -34,7 +34,7 @@ interface CalendarGridProps {
 export function CalendarGrid({ ref, date, now, options, onDateChange }: CalendarGridProps): ReactNode {
   const { view, business, pageWidth } = options;
   const today = getDatePart(now);
-  const currentMinute = toMinute(today, now);
+  const currentMinute = toMinuteOffset(today, now);
   const openingMinute = getOpeningMinute(business, date);
   const pageIndex = getPageIndex(view, date);
   const containsToday = pageIndex === getPageIndex(view, today);

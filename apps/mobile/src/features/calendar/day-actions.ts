@@ -6,7 +6,7 @@ import { isActionAllowed } from '@salon/domain/appointment-status';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getDatePart, type DateTimeString } from '@salon/domain/wall-clock';
 import { getOpeningMinute, selectColumn } from './layout/calendar-columns';
-import { toMinute, toWallClock } from './layout/minute-ranges';
+import { toMinuteOffset, toWallClock } from './layout/minute-ranges';
 
 /** Lists the appointments on `date` that have ended and can be completed. */
 export function listFinishedAppointments(calendar: Calendar, date: LocalDate, now: DateTimeString): Appointment[] {
@@ -20,6 +20,6 @@ export function suggestStart(business: Business, date: LocalDate, now: DateTimeS
   const openingMinute = getOpeningMinute(business, date);
   if (date !== getDatePart(now)) return toWallClock(date, openingMinute);
 
-  const nextSlotMinute = Math.ceil(toMinute(date, now) / business.slotStepMinutes) * business.slotStepMinutes;
+  const nextSlotMinute = Math.ceil(toMinuteOffset(date, now) / business.slotStepMinutes) * business.slotStepMinutes;
   return toWallClock(date, Math.max(nextSlotMinute, openingMinute));
 }

@@ -1,6 +1,6 @@
 import { addDays } from '@salon/domain/local-date';
 import { getDatePart, getTimePart, type DateTimeString } from '@salon/domain/wall-clock';
-import { toMinute, toWallClock } from '../calendar/layout/minute-ranges';
+import { toMinuteOffset, toWallClock } from '../calendar/layout/minute-ranges';
 
 const DEFAULT_DURATION_MINUTES = 60;
 
@@ -21,7 +21,7 @@ export function createPeriod(start: DateTimeString): TimeBlockPeriod {
 /** Keeps the duration, as the phone's own calendar does. */
 export function movePeriod(period: TimeBlockPeriod, start: DateTimeString): TimeBlockPeriod {
   const date = getDatePart(start);
-  const movedMinutes = toMinute(date, start) - toMinute(date, period.start);
+  const movedMinutes = toMinuteOffset(date, start) - toMinuteOffset(date, period.start);
   return { ...period, start, end: addMinutes(period.end, movedMinutes) };
 }
 
@@ -40,5 +40,5 @@ export function toBounds({ start, end, isAllDay }: TimeBlockPeriod): Bounds {
 
 function addMinutes(dateTime: DateTimeString, minutes: number): DateTimeString {
   const date = getDatePart(dateTime);
-  return toWallClock(date, toMinute(date, dateTime) + minutes);
+  return toWallClock(date, toMinuteOffset(date, dateTime) + minutes);
 }

@@ -3,7 +3,7 @@ import type { WaitlistEntry } from '@salon/api/routes/waitlist';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { selectByIds } from '@salon/domain/select-by-ids';
 import { performsServices } from '@salon/domain/staff-services';
-import { listFreeTimes, type Schedule } from '../appointments/staff-availability';
+import { listAvailableTimes, type Schedule } from '../appointments/staff-availability';
 import type { SlotParams } from '../calendar/calendar-links';
 import { suggestStart } from '../calendar/day-actions';
 
@@ -15,10 +15,10 @@ export function suggestEntrySlot(entry: WaitlistEntry, schedule: Schedule, servi
     .map(({ id }) => id)
     .filter((staffId) => entry.staffId === null || staffId === entry.staffId);
 
-  const freeSlots = staffIds.flatMap((staffId) => {
+  const availableSlots = staffIds.flatMap((staffId) => {
     const proposal = { start: dayStart, staffId, services: selectByIds(services, entry.serviceIds) };
-    return listFreeTimes(proposal, schedule, now).map((time) => ({ start: `${entry.date}T${time}`, staffId }));
+    return listAvailableTimes(proposal, schedule, now).map((time) => ({ start: `${entry.date}T${time}`, staffId }));
   });
-  const [earliestSlot] = freeSlots.sort((first, second) => first.start.localeCompare(second.start));
+  const [earliestSlot] = availableSlots.sort((first, second) => first.start.localeCompare(second.start));
   return earliestSlot ?? { start: dayStart, staffId: staffIds[0] };
 }

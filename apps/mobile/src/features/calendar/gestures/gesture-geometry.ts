@@ -2,7 +2,7 @@
 import { isActionAllowed } from '@salon/domain/appointment-status';
 import { MINUTES_PER_DAY } from '@salon/domain/duration';
 import { clampValue, toMinutes, type Frame } from '../layout/grid-geometry';
-import { toMinute } from '../layout/minute-ranges';
+import { toMinuteOffset } from '../layout/minute-ranges';
 import type { PageLayout } from '../layout/page-layout';
 
 const AUTO_SCROLL_EDGE_SIZE = 48;
@@ -39,7 +39,7 @@ export function listDragSources({ columns, columnWidth }: PageLayout): DragSourc
       .map(({ appointment, frame }) => ({
         appointmentId: appointment.id,
         columnIndex,
-        startMinute: toMinute(date, appointment.start),
+        startMinute: toMinuteOffset(date, appointment.start),
         frame: { ...frame, left: columnIndex * columnWidth + frame.left },
       })),
   );

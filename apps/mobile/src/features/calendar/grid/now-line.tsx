@@ -5,7 +5,7 @@ import { useRequiredContext } from '@salon/ui/use-required-context';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toPoints } from '../layout/grid-geometry';
-import { toMinute } from '../layout/minute-ranges';
+import { toMinuteOffset } from '../layout/minute-ranges';
 
 /** Passes the current time to the line without re-rendering the columns around it. */
 export const NowContext = createContext<DateTimeString | null>(null);
@@ -15,7 +15,7 @@ export function NowLine({ date }: { date: LocalDate }): ReactNode {
   const now = useRequiredContext(NowContext, 'NowContext');
 
   if (getDatePart(now) !== date) return null;
-  return <View style={[styles.line, { top: toPoints(toMinute(date, now)), backgroundColor: colors.danger }]} />;
+  return <View style={[styles.line, { top: toPoints(toMinuteOffset(date, now)), backgroundColor: colors.danger }]} />;
 }
 
 const styles = StyleSheet.create({

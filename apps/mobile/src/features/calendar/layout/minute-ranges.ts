@@ -12,20 +12,20 @@ export interface MinuteRange {
 export const WHOLE_DAY: MinuteRange = { start: 0, end: MINUTES_PER_DAY };
 
 /** The result is negative for a `dateTime` before `date`, and at least `MINUTES_PER_DAY` for one after it. */
-export function toMinute(date: LocalDate, dateTime: DateTimeString): number {
+export function toMinuteOffset(date: LocalDate, dateTime: DateTimeString): number {
   return countDaysBetween(date, getDatePart(dateTime)) * MINUTES_PER_DAY + toMinuteOfDay(getTimePart(dateTime));
 }
 
-/** The inverse of `toMinute`. Returns `YYYY-MM-DDTHH:MM`. */
+/** The inverse of `toMinuteOffset`. Returns `YYYY-MM-DDTHH:MM`. */
 export function toWallClock(date: LocalDate, minute: number): DateTimeString {
   const dayCount = Math.floor(minute / MINUTES_PER_DAY);
   return `${addDays(date, dayCount)}T${toTimeOfDay(minute - dayCount * MINUTES_PER_DAY)}`;
 }
 
 export function toMinuteRange(date: LocalDate, period: { start: DateTimeString; end: DateTimeString }): MinuteRange {
-  const start = toMinute(date, period.start);
+  const start = toMinuteOffset(date, period.start);
   // In the repeated October hour, the wall-clock end can precede the start.
-  return { start, end: Math.max(toMinute(date, period.end), start + 1) };
+  return { start, end: Math.max(toMinuteOffset(date, period.end), start + 1) };
 }
 
 export function hasRangeOverlap(first: MinuteRange, second: MinuteRange): boolean {

@@ -9,15 +9,15 @@ import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useBusiness } from '../business/business-queries';
 import { useStaff } from '../staff/staff-queries';
-import { listFreeTimes, type ProposedAppointment } from './staff-availability';
+import { listAvailableTimes, type ProposedAppointment } from './staff-availability';
 
-interface FreeTimesProps {
+interface AvailableTimesProps {
   proposal: ProposedAppointment;
   calendar: Calendar;
   onSelect: (time: TimeOfDay) => void;
 }
 
-export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): ReactNode {
+export function AvailableTimes({ proposal, calendar, onSelect }: AvailableTimesProps): ReactNode {
   const { t } = useLingui();
   const now = useCurrentTime();
   const { data: business } = useBusiness();
@@ -27,15 +27,15 @@ export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): Rea
   const [initialTime] = useState(selectedTime);
   if (!business || !staff) return null;
 
-  const freeTimes = listFreeTimes(proposal, { business, staff, calendar }, now);
-  const firstVisibleTime = freeTimes.filter((time) => time < initialTime).at(-1);
+  const availableTimes = listAvailableTimes(proposal, { business, staff, calendar }, now);
+  const firstVisibleTime = availableTimes.filter((time) => time < initialTime).at(-1);
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - spacing.xxl, animated: false });
   }
 
   return (
-    <Field label={t`Free times`} hint={freeTimes.length === 0 ? t`Nothing is free on this day.` : undefined}>
+    <Field label={t`Free times`} hint={availableTimes.length === 0 ? t`Nothing is free on this day.` : undefined}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -46,7 +46,7 @@ export function FreeTimes({ proposal, calendar, onSelect }: FreeTimesProps): Rea
         style={styles.strip}
         contentContainerStyle={styles.content}
       >
-        {freeTimes.map((time) => (
+        {availableTimes.map((time) => (
           <Chip
             key={time}
             role="radio"
