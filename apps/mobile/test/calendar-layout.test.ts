@@ -5,7 +5,12 @@ import {
   getSwipePageOffset,
   listDragSources,
 } from '../src/features/calendar/gestures/gesture-geometry';
-import { listClosedRanges, listStaffColumns, selectColumn } from '../src/features/calendar/layout/calendar-columns';
+import {
+  getTodayScrollMinute,
+  listClosedRanges,
+  listStaffColumns,
+  selectColumn,
+} from '../src/features/calendar/layout/calendar-columns';
 import { layOutColumn } from '../src/features/calendar/layout/column-layout';
 import { getStaffColumnWidth, GRID_HEIGHT, HOUR_HEIGHT } from '../src/features/calendar/layout/grid-geometry';
 import { assignLanes } from '../src/features/calendar/layout/lanes';
@@ -252,5 +257,17 @@ describe('time block period', () => {
     const bounds = { start: '2027-10-30T00:00', end: '2027-11-01T00:00' };
 
     expect(toBounds(toPeriod(bounds))).toEqual(bounds);
+  });
+});
+
+describe('getTodayScrollMinute', () => {
+  const schedule = { openingHours: [{ weekday: 2, start: '10:00', end: '18:00' }], dateHours: [] };
+
+  test('returns the current time during the business day', () => {
+    expect(getTodayScrollMinute(schedule, DATE, 14 * 60)).toBe(14 * 60);
+  });
+
+  test.each([3, 22])('returns the opening time at %i:00', (hour) => {
+    expect(getTodayScrollMinute(schedule, DATE, hour * 60)).toBe(10 * 60);
   });
 });

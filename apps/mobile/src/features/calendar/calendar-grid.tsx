@@ -13,7 +13,7 @@ import { GridScrollView } from './grid/grid-scroll-view';
 import { NowContext } from './grid/now-line';
 import { StaffHeaders } from './grid/staff-headers';
 import { TimeAxis } from './grid/time-axis';
-import { getOpeningMinute, isWithinBusinessDay } from './layout/calendar-columns';
+import { getOpeningMinute, getTodayScrollMinute, isWithinBusinessDay } from './layout/calendar-columns';
 import { getPageIndex, moveDateToPage } from './layout/calendar-pages';
 import { toMinuteOffset } from './layout/minute-ranges';
 import type { GridOptions } from './layout/page-layout';
@@ -36,6 +36,7 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
   const today = getDatePart(now);
   const currentMinute = toMinuteOffset(today, now);
   const openingMinute = getOpeningMinute(business, date);
+  const todayScrollMinute = getTodayScrollMinute(business, today, currentMinute);
   const pageIndex = getPageIndex(view, date);
   const containsToday = pageIndex === getPageIndex(view, today);
   const { layout, query } = usePageLayout(pageIndex, options);
@@ -48,7 +49,7 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
   });
 
   useImperativeHandle(ref, () => ({
-    scrollToNow: () => verticalScroll.scrollToMinute(currentMinute, { animated: true }),
+    scrollToNow: () => verticalScroll.scrollToMinute(todayScrollMinute, { animated: true }),
   }));
 
   // A calendar that was opened in the evening would otherwise show only closed hours on every other day.
@@ -79,7 +80,7 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
         >
           <GridScrollView
             verticalScroll={verticalScroll}
-            initialMinute={containsToday ? currentMinute : openingMinute}
+            initialMinute={containsToday ? todayScrollMinute : openingMinute}
             onRefresh={query.refetch}
           >
             <TimeAxis currentMinute={containsToday ? currentMinute : null} />

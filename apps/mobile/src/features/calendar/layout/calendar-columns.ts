@@ -76,6 +76,11 @@ export function isWithinBusinessDay({ openingHours }: OpeningSchedule, minute: n
   return ranges.some(({ start }) => start <= minute) && ranges.some(({ end }) => minute <= end);
 }
 
+/** Returns where the grid shows today. At night, the current time would show nothing but closed hours. */
+export function getTodayScrollMinute(schedule: OpeningSchedule, today: LocalDate, currentMinute: number): number {
+  return isWithinBusinessDay(schedule, currentMinute) ? currentMinute : getOpeningMinute(schedule, today);
+}
+
 function parseTimeRange({ start, end }: TimeRange): MinuteRange {
   return { start: toMinuteOfDay(start), end: toMinuteOfDay(end) };
 }
