@@ -1,6 +1,5 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { ApiError } from '@salon/api/errors';
-import { FILE_CONTENT_TYPE } from '@salon/api/route-definition';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerChangeEventsRoute, WEBSOCKET_SERVER_OPTIONS } from './change-events/websocket-route';
 import type { ServerContext, ServerDependencies } from './context';
@@ -12,6 +11,7 @@ import { registerFeedFileRoute } from './features/calendar-feed/routes';
 import { registerCalendarFileRoute } from './features/calendar-files/routes';
 import { registerReturnPages } from './features/return-pages/return-pages';
 import { registerWebhookRoutes } from './features/webhooks/routes';
+import { registerBodyParsers } from './http/body-parsers';
 import { sendErrorResponse } from './http/error-handler';
 import { createOpenApiDocument } from './http/openapi';
 import { registerRequestLimit } from './http/request-limit';
@@ -48,7 +48,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
     done();
   });
-  app.addContentTypeParser(FILE_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  registerBodyParsers(app);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(({ method }) => {
     throw new ApiError('not_found', `No ${method} route matches the URL`);

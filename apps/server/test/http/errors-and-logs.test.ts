@@ -34,6 +34,18 @@ test.each([
   expect((await server.app.inject(request)).json()).toMatchObject({ error: { code } });
 });
 
+test('accepts the JSON content type on a request without a body', async () => {
+  const { managementToken } = await createTestBooking(await createTestBusiness(server));
+
+  const response = await server.app.inject({
+    method: 'POST',
+    url: `/api/public/bookings/${managementToken}/cancel`,
+    headers: { 'content-type': 'application/json' },
+  });
+
+  expect(response.json()).toMatchObject({ appointment: { status: 'cancelled' } });
+});
+
 test('keeps the cause of an unexpected error out of the response', async () => {
   const { error, text } = await sendFailingBooking();
 
