@@ -22,6 +22,7 @@ export const serviceLineSchema = serviceSchema
 
 export const appointmentSchema = paymentSummarySchema.merge({
   id: 'string',
+  businessId: 'string',
   staffId: 'string',
   /** `null` for a walk-in and after the client was deleted. */
   clientId: 'string | null',
@@ -34,6 +35,8 @@ export const appointmentSchema = paymentSummarySchema.merge({
   attendeeName: 'string | null',
   /** The booking matched the client by phone but has another e-mail address, and the owner has yet to choose. */
   hasEmailConflict: 'boolean',
+  /** The first of `services`. */
+  serviceId: 'string',
   services: serviceLineSchema.array(),
   start: 'string',
   end: 'string',
@@ -52,6 +55,9 @@ export const appointmentSchema = paymentSummarySchema.merge({
   stampGranted: 'boolean',
   /** Set for a recurring appointment. */
   series: type({ id: 'string', intervalWeeks: 'number' }).or('null'),
+  reminderSent: 'boolean',
+  createdAt: 'string',
+  updatedAt: 'string',
 });
 
 export const appointmentListSchema = type({ items: appointmentSchema.array() });

@@ -4,10 +4,12 @@ import type { RouteDefinitions } from '../route-definition';
 import { hostedPageSchema } from '../schemas/hosted-page';
 
 const subscriptionSchema = type({
+  businessId: 'string',
   plan: type.enumerated(...PLANS),
   /** `cancelled` means that the business is back on the free plan. */
   status: type.enumerated(...SUBSCRIPTION_STATUSES),
   periodEnd: 'string | null',
+  providerCustomerId: 'string | null',
   /** The owner has cancelled, and Pro lasts until `periodEnd`. */
   endsAtPeriodEnd: 'boolean',
   /** Why the business accepts no online bookings, or `null` if it does. */

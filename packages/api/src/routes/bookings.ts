@@ -31,6 +31,8 @@ export const bookingSchema = type({
   appointment: appointmentSchema
     .pick(
       'id',
+      'businessId',
+      'serviceId',
       'staffId',
       'attendeeName',
       'start',
@@ -38,6 +40,7 @@ export const bookingSchema = type({
       'priceCents',
       'depositCents',
       'status',
+      'source',
       'cancellationDeadline',
       'cancellationReason',
       'dueCents',

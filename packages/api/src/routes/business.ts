@@ -54,6 +54,7 @@ export const businessSchema = type({
   dateHours: type({ date: 'string', hours: timeRangeSchema.array() }).array(),
   published: 'boolean',
   bookingPageUrl: 'string',
+  payoutAccountId: 'string | null',
   payoutReady: 'boolean',
   loyaltyEnabled: 'boolean',
   loyaltyVisitsNeeded: 'number',

@@ -19,6 +19,8 @@ const timeBlockChangesSchema = newTimeBlockSchema.omit('id').partial();
 
 const timeBlockSchema = type({
   id: 'string',
+  /** In every response. Only the phone's copy of a queued record lacks it. */
+  'businessId?': 'string',
   /** `null` blocks the whole business. */
   staffId: 'string | null',
   start: 'string',

@@ -24,6 +24,8 @@ const clientChangesSchema = newClientSchema.omit('id').partial().merge({
 
 const clientSchema = type({
   id: 'string',
+  /** In every response. Only the phone's copy of a queued record lacks it. */
+  'businessId?': 'string',
   name: 'string',
   phone: 'string | null',
   email: 'string | null',

@@ -28,7 +28,12 @@ export const expectedSettlementSchema = type({
 
 const paymentSchema = paymentSummarySchema.merge({
   id: 'string',
+  amountCents: 'number',
   method: "'ideal'",
+  providerRef: 'string',
+  /** Equals `paymentStatus`. */
+  status: paymentSummarySchema.get('paymentStatus'),
+  createdAt: 'string',
   paidAt: 'string',
   /** `null` after the appointment was deleted. */
   appointmentId: 'string | null',

@@ -10,11 +10,23 @@ import { serviceIdsSchema, serviceSchema } from './services';
 export const slugParamsSchema = type({ slug: createTextSchema(1, 63).pipe((slug) => slug.toLowerCase()) });
 
 const publicServiceSchema = serviceSchema
-  .pick('id', 'name', 'category', 'description', 'durationMin', 'priceCents', 'isFromPrice', 'depositCents')
+  .pick(
+    'id',
+    'name',
+    'category',
+    'description',
+    'durationMin',
+    'priceCents',
+    'isFromPrice',
+    'depositType',
+    'depositValue',
+    'depositCents',
+  )
   .merge({ bookableOnline: 'boolean' });
 
 const publicBusinessSchema = businessSchema
   .pick(
+    'id',
     'name',
     'slug',
     'addressText',
@@ -22,11 +34,14 @@ const publicBusinessSchema = businessSchema
     'description',
     'contactEmail',
     'kvkNumber',
+    'timezone',
     'openingHours',
     'dateHours',
     'bookingPageUrl',
     'payoutReady',
+    'minNoticeMinutes',
     'cancelCutoffHours',
+    'bookingHorizonDays',
   )
   .merge({
     /** `phone` in display notation, which saves the booking page from loading phone number metadata. */

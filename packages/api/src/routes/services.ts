@@ -37,6 +37,7 @@ const serviceChangesSchema = newServiceSchema.partial();
 
 export const serviceSchema = type({
   id: 'string',
+  businessId: 'string',
   name: 'string',
   category: 'string | null',
   description: 'string | null',

@@ -25,9 +25,11 @@ export async function getSubscription({ database, clock }: ServerContext, busine
   const isFree = business.plan === 'free';
 
   return {
+    businessId,
     plan: business.plan,
     status: business.subscriptionStatus,
     periodEnd: business.subscriptionPeriodEnd && toDateTimeString(business.subscriptionPeriodEnd),
+    providerCustomerId: business.billingCustomerId,
     endsAtPeriodEnd: business.subscriptionEndsAtPeriodEnd,
     bookingPauseReason: findBookingPauseReason(planUsage),
     usage: {

@@ -47,6 +47,7 @@ export async function listBookings(
     return {
       appointment: {
         ...appointment,
+        serviceId: row.services[0].serviceId,
         start: toDateTimeString(row.startAt),
         end: toDateTimeString(row.endAt),
         cancellationDeadline: toDateTimeString(row.cancellationDeadline),

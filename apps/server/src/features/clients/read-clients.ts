@@ -69,6 +69,7 @@ function selectClients(database: Database, businessId: string): SelectQueryBuild
 function toClient(row: ClientSummaryRow): Client {
   return {
     id: row.id,
+    businessId: row.businessId,
     name: row.name,
     phone: row.phone,
     email: row.email,

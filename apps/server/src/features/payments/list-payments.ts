@@ -23,24 +23,30 @@ export async function listPayments(database: Database, businessId: string, curso
     .selectFrom('payments')
     .leftJoin('appointments', 'appointments.id', 'payments.appointmentId')
     .leftJoin('clients', 'clients.id', 'appointments.clientId')
-    .select(['payments.id', 'paidAt', 'appointmentId', 'startAt', 'clients.name as clientName'])
+    .select(['payments.id', 'amountCents', 'providerRef', 'payments.createdAt', 'paidAt'])
+    .select(['appointmentId', 'startAt', 'clients.name as clientName'])
     .select([paymentRecordJson.as('record'), serviceLinesJson.as('services')])
     .where('payments.businessId', '=', businessId)
     .where('paidAt', 'is not', null)
-    .$narrowType<{ paidAt: NotNull }>()
+    .$narrowType<{ paidAt: NotNull; providerRef: NotNull }>()
     .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
     .orderBy('paidAt', 'desc')
     .orderBy('payments.sequenceNumber', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
 
-  const items = rows.slice(0, PAGE_SIZE).map(({ record, services, startAt, ...row }) => ({
-    ...row,
-    ...summarizePayment(record),
-    method: 'ideal' as const,
-    paidAt: toDateTimeString(row.paidAt),
-    appointmentStart: startAt && toDateTimeString(startAt),
-    serviceNames: services.map(({ name }) => name),
-  }));
+  const items = rows.slice(0, PAGE_SIZE).map(({ record, services, startAt, ...row }) => {
+    const summary = summarizePayment(record);
+    return {
+      ...row,
+      ...summary,
+      status: summary.paymentStatus,
+      method: 'ideal' as const,
+      createdAt: toDateTimeString(row.createdAt),
+      paidAt: toDateTimeString(row.paidAt),
+      appointmentStart: startAt && toDateTimeString(startAt),
+      serviceNames: services.map(({ name }) => name),
+    };
+  });
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
 }

@@ -1,6 +1,6 @@
 import { createNotFoundError } from '@salon/api/errors';
 import type { PublicBusiness } from '@salon/api/routes/public-business';
-import { toLocalDate } from '@salon/domain/amsterdam-time';
+import { TIME_ZONE, toLocalDate } from '@salon/domain/amsterdam-time';
 import { getLastBookableDate } from '@salon/domain/availability';
 import { formatPhone } from '@salon/domain/phone';
 import type { ServerContext } from '../../context';
@@ -39,6 +39,7 @@ export async function getPublicBusiness(
 
   return {
     ...business,
+    timezone: TIME_ZONE,
     formattedPhone: formatPhone(business.phone),
     bookingPageUrl: getBookingPageUrl(config, slug),
     onlineBookingAvailable,

@@ -2,8 +2,8 @@ import type { ServiceLine } from '@salon/api/routes/appointments';
 import type { Service } from '@salon/api/routes/services';
 import { sql } from 'kysely';
 
-/** A subquery for the service lines of the enclosing query's `appointments` row. */
-export const serviceLinesJson = sql<ServiceLine[]>`to_json(array(
+/** A subquery for the service lines of the enclosing query's `appointments` row, which has at least one. */
+export const serviceLinesJson = sql<[ServiceLine, ...ServiceLine[]]>`to_json(array(
   select json_build_object(
     'serviceId', service_id,
     'name', name,

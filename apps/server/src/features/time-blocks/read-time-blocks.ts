@@ -32,6 +32,6 @@ export async function getTimeBlock(database: Database, businessId: string, timeB
   return toTimeBlock(row);
 }
 
-function toTimeBlock({ id, staffId, startAt, endAt, reason }: Selectable<TimeBlocks>): TimeBlock {
-  return { id, staffId, start: toDateTimeString(startAt), end: toDateTimeString(endAt), reason };
+function toTimeBlock({ startAt, endAt, ...row }: Selectable<TimeBlocks>): TimeBlock {
+  return { ...row, start: toDateTimeString(startAt), end: toDateTimeString(endAt) };
 }
