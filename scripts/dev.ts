@@ -1,6 +1,9 @@
 // Starts the server, the booking page, Metro for a phone and the browser preview. Ctrl+C stops them all.
 import { networkInterfaces } from 'node:os';
 import concurrently from 'concurrently';
+import { createDatabaseIfMissing, getDatabaseUrl } from '../apps/server/dev/databases';
+import { PREVIEW_URL } from '../apps/server/dev/preview-url';
+import { exitWithError } from '../apps/server/src/startup-error';
 import { EXPO_OFFLINE_ENVIRONMENT } from './expo-environment';
 
 const METRO_PORT = 8081;
@@ -10,10 +13,18 @@ function findLanAddress(): string | undefined {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address;
 }
 
+// The server would report an unreachable database too, but between the output of the other commands.
+try {
+  await createDatabaseIfMissing(getDatabaseUrl());
+} catch (error) {
+  exitWithError(error);
+}
+
 const serverPort = process.env.PORT ?? '3000';
 const lanAddress = process.env.LAN_ADDRESS ?? findLanAddress() ?? 'localhost';
 
 console.log(`Phone app: open exp://${lanAddress}:${METRO_PORT} in Expo Go, on the same network.`);
+console.log(`Browser preview of the phone app: ${PREVIEW_URL}`);
 
 const { result } = concurrently(
   [

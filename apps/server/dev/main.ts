@@ -7,12 +7,12 @@ import { exitWithError } from '../src/startup-error';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { DEMO_CLIENT, DEMO_SALONS } from './demo/demo-accounts';
 import { seedDemoData } from './demo/seed-demo-data';
-import { PREVIEW_URL } from './preview-url';
 import { startDevServer } from './start-dev-server';
 
 async function startDevelopment(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  console.log('Starting the server. The first start takes longer, because it seeds the demo salons.');
 
   const { context } = await startDevServer({
     databaseUrl,
@@ -31,7 +31,6 @@ async function startDevelopment(): Promise<void> {
 function printUrlsAndAccounts(config: ServerConfig): void {
   const lines = [
     `Dev console:      ${config.publicUrl}/dev`,
-    `Browser preview:  ${PREVIEW_URL}`,
     ...DEMO_SALONS.map(({ business }) => `Booking page:     ${getBookingPageUrl(config, business.slug)}`),
     ...DEMO_SALONS.map(({ owner, business }) => `Owner account:    ${owner.email} (${business.name})`),
     `Client account:   ${DEMO_CLIENT.email}`,
