@@ -16,6 +16,7 @@ import {
   openPage,
   openPickTime,
   pressButton,
+  swipeHorizontally,
 } from './support/client-actions';
 import { test } from './support/fixtures';
 
@@ -98,6 +99,16 @@ test('shows an error beside an invalid field and focuses it', async ({ page, ser
   await expect(page.getByLabel('Phone number')).toBeFocused();
 });
 
+test('translates a field error after a language switch', async ({ page, server }) => {
+  await fillConfirmForm(page, await createTestBusiness(server));
+  await page.getByLabel('Phone number').fill('0612');
+  await pressButton(page, 'Book with obligation to pay');
+
+  await followLink(page, 'Nederlands');
+
+  await expect(page.getByRole('alert')).toHaveText('Vul een telefoonnummer van 9 tot 15 cijfers in');
+});
+
 test('books once when the client submits again after a lost response', async ({ page, server }) => {
   const business = await createTestBusiness(server);
   await fillConfirmForm(page, business);
@@ -134,6 +145,24 @@ test('pages to the last day of the booking horizon', async ({ page, server }) =>
 
   await expect(getSlotLinks(page)).toHaveCount(31);
   await expect(page.getByLabel('Next week')).toBeDisabled();
+});
+
+test.describe('on a touch screen that is 320 points wide', () => {
+  test.use({ hasTouch: true, viewport: { width: 320, height: 640 } });
+
+  test('a swipe to the left on the days shows the next week', async ({ page, server }) => {
+    await openPickTime(page, await createTestBusiness(server));
+
+    await swipeHorizontally(page.getByRole('link', { name: 'Friday 11 June' }), -100);
+
+    await expect(page.getByRole('link', { name: 'Tuesday 15 June, selected' })).toBeVisible();
+  });
+
+  test('a day is 44 points wide', async ({ page, server }) => {
+    await openPickTime(page, await createTestBusiness(server));
+
+    expect(await page.getByRole('link', { name: 'Tuesday 8 June' }).boundingBox()).toMatchObject({ x: 6, width: 44 });
+  });
 });
 
 test('preselects the first free day across a month end', async ({ page, server }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export function getSlotLinks(page: Page) {
   return page.getByRole('link', { name: /^\d\d:\d\d$/ });
@@ -14,6 +14,19 @@ export function followLink(page: Page, name: string | RegExp) {
 
 export function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).click();
+}
+
+/** Sends touch events through the DevTools protocol, because Playwright's touchscreen can only tap. */
+export async function swipeHorizontally(target: Locator, distance: number) {
+  const { x, y, height } = await target.boundingBox();
+  const session = await target.page().context().newCDPSession(target.page());
+  const getTouchPoints = (progress) => [{ x: x + distance * progress, y: y + height / 2 }];
+
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
+  for (const progress of [0.25, 0.5, 0.75, 1]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(progress) });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Opens `url` and waits for hydration, before which only links work. */

@@ -8,11 +8,12 @@ import { Text } from '@salon/ui/components/text';
 import { Touchable, type TouchableProps } from '@salon/ui/components/touchable';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useColors } from '@salon/ui/theme/colors';
-import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import { BORDER_RADIUS, MIN_TOUCH_SIZE, spacing } from '@salon/ui/theme/metrics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createSwipeProps } from './swipe-props';
 
 // Seven days share the screen's width, so their text cannot grow without limit.
 const MAX_FONT_SCALE = 1.4;
@@ -48,6 +49,9 @@ export function DateStrip({ bookableDates, availableDates, selectedDate, getDate
     );
   }
 
+  const previousWeekProps = getArrowProps(addDays(page.from, -1));
+  const nextWeekProps = getArrowProps(addDays(page.to, 1));
+
   return (
     <Column gap="sm">
       <Row>
@@ -56,10 +60,10 @@ export function DateStrip({ bookableDates, availableDates, selectedDate, getDate
             {capitalizeText(formatLongDate(selectedDate))}
           </Text>
         </Column>
-        <IconButton icon={ChevronLeft} label={t`Previous week`} {...getArrowProps(addDays(page.from, -1))} />
-        <IconButton icon={ChevronRight} label={t`Next week`} {...getArrowProps(addDays(page.to, 1))} />
+        <IconButton icon={ChevronLeft} label={t`Previous week`} {...previousWeekProps} />
+        <IconButton icon={ChevronRight} label={t`Next week`} {...nextWeekProps} />
       </Row>
-      <Row style={styles.days}>
+      <Row style={styles.days} {...createSwipeProps(nextWeekProps.onPress, previousWeekProps.onPress)}>
         {listDates(page.from, page.to).map((date) => (
           <Day
             key={date}
@@ -104,8 +108,9 @@ function Day({ date, isAvailable, isSelected, ...props }: DayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  days: { marginHorizontal: -2 },
-  day: { flex: 1, paddingHorizontal: 2 },
+  // At 320 points wide, the days extend into both screen margins.
+  days: { justifyContent: 'center', marginHorizontal: -2 },
+  day: { flex: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
   dayTile: { paddingVertical: spacing.sm, borderWidth: 1, borderRadius: BORDER_RADIUS },
   dot: { width: 4, height: 4, marginTop: spacing.xs, borderRadius: 2 },
 });

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { type } from 'arktype';
+import { useEffect, useEffectEvent } from 'react';
 import {
   set,
   useForm,
@@ -8,6 +9,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useLocale } from '../i18n/use-formatters';
 import { getValidationMessage } from '../i18n/validation-messages';
 
 interface FormSchema<Values, Output> {
@@ -22,8 +24,9 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
   const { t } = useLingui();
+  const locale = useLocale();
 
-  return useForm<Values, unknown, Output>({
+  const form = useForm<Values, unknown, Output>({
     defaultValues,
     resolver(values) {
       const result = schema(values);
@@ -36,4 +39,13 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       return { values: {}, errors };
     },
   });
+
+  // An error holds translated text, so a language switch has to validate again.
+  const { isSubmitted } = form.formState;
+  const translateErrors = useEffectEvent(() => {
+    if (isSubmitted) void form.trigger();
+  });
+  useEffect(() => translateErrors(), [locale]);
+
+  return form;
 }
