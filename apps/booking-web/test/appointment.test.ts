@@ -16,6 +16,14 @@ test('acceptance check 9: cancelling 2 hours ahead keeps the deposit', async ({ 
   await expect(page.getByRole('main')).toContainText(/Deposit kept by the salon\s*€5.00/);
 });
 
+test('tells the client to call when it is too late to move', async ({ page, server }) => {
+  const booking = await createPaidBooking(await createDepositBusiness(server), { start: '2027-06-01T10:00' });
+
+  await openPage(page, booking.managementUrl);
+
+  await expect(page.getByText("This appointment can't be moved online. Please call the salon.")).toBeVisible();
+});
+
 test('refunds the deposit when the client cancels in time', async ({ page, server }) => {
   await openPage(page, (await createPaidBooking(await createDepositBusiness(server))).managementUrl);
 

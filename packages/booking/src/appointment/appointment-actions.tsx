@@ -77,6 +77,11 @@ export function AppointmentActions({
       {appointment.canMove && (
         <Text variant="caption" color="textMuted" isCentered>{t`Move or cancel for free until ${deadline}.`}</Text>
       )}
+      {!isHold && appointment.canCancel && !appointment.canMove && (
+        <Text variant="caption" color="textMuted" isCentered>
+          {t`This appointment can't be moved online. Please call the salon.`}
+        </Text>
+      )}
     </Column>
   );
 }
