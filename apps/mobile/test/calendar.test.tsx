@@ -1,3 +1,4 @@
+import { applyAction } from '@salon/server/test/appointment-actions';
 import {
   createTestAppointment,
   createTestBooking,
@@ -6,28 +7,22 @@ import {
   createTestTimeBlock,
   listAppointments,
 } from '@salon/server/test/factories';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { dragThroughPoints, getGridPoint, swipeToPage, tapSlot } from './support/calendar-actions';
+import { dragThroughPoints, getGridPoint, openCalendar, swipeToPage, tapSlot } from './support/calendar-actions';
+import { createTeam } from './support/create-team';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
-import { answerDialog, fillField, pickValue, pressButton, pressControl, setOnline } from './support/user-actions';
-
-async function openCalendar({ session }, url = '/calendar?date=2027-06-08') {
-  const app = await renderApp({ session, url });
-  await findButton('Today');
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-  return app;
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
-async function createTeam() {
-  const business = await createTestBusiness(server);
-  return { business, noor: await createTestStaffMember(business, { name: 'Noor' }) };
-}
+import {
+  answerDialog,
+  fillField,
+  findButton,
+  pickValue,
+  pressButton,
+  pressControl,
+  setOnline,
+  toggleSwitch,
+} from './support/user-actions';
 
 describe('appointments', () => {
   afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
@@ -66,7 +61,7 @@ describe('appointments', () => {
     const business = await createTestBusiness(server);
     for (const name of ['Daan Bakker', 'Eva Smit']) {
       const { appointment } = await createTestBooking(business, { name });
-      await business.api.request('POST /api/appointments/:id/cancel', { params: { id: appointment.id }, body: {} });
+      await applyAction(business, 'cancel', appointment);
     }
     await openCalendar(business);
 
@@ -79,7 +74,7 @@ describe('appointments', () => {
     jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1 });
     const business = await createTestBusiness(server);
     const { id, start } = await createTestAppointment(business);
-    await business.api.request('POST /api/appointments/:id/cancel', { params: { id }, body: {} });
+    await applyAction(business, 'cancel', { id });
     await openCalendar(business);
     await pressControl('radio', 'Week');
 
@@ -328,7 +323,7 @@ describe('time blocks', () => {
     const business = await createTestBusiness(server);
     await openNewTimeBlock(business);
 
-    await act(async () => fireEvent(screen.getByRole('switch', { name: 'All day' }), 'valueChange', true));
+    await toggleSwitch('All day');
     await pickValue(/^End date/, '2027-06-10');
     await pressButton('Save');
 

@@ -9,8 +9,7 @@ import { createDepositBusiness, createPaidBooking } from '@salon/server/test/pay
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pressButton, setOnline } from './support/user-actions';
+import { answerDialog, fillField, pressButton, setOnline, toggleSwitch } from './support/user-actions';
 
 function openClientList(business) {
   return renderApp({ session: business.session, url: '/clients' });

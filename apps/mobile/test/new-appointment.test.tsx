@@ -10,8 +10,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pressButton, pressControl, setOnline } from './support/user-actions';
+import { answerDialog, fillField, pressButton, pressControl, setOnline, toggleSwitch } from './support/user-actions';
 
 function openNewAppointment(business, params = {}) {
   const query = new URLSearchParams({ start: '2027-06-08T10:00', ...params });

@@ -4,7 +4,6 @@ import {
   createTestClient,
   createTestTimeBlock,
   getClient,
-  readSignInCode,
   signInUser,
 } from '@salon/server/test/factories';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -25,6 +24,7 @@ import {
 } from './support/offline';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
+import { revokeSession, signInWithCode } from './support/session-actions';
 import { answerDialog, fillField, pressButton, setOnline } from './support/user-actions';
 
 /** Opens Client Detail, and goes offline once the cache is stored. */
@@ -44,17 +44,6 @@ async function addStamp() {
   await pressButton('Increase: Stamps');
   await pressButton('Save');
   await screen.findByText('Offline · 1 unsent change');
-}
-
-async function signIn(email) {
-  await fillField('E-mail address', email);
-  await pressButton('Send code');
-  await screen.findByText('Check your e-mail');
-  await fillField('Code', await readSignInCode(server, email));
-}
-
-function revokeSession({ guestApi, session }) {
-  return guestApi.request('POST /api/auth/sign-out', { body: { refreshToken: session.refreshToken } });
 }
 
 function navigateTo(url) {
@@ -122,7 +111,7 @@ describe('a queued write', () => {
     await revokeSession(business);
     await setOnline(device, true);
 
-    await signIn(business.ownerEmail);
+    await signInWithCode(business.ownerEmail);
     await waitForEmptyQueue(device, session);
 
     const owner = await signInUser(server, business.ownerEmail);
@@ -136,7 +125,7 @@ describe('a queued write', () => {
     await revokeSession(business);
     await setOnline(device, true);
 
-    await signIn(otherBusiness.ownerEmail);
+    await signInWithCode(otherBusiness.ownerEmail);
     await waitForStoredCache(device, otherBusiness.session);
     await navigateTo('/unsent-changes');
 

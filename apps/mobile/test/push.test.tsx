@@ -7,8 +7,7 @@ import { renderAppWithPush, waitForPushTokenRequest } from './support/push-actio
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
 import { createTestDevice } from './support/test-device';
-import { toggleSwitch } from './support/toggle-switch';
-import { pressButton } from './support/user-actions';
+import { pressButton, toggleSwitch } from './support/user-actions';
 
 function startAppFromPush(session, data) {
   const device = createTestDevice();

@@ -14,8 +14,7 @@ import { screen } from 'expo-router/testing-library';
 import Svg from 'react-native-svg';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pickValue, pressButton, pressControl } from './support/user-actions';
+import { answerDialog, fillField, pickValue, pressButton, pressControl, toggleSwitch } from './support/user-actions';
 
 async function openSalonScreen(rowName, overrides = {}) {
   const business = await createTestBusiness(server, overrides);

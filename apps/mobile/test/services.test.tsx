@@ -3,8 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pressButton, pressControl, setOnline } from './support/user-actions';
+import { answerDialog, fillField, pressButton, pressControl, setOnline, toggleSwitch } from './support/user-actions';
 
 async function openServiceForm() {
   const { api, session } = await createTestBusiness(server, { service: { name: 'Beard trim', priceCents: 1500 } });

@@ -4,8 +4,7 @@ import { signInClient } from './support/client-actions';
 import { readStoredCache } from './support/offline';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pressButton, pressControl, setOnline } from './support/user-actions';
+import { answerDialog, fillField, pressButton, pressControl, setOnline, toggleSwitch } from './support/user-actions';
 
 async function openClientSettings() {
   const account = await signInClient();

@@ -2,21 +2,15 @@ import { createTestBusiness, createUniqueEmail, readSignInCode } from '@salon/se
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
+import { requestCode, revokeSession, signInWithCode } from './support/session-actions';
 import { createTestDevice } from './support/test-device';
-import { fillField, pressButton, setOnline } from './support/user-actions';
-
-async function requestCode(email) {
-  await fillField('E-mail address', email);
-  await pressButton('Send code');
-}
+import { fillField, setOnline } from './support/user-actions';
 
 test('asks a new user for a role after the e-mailed code', async () => {
   const email = createUniqueEmail();
   await renderApp();
-  await requestCode(email);
-  await screen.findByText('Check your e-mail');
 
-  await fillField('Code', await readSignInCode(server, email));
+  await signInWithCode(email);
 
   expect(await screen.findByText('How will you use the app?')).toBeOnTheScreen();
 });
@@ -66,10 +60,10 @@ test('refreshes an expired access token without asking to sign in', async () => 
 });
 
 test('returns to sign-in when the session was revoked', async () => {
-  const { session, guestApi } = await createTestBusiness(server);
-  await guestApi.request('POST /api/auth/sign-out', { body: { refreshToken: session.refreshToken } });
+  const business = await createTestBusiness(server);
+  await revokeSession(business);
 
-  await renderApp({ session, url: '/services' });
+  await renderApp({ session: business.session, url: '/services' });
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

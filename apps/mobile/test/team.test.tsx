@@ -7,15 +7,10 @@ import {
   listAppointments,
 } from '@salon/server/test/factories';
 import { screen } from '@testing-library/react-native';
+import { createTeam } from './support/create-team';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
-import { toggleSwitch } from './support/toggle-switch';
-import { answerDialog, fillField, pressButton, pressControl } from './support/user-actions';
-
-async function createTeam() {
-  const business = await createTestBusiness(server);
-  return { business, noor: await createTestStaffMember(business, { name: 'Noor' }) };
-}
+import { answerDialog, fillField, pressButton, pressControl, toggleSwitch } from './support/user-actions';
 
 function openStaffMember({ session }, { id }) {
   return renderApp({ session, url: `/team/${id}` });

@@ -1,23 +1,14 @@
-import {
-  createTestBusiness,
-  createUniqueEmail,
-  createUniqueSlug,
-  readSignInCode,
-  signInUser,
-} from '@salon/server/test/factories';
+import { createTestBusiness, createUniqueEmail, createUniqueSlug, signInUser } from '@salon/server/test/factories';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import { server } from '../support/server';
-import { toggleSwitch } from '../support/toggle-switch';
-import { fillField, pickValue, pressButton, pressControl } from '../support/user-actions';
+import { signInWithCode } from '../support/session-actions';
+import { fillField, pickValue, pressButton, pressControl, toggleSwitch } from '../support/user-actions';
 
 async function signInAsNewOwner() {
   const email = createUniqueEmail();
   await renderApp();
-  await fillField('E-mail address', email);
-  await pressButton('Send code');
-  await screen.findByText('Check your e-mail');
-  await fillField('Code', await readSignInCode(server, email));
+  await signInWithCode(email);
   await pressButton(/I have a business/);
   return email;
 }

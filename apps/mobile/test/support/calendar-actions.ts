@@ -1,8 +1,17 @@
 import { toMinuteOfDay } from '@salon/domain/wall-clock';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TIME_AXIS_WIDTH, toPoints } from '../../src/features/calendar/layout/grid-geometry';
+import { renderApp } from './render-app';
+import { findButton } from './user-actions';
+
+export async function openCalendar({ session }, url = '/calendar?date=2027-06-08') {
+  const app = await renderApp({ session, url });
+  await findButton('Today');
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  return app;
+}
 
 /** Returns the point just below `time`, in the middle of a column. */
 export function getGridPoint(time, { columnIndex = 0, columnCount = 1 } = {}) {

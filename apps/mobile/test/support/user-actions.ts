@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
 /** Waits for an enabled control and presses it. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });
@@ -13,6 +17,13 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function toggleSwitch(label) {
+  // Testing Library's role query does not match Android's switch, whose state is in `on` instead of `value`.
+  const control = await screen.findByLabelText(label);
+  const isOn = control.props.on ?? control.props.value;
+  await act(async () => void fireEvent(control, 'valueChange', !isOn));
 }
 
 /** Opens a date or time picker and confirms `value`. */
