@@ -4,25 +4,14 @@ import {
   createTestBooking,
   createTestBusiness,
   createTestStaffMember,
-  createTestTimeBlock,
   listAppointments,
 } from '@salon/server/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { dragThroughPoints, getGridPoint, openCalendar, swipeToPage, tapSlot } from './support/calendar-actions';
 import { createTeam } from './support/create-team';
-import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
-import {
-  answerDialog,
-  fillField,
-  findButton,
-  pickValue,
-  pressButton,
-  pressControl,
-  setOnline,
-  toggleSwitch,
-} from './support/user-actions';
+import { answerDialog, findButton, pickValue, pressButton, pressControl, setOnline } from './support/user-actions';
 
 describe('appointments', () => {
   afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
@@ -111,6 +100,11 @@ describe('navigation', () => {
     const columns = screen.getAllByRole('button', { name: /^Book on/ });
     expect(columns[0]).toHaveAccessibleName('Book on Monday 28 December');
     expect(columns.at(-1)).toHaveAccessibleName('Book on Sunday 3 January');
+  });
+
+  test('shows the ISO week number on an American device', async () => {
+    await openCalendar(await createTestBusiness(server), '/calendar?date=2027-01-03');
+
     expect(screen.getByLabelText('Week 53')).toBeOnTheScreen();
   });
 
@@ -288,102 +282,5 @@ describe('checklist', () => {
     await pressButton('Hide checklist');
 
     await waitFor(() => expect(screen.queryAllByText('Share your link').length).toBe(0));
-  });
-});
-
-describe('time blocks', () => {
-  async function openNewTimeBlock(business) {
-    const app = await openCalendar(business);
-    await pressButton('Add');
-    await pressButton('Block time');
-    return app;
-  }
-
-  function expectStoredTimeBlocks(business, expected) {
-    return waitFor(async () => {
-      const calendar = await business.api.request('GET /api/calendar', {
-        query: { from: '2027-06-01', to: '2027-06-30' },
-      });
-      expect(calendar.timeBlocks).toMatchObject(expected);
-    });
-  }
-
-  test('shows a block that was added without a connection', async () => {
-    const { device } = await openNewTimeBlock(await createTestBusiness(server));
-    await setOnline(device, false);
-
-    await fillField('Reason (optional)', 'Lunch');
-    await pickValue(/^Start time/, '12:30');
-    await pressButton('Save');
-
-    expect(await findButton('Lunch, Tue 8 Jun 12:30 – Tue 8 Jun 13:30')).toBeOnTheScreen();
-  });
-
-  test('blocks several whole days, including the last', async () => {
-    const business = await createTestBusiness(server);
-    await openNewTimeBlock(business);
-
-    await toggleSwitch('All day');
-    await pickValue(/^End date/, '2027-06-10');
-    await pressButton('Save');
-
-    await expectStoredTimeBlocks(business, [{ start: '2027-06-08T00:00:00+02:00', end: '2027-06-11T00:00:00+02:00' }]);
-  });
-
-  test('blocks only the staff member in the link', async () => {
-    const { business, noor } = await createTeam();
-    await renderApp({ session: business.session, url: `/time-blocks/new?staffId=${noor.id}` });
-
-    await pressButton('Save');
-
-    await expectStoredTimeBlocks(business, [{ staffId: noor.id }]);
-  });
-
-  test('names an appointment in the blocked afternoon, and cancels nothing', async () => {
-    const business = await createTestBusiness(server);
-    await createTestBooking(business, { name: 'Sanne de Vries', start: '2027-06-08T16:00' });
-    const { device } = await openNewTimeBlock(business);
-
-    await pickValue(/^Start time/, '13:00');
-    await pickValue(/^End time/, '17:00');
-    expect(await screen.findByText('Tue 8 Jun 16:00–16:30')).toBeOnTheScreen();
-    await pressButton('Save');
-    await answerDialog(device, 'Save anyway');
-
-    await expectStoredTimeBlocks(business, [{ start: '2027-06-08T13:00:00+02:00' }]);
-    expect(await listAppointments(business)).toMatchObject([{ status: 'confirmed' }]);
-  });
-
-  test('refuses an end before the start', async () => {
-    await openNewTimeBlock(await createTestBusiness(server));
-
-    await pickValue(/^End time/, '08:00');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent('The end must be after the start');
-  });
-
-  test('changes the end of a block', async () => {
-    const business = await createTestBusiness(server);
-    await createTestTimeBlock(business, { reason: 'Lunch' });
-    await openCalendar(business);
-
-    await pressButton(/^Lunch/);
-    await pickValue(/^End time/, '12:30');
-    await pressButton('Save');
-
-    await expectStoredTimeBlocks(business, [{ reason: 'Lunch', end: '2027-06-08T12:30:00+02:00' }]);
-  });
-
-  test('deletes a block after confirmation', async () => {
-    const business = await createTestBusiness(server);
-    await createTestTimeBlock(business, { reason: 'Lunch' });
-    const { device } = await openCalendar(business);
-
-    await pressButton(/^Lunch/);
-    await pressButton('Delete time block');
-    await answerDialog(device, 'Delete');
-
-    await expectStoredTimeBlocks(business, []);
   });
 });

@@ -1,10 +1,4 @@
-import { createCompletedAppointment } from '@salon/server/test/appointment-actions';
-import {
-  createTestAppointment,
-  createTestBusiness,
-  createTestClient,
-  listAppointments,
-} from '@salon/server/test/factories';
+import { createTestAppointment, createTestBusiness, listAppointments } from '@salon/server/test/factories';
 import {
   createCalendarFile,
   createEventLines,
@@ -166,30 +160,5 @@ describe('calendar link', () => {
 
     await screen.findByRole('button', { name: 'Create a link' });
     expect((await fetch(url)).status).toBe(404);
-  });
-});
-
-describe('Insights', () => {
-  test("describes a month's turnover chart to screen readers", async () => {
-    const business = await createTestBusiness(server);
-    await createCompletedAppointment(business, { start: '2027-05-04T10:00' });
-    await renderApp({ url: '/insights', session: business.session });
-
-    await pressControl('radio', 'Month');
-    await pressButton('Previous period');
-
-    expect(await screen.findByLabelText('Turnover per day: Tuesday 4 May €25.00')).toBeOnTheScreen();
-  });
-
-  test('lists an overdue client with their interval', async () => {
-    const business = await createTestBusiness(server);
-    const { id: clientId } = await createTestClient(business, { name: 'Bram Bos' });
-    for (const date of ['2027-01-05', '2027-02-02', '2027-03-02']) {
-      await createCompletedAppointment(business, { clientId, start: `${date}T10:00` });
-    }
-
-    await renderApp({ url: '/insights', session: business.session });
-
-    expect(await screen.findByRole('button', { name: /Bram Bos/ })).toHaveTextContent(/Usually every 4 weeks/);
   });
 });

@@ -278,7 +278,7 @@ describe('the cache', () => {
     failRequests();
   });
 
-  test('comes with the offline bar when the phone is connected but the server is unreachable', async () => {
+  test('is shown with the offline bar when only the server is unreachable', async () => {
     const { session } = await createTestBusiness(server);
     const device = createObservedDevice();
     device.dependencies.fetch.mockRejectedValue(new TypeError('Network request failed'));
@@ -290,15 +290,6 @@ describe('the cache', () => {
 });
 
 describe('the session', () => {
-  test('takes over a change to the account from another device', async () => {
-    const { api, session } = await createTestBusiness(server);
-    await api.request('PATCH /api/me', { body: { locale: 'nl' } });
-
-    await renderApp({ session, url: '/settings' });
-
-    expect(await screen.findByRole('button', { name: 'Uitloggen' })).toBeOnTheScreen();
-  });
-
   test('continues when the owner declines the warning about unsent writes', async () => {
     const { device, session } = await openClientOffline();
     await addStamp();
@@ -322,27 +313,5 @@ describe('the session', () => {
 
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
     expect([...device.dependencies.storage.entries.keys()]).toEqual([]);
-  });
-
-  test('is revoked on reconnect after an offline sign-out', async () => {
-    const { api, session } = await createTestBusiness(server);
-    const { device } = await renderApp({ session, url: '/settings' });
-    await setOnline(device, false);
-    await pressButton('Sign out');
-    await screen.findByRole('button', { name: 'Send code' });
-
-    await setOnline(device, true);
-
-    await waitFor(() => expect(device.dependencies.secureStorage.entries.size).toBe(0));
-    await expect(api.request('GET /api/me', {})).rejects.toMatchObject({ code: 'unauthenticated' });
-  });
-
-  test('can be ended before choosing a role', async () => {
-    const { session } = await signInUser(server);
-    await renderApp({ session });
-
-    await pressButton('Uitloggen');
-
-    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   });
 });

@@ -1,33 +1,19 @@
+import { createCompletedAppointment } from '@salon/server/test/appointment-actions';
 import {
   createBusinessFields,
-  createTestBooking,
   createTestBusiness,
+  createTestClient,
   createUniqueSlug,
-  listAppointments,
   listSlotTimes,
-  setTestDateHours,
   signInUser,
 } from '@salon/server/test/factories';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { screen } from 'expo-router/testing-library';
 import Svg from 'react-native-svg';
 import { renderApp } from './support/render-app';
+import { openSalonScreen, saveSalonForm } from './support/salon-actions';
 import { server } from './support/server';
-import { answerDialog, fillField, pickValue, pressButton, pressControl, toggleSwitch } from './support/user-actions';
-
-async function openSalonScreen(rowName, overrides = {}) {
-  const business = await createTestBusiness(server, overrides);
-  const { device } = await renderApp({ session: business.session, url: '/salon' });
-  await pressButton(rowName);
-  return { business, device };
-}
-
-async function saveForm({ api }) {
-  await pressButton('Save');
-  await waitFor(() => expect(screen).toHavePathname('/salon'));
-  return api.request('GET /api/business', {});
-}
+import { answerDialog, fillField, pressButton, pressControl, toggleSwitch } from './support/user-actions';
 
 describe('Onboarding', () => {
   async function openOnboarding() {
@@ -172,22 +158,24 @@ describe('settings of the business', () => {
     await fillField('Web address', slug);
     await fillField('KvK number (optional)', '1234 5678');
 
-    expect(await saveForm(business)).toMatchObject({ slug, kvkNumber: '12345678', phone: business.phone });
+    expect(await saveSalonForm(business)).toMatchObject({ slug, kvkNumber: '12345678', phone: business.phone });
   });
 
-  test('saves the booking rules and keeps a value that is not a preset', async () => {
-    const { business } = await openSalonScreen('Booking rules', { minNoticeMinutes: 45 });
+  test('saves the booking rules', async () => {
+    const { business } = await openSalonScreen('Booking rules');
 
     await pressButton(/Book ahead/);
     await pressControl('radio', '90 days');
     await pressButton(/Start times every/);
     await pressControl('radio', '20 min');
 
-    expect(await saveForm(business)).toMatchObject({
-      minNoticeMinutes: 45,
-      bookingHorizonDays: 90,
-      slotStepMinutes: 20,
-    });
+    expect(await saveSalonForm(business)).toMatchObject({ bookingHorizonDays: 90, slotStepMinutes: 20 });
+  });
+
+  test('keeps a booking rule that is not a preset', async () => {
+    const { business } = await openSalonScreen('Booking rules', { minNoticeMinutes: 45 });
+
+    expect(await saveSalonForm(business)).toMatchObject({ minNoticeMinutes: 45 });
   });
 
   test('saves the loyalty settings', async () => {
@@ -197,103 +185,11 @@ describe('settings of the business', () => {
     await pressButton('Decrease: Visits needed for a reward');
     await fillField('Reward', 'Free cut');
 
-    expect(await saveForm(business)).toMatchObject({
+    expect(await saveSalonForm(business)).toMatchObject({
       loyaltyEnabled: true,
       loyaltyVisitsNeeded: 9,
       loyaltyReward: 'Free cut',
     });
-  });
-});
-
-describe('opening hours', () => {
-  const tuesdayHours = { weekday: 2, start: '09:00', end: '17:00' };
-  const openHoursForm = () => openSalonScreen('Opening hours', { openingHours: [tuesdayHours] });
-
-  test('saves a second interval that ends at midnight as 24:00', async () => {
-    const { business } = await openHoursForm();
-
-    await pressButton('Add hours on Tuesday');
-    await pickValue('Tuesday until, 20:00', '00:00');
-
-    const { openingHours } = await saveForm(business);
-    expect(openingHours).toEqual([tuesdayHours, { weekday: 2, start: '18:00', end: '24:00' }]);
-  });
-
-  test('copies the hours of a day to other days', async () => {
-    const { business } = await openHoursForm();
-
-    await pressButton('Copy Tuesday to other days');
-    await pressControl('checkbox', 'Friday');
-    await pressButton('Copy hours');
-
-    const { openingHours } = await saveForm(business);
-    expect(openingHours).toEqual([tuesdayHours, { ...tuesdayHours, weekday: 5 }]);
-  });
-
-  test('shows an error beside overlapping intervals', async () => {
-    await openHoursForm();
-
-    await pressButton('Add hours on Tuesday');
-    await pickValue('Tuesday from, 18:00', '16:00');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('These times overlap');
-  });
-
-  test('names the appointment that closing earlier affects, and does not cancel it', async () => {
-    const { business, device } = await openHoursForm();
-    await createTestBooking(business, { start: '2027-06-08T16:00', name: 'Sanne de Vries' });
-    await pickValue('Tuesday until, 17:00', '15:00');
-
-    await pressButton('Save');
-    const dialog = await answerDialog(device, 'Save anyway');
-
-    await waitFor(() => expect(screen).toHavePathname('/salon'));
-    expect(dialog.message).toContain('Tue 8 Jun 16:00 · Sanne de Vries');
-    expect(await listAppointments(business)).toMatchObject([{ status: 'confirmed' }]);
-  });
-
-  test('keeps the hours when the owner declines because of an appointment', async () => {
-    const { business, device } = await openHoursForm();
-    await createTestBooking(business, { start: '2027-06-08T16:00' });
-    await toggleSwitch('Tuesday');
-
-    await pressButton('Save');
-    await answerDialog(device, 'Cancel');
-
-    await screen.findByRole('button', { name: 'Save', disabled: false });
-    expect(await listSlotTimes(business)).toContain('10:00');
-  });
-});
-
-describe('date-specific hours', () => {
-  test('closes on a public holiday with one tap', async () => {
-    const { business } = await openSalonScreen('Holidays and exceptions', { bookingHorizonDays: 365 });
-
-    await toggleSwitch('Christmas Day');
-
-    await waitFor(async () => expect(await listSlotTimes(business, '2027-12-25')).toEqual([]));
-  });
-
-  test('sets other hours for one date', async () => {
-    await openSalonScreen('Holidays and exceptions');
-
-    await pressButton(/Add a day/);
-    await pickValue(/^Date/, '2027-06-10');
-    await pickValue('Thursday 10 June until, 18:00', '21:00');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('button', { name: /09:00–21:00/ })).toHaveTextContent(/Thursday 10 June/);
-  });
-
-  test('restores the regular hours of a date', async () => {
-    const { business } = await openSalonScreen('Holidays and exceptions');
-    await setTestDateHours(business, '2027-06-08', []);
-
-    await pressButton(/Tuesday 8 June/);
-    await pressButton('Use the regular hours');
-
-    await waitFor(() => expect(screen).toHavePathname('/date-hours'));
-    expect(await listSlotTimes(business, '2027-06-08')).toContain('10:00');
   });
 });
 
@@ -304,4 +200,29 @@ test('offers notifications on a new phone of a published salon', async () => {
   await pressButton('Turn on notifications');
 
   await waitFor(() => expect(device.dependencies.push.getToken).toHaveBeenCalled());
+});
+
+describe('Insights', () => {
+  test("describes a month's turnover chart to screen readers", async () => {
+    const business = await createTestBusiness(server);
+    await createCompletedAppointment(business, { start: '2027-05-04T10:00' });
+    await renderApp({ url: '/insights', session: business.session });
+
+    await pressControl('radio', 'Month');
+    await pressButton('Previous period');
+
+    expect(await screen.findByLabelText('Turnover per day: Tuesday 4 May €25.00')).toBeOnTheScreen();
+  });
+
+  test('lists an overdue client with their interval', async () => {
+    const business = await createTestBusiness(server);
+    const { id: clientId } = await createTestClient(business, { name: 'Bram Bos' });
+    for (const date of ['2027-01-05', '2027-02-02', '2027-03-02']) {
+      await createCompletedAppointment(business, { clientId, start: `${date}T10:00` });
+    }
+
+    await renderApp({ url: '/insights', session: business.session });
+
+    expect(await screen.findByRole('button', { name: /Bram Bos/ })).toHaveTextContent(/Usually every 4 weeks/);
+  });
 });

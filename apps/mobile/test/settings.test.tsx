@@ -63,22 +63,35 @@ test("shares the account's data as a JSON file", async () => {
   expect(JSON.parse(content).user.email).toBe(email);
 });
 
-test('deletes the account and its data on the device', async () => {
-  const { session, api } = await signInClient();
-  const { device } = await renderApp({ session });
-  await waitFor(() => expect(readStoredCache(device, session)).toContain('bookings'));
-  await pressButton('Settings');
+describe('deleting the account', () => {
+  async function deleteAccount() {
+    const { session, api } = await signInClient();
+    const { device } = await renderApp({ session });
+    await waitFor(() => expect(readStoredCache(device, session)).toContain('bookings'));
+    await pressButton('Settings');
 
-  await pressButton('Delete account');
-  await pressButton('Delete my account');
-  await answerDialog(device, 'Delete');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await answerDialog(device, 'Delete');
 
-  await screen.findByText('Your account has been deleted');
-  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
-  const { storage, secureStorage, deleteSharedFiles } = device.dependencies;
-  expect([...storage.entries, ...secureStorage.entries]).toEqual([]);
-  expect(deleteSharedFiles).toHaveBeenCalled();
-  await expect(api.request('GET /api/me', {})).rejects.toMatchObject({ code: 'unauthenticated' });
+    await screen.findByText('Your account has been deleted');
+    await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+    return { api, device };
+  }
+
+  test('removes its data from the device', async () => {
+    const { device } = await deleteAccount();
+
+    const { storage, secureStorage, deleteSharedFiles } = device.dependencies;
+    expect([...storage.entries, ...secureStorage.entries]).toEqual([]);
+    expect(deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  test('ends its session on the server', async () => {
+    const { api } = await deleteAccount();
+
+    await expect(api.request('GET /api/me', {})).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
 });
 
 test('stays signed in when the deletion has no connection', async () => {

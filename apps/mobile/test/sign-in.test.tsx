@@ -1,10 +1,10 @@
-import { createTestBusiness, createUniqueEmail, readSignInCode } from '@salon/server/test/factories';
-import { screen } from '@testing-library/react-native';
+import { createTestBusiness, createUniqueEmail, readSignInCode, signInUser } from '@salon/server/test/factories';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
 import { requestCode, revokeSession, signInWithCode } from './support/session-actions';
 import { createTestDevice } from './support/test-device';
-import { fillField, setOnline } from './support/user-actions';
+import { fillField, pressButton, setOnline } from './support/user-actions';
 
 test('asks a new user for a role after the e-mailed code', async () => {
   const email = createUniqueEmail();
@@ -64,6 +64,37 @@ test('returns to sign-in when the session was revoked', async () => {
   await revokeSession(business);
 
   await renderApp({ session: business.session, url: '/services' });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+test('applies a change to the account from another device', async () => {
+  const { api, session } = await createTestBusiness(server);
+  await api.request('PATCH /api/me', { body: { locale: 'nl' } });
+
+  await renderApp({ session, url: '/settings' });
+
+  expect(await screen.findByRole('button', { name: 'Uitloggen' })).toBeOnTheScreen();
+});
+
+test('revokes the session on reconnect after an offline sign-out', async () => {
+  const { api, session } = await createTestBusiness(server);
+  const { device } = await renderApp({ session, url: '/settings' });
+  await setOnline(device, false);
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Send code' });
+
+  await setOnline(device, true);
+
+  await waitFor(() => expect(device.dependencies.secureStorage.entries.size).toBe(0));
+  await expect(api.request('GET /api/me', {})).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('signs out before a role is chosen', async () => {
+  const { session } = await signInUser(server);
+  await renderApp({ session });
+
+  await pressButton('Uitloggen');
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

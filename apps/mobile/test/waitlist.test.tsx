@@ -11,11 +11,11 @@ import { renderApp } from './support/render-app';
 import { server } from './support/server';
 import { answerDialog, pickValue, pressButton } from './support/user-actions';
 
-async function createFullBusiness() {
+async function createBusinessWithFullDay() {
   const business = await createTestBusiness(server);
   const { id } = await fillDay(business);
-  const freeDay = () => business.api.request('DELETE /api/time-blocks/:id', { params: { id } });
-  return { business, freeDay };
+  const deleteTimeBlock = () => business.api.request('DELETE /api/time-blocks/:id', { params: { id } });
+  return { business, deleteTimeBlock };
 }
 
 function openWaitlist(business) {
@@ -30,7 +30,7 @@ async function bookWaitingClient(business) {
 }
 
 test('opens from its day in the calendar, and shows who waits for what', async () => {
-  const { business } = await createFullBusiness();
+  const { business } = await createBusinessWithFullDay();
   await joinWaitlist(business, { name: 'Merel Postma' });
   await renderApp({ session: business.session, url: '/calendar?date=2027-06-08' });
 
@@ -41,7 +41,7 @@ test('opens from its day in the calendar, and shows who waits for what', async (
 });
 
 test('is not mentioned on a day for which nobody waits', async () => {
-  const { business } = await createFullBusiness();
+  const { business } = await createBusinessWithFullDay();
   await joinWaitlist(business, { date: '2027-06-08' });
   await renderApp({ session: business.session, url: '/calendar?date=2027-06-08' });
   await screen.findByText('1 on the waitlist');
@@ -52,7 +52,7 @@ test('is not mentioned on a day for which nobody waits', async () => {
 });
 
 test('calls a waiting client', async () => {
-  const { business } = await createFullBusiness();
+  const { business } = await createBusinessWithFullDay();
   await joinWaitlist(business, { phone: '06 1234 5678' });
   const { device } = await openWaitlist(business);
 
@@ -62,11 +62,11 @@ test('calls a waiting client', async () => {
 });
 
 test('books the first free time of the requested staff member', async () => {
-  const { business, freeDay } = await createFullBusiness();
+  const { business, deleteTimeBlock } = await createBusinessWithFullDay();
   const { id: staffId } = await createTestStaffMember(business);
   await createTestTimeBlock(business, { staffId, start: '2027-06-08T09:00', end: '2027-06-08T14:00' });
   await joinWaitlist(business, { staffId });
-  await freeDay();
+  await deleteTimeBlock();
 
   await bookWaitingClient(business);
 
@@ -74,10 +74,10 @@ test('books the first free time of the requested staff member', async () => {
 });
 
 test('books a known client under their client record', async () => {
-  const { business, freeDay } = await createFullBusiness();
+  const { business, deleteTimeBlock } = await createBusinessWithFullDay();
   const client = await createTestClient(business);
   await joinWaitlist(business, { email: client.email });
-  await freeDay();
+  await deleteTimeBlock();
 
   await bookWaitingClient(business);
 
@@ -85,9 +85,9 @@ test('books a known client under their client record', async () => {
 });
 
 test('books an unknown client under a new client record', async () => {
-  const { business, freeDay } = await createFullBusiness();
+  const { business, deleteTimeBlock } = await createBusinessWithFullDay();
   await joinWaitlist(business, { name: 'Merel Postma' });
-  await freeDay();
+  await deleteTimeBlock();
 
   await bookWaitingClient(business);
 
@@ -95,7 +95,7 @@ test('books an unknown client under a new client record', async () => {
 });
 
 test('removes an entry after a confirmation', async () => {
-  const { business } = await createFullBusiness();
+  const { business } = await createBusinessWithFullDay();
   await joinWaitlist(business, { name: 'Merel Postma' });
   const { device } = await openWaitlist(business);
 
