@@ -1,4 +1,4 @@
-// Calendar arithmetic needs no time zone, so it uses UTC dates and keeps Temporal out of the booking page's bundle.
+// Calendar arithmetic needs no time zone, so it uses UTC dates.
 import { DAY_MS } from './duration';
 import { memoize } from './memoize';
 

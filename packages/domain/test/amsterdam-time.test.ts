@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
 import { parseDateTime, toDateTimeString, toEpochMs, toInstantRange, toLocalDate } from '../src/amsterdam-time';
 import { HOUR_MS } from '../src/duration';
@@ -7,6 +8,16 @@ import { assertProperty } from './assert-property';
 const instantArbitrary = fc
   .integer({ min: Date.UTC(2000, 0) / 1000, max: Date.UTC(2100, 0) / 1000 })
   .map((epochSeconds) => new Date(epochSeconds * 1000));
+
+function listIanaTransitions() {
+  const transitions = [];
+  let transition = Temporal.ZonedDateTime.from('2000-01-01[Europe/Amsterdam]').getTimeZoneTransition('next');
+  while (transition.year < 2100) {
+    transitions.push(transition);
+    transition = transition.getTimeZoneTransition('next');
+  }
+  return transitions;
+}
 
 test.each([
   ['winter time', '2027-01-12', '10:00', '2027-01-12T09:00Z'],
@@ -60,4 +71,24 @@ test('formats the same wall-clock time as Intl', () => {
       expect(toDateTimeString(instant).slice(0, 19)).toBe(expected);
     }),
   );
+});
+
+test('changes the offset at each transition of the IANA database from 2000 to 2099', () => {
+  for (const transition of listIanaTransitions()) {
+    for (const time of [transition.subtract({ seconds: 1 }), transition]) {
+      expect(toDateTimeString(time.epochMilliseconds)).toBe(time.toString({ timeZoneName: 'never' }));
+    }
+  }
+});
+
+test.each(['01:59', '02:00', '02:59', '03:00'])('resolves %s on each transition date as Temporal does', (time) => {
+  for (const transition of listIanaTransitions()) {
+    const date = transition.toPlainDate().toString();
+    const expected = Temporal.ZonedDateTime.from(`${date}T${time}[Europe/Amsterdam]`);
+    expect(toEpochMs(date, time)).toBe(expected.epochMilliseconds);
+  }
+});
+
+test('rejects text that is not a date-time', () => {
+  expect(() => parseDateTime('2027-13-01T10:00')).toThrow('wallClock (2027-13-01T10:00) is not an ISO 8601 date-time');
 });

@@ -1,4 +1,4 @@
-import { parseDateTime, TIME_ZONE } from '@salon/domain/amsterdam-time';
+import { parseDateTime, TIME_ZONE, toEpochMs } from '@salon/domain/amsterdam-time';
 import { SECOND_MS } from '@salon/domain/duration';
 import { memoize } from '@salon/domain/memoize';
 import ICAL from 'ical.js';
@@ -52,7 +52,8 @@ export function resolveTimeZones(event: ICAL.Component): boolean {
 
 /** A date, and a time without a zone, mean Amsterdam time. */
 export function getEpochMs(time: ICAL.Time): number {
-  const hasZone = !time.isDate && time.zone !== ICAL.Timezone.localTimezone;
+  if (time.isDate) return toEpochMs(time.toString(), '00:00');
+  const hasZone = time.zone !== ICAL.Timezone.localTimezone;
   return hasZone ? time.toUnixTime() * SECOND_MS : parseDateTime(time.toString()).getTime();
 }
 
