@@ -58,8 +58,11 @@ const config: ExpoConfig = {
     })),
     // The cache holds clients' personal data.
     allowBackup: false,
-    // expo-contacts and expo-file-system declare these, and the app does not use them.
+    // Expo's project template and the installed libraries declare these, and the app does not use them.
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.WRITE_CONTACTS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
