@@ -5,6 +5,17 @@ import typescriptEslint from 'typescript-eslint';
 const testFiles = ['**/test/**', '**/*.config.{ts,mts}'];
 const reactFiles = ['{apps/mobile,apps/booking-web,packages/ui,packages/booking}/**/*.{js,ts,tsx}'];
 const phoneFiles = ['apps/mobile/src/**', 'packages/*/src/**'].map((directory) => `${directory}/*.{ts,tsx}`);
+// TypeScript's DOM library declares these, and the browser preview has them.
+const browserOnlyGlobals = [
+  'BroadcastChannel',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/compiled-locales', '**/expo-env.d.ts']),
@@ -43,14 +54,25 @@ export default defineConfig(
   {
     files: phoneFiles,
     rules: {
+      'no-restricted-globals': [
+        'error',
+        ...browserOnlyGlobals.map((name) => ({ name, message: 'React Native lacks this API. Use AppDependencies.' })),
+        { name: 'Intl', message: 'Hermes implements only part of Intl. Use @salon/domain/formatters.' },
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes does not implement toSorted. Use [...array].sort().' },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal lacks throwIfAborted. Read aborted." },
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
           paths: [
+            {
+              name: 'temporal-polyfill',
+              message:
+                'Its time zones depend on Intl, which is incomplete in Hermes. Use @salon/domain/amsterdam-time.',
+            },
             {
               name: 'lucide-react-native',
               allowTypeImports: true,
