@@ -30,6 +30,8 @@ function AndroidPickerDialog({ mode, value, onConfirm, onCancel }: PickerDialogP
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelPicker(),
+      // Otherwise this component would stay mounted, and its button could not open the picker again.
+      onError: () => cancelPicker(),
     });
   }, [mode, value]);
 
