@@ -1,8 +1,10 @@
 import './src/adapters/intl-polyfills';
+import './src/adapters/message-event-polyfill';
 import { registerRootComponent } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
 import SqliteStorage from 'expo-sqlite/kv-store';
 import type { ReactNode } from 'react';
 import { Linking, Share } from 'react-native';
@@ -36,6 +38,7 @@ const dependencies: AppDependencies = {
   connectivity: nativeConnectivity,
   haptics: nativeHaptics,
   push: nativePush,
+  hideSplashScreen: SplashScreen.hide,
   showDialog: showNativeDialog,
   PickerDialog: NativePickerDialog,
   copyText: setStringAsync,
@@ -58,4 +61,6 @@ function App(): ReactNode {
   return <AppRoot dependencies={dependencies} />;
 }
 
+// The app renders nothing until it has restored the session and the cache.
+void SplashScreen.preventAutoHideAsync();
 registerRootComponent(App);

@@ -24,6 +24,7 @@ const dependencies: AppDependencies = {
   connectivity: browserConnectivity,
   haptics: { signalSelection: () => undefined, signalSuccess: () => undefined },
   push: browserPush,
+  hideSplashScreen: () => undefined,
   showDialog: showBrowserDialog,
   PickerDialog: BrowserPickerDialog,
   copyText: (text) => navigator.clipboard.writeText(text),

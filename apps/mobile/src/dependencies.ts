@@ -81,6 +81,7 @@ export interface AppDependencies {
   connectivity: Connectivity;
   haptics: Haptics;
   push: PushNotifications;
+  hideSplashScreen: () => void;
   /** Resolves to the value of the chosen action, or to `null` when cancelled. */
   showDialog: <Value extends string>(options: DialogOptions<Value>) => Promise<Value | null>;
   PickerDialog: ComponentType<PickerDialogProps>;

@@ -1,17 +1,22 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useDependencies } from '../dependencies';
 import { PushHandler } from '../features/push/push-handler';
 import { useSession } from '../session/session-context';
+import { ErrorScreen } from './error-screen';
 import { getStackOptions } from './stack-options';
 
 const headerlessOptions = { headerShown: false };
 
 export function RootNavigator(): ReactNode {
   const { user } = useSession();
+  const { hideSplashScreen } = useDependencies();
+
+  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
 
   return (
     <>
-      <Stack screenOptions={getStackOptions}>
+      <Stack screenOptions={getStackOptions} unstable_screenErrorBoundary={ErrorScreen}>
         <Stack.Screen name="index" options={headerlessOptions} />
         <Stack.Protected guard={!user}>
           <Stack.Screen name="sign-in" options={headerlessOptions} />

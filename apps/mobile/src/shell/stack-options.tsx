@@ -18,20 +18,41 @@ const modalOptions: NativeStackNavigationOptions = {
   headerLeft: () => <CloseButton />,
 };
 
-/** A route inside a `(modals)` directory opens as a modal sheet. */
-export function getStackOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  return route.name.startsWith('(modals)/') ? modalOptions : cardOptions;
+interface StackRoute {
+  key?: string;
+  name: string;
+  /** Set for a route that contains another navigator. */
+  state?: { routes: readonly StackRoute[] };
 }
 
-interface NestedScreenProps {
-  route: { key: string };
-  navigation: { getState: () => { routes: readonly { key: string }[] } };
+interface ScreenProps {
+  route: StackRoute;
+  navigation: { getState: () => { routes: readonly StackRoute[] } };
+}
+
+/**
+ * A route inside a `(modals)` directory opens as a modal sheet, and so does each route above one.
+ * There, iOS would show a card without a back button, or hide it behind the sheet.
+ */
+export function getStackOptions({ route, navigation }: ScreenProps): NativeStackNavigationOptions {
+  const { routes } = navigation.getState();
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  const isAboveModal = routes.some((other, index) => index < routeIndex && containsModal(other));
+  return isModal(route) || isAboveModal ? modalOptions : cardOptions;
 }
 
 /** The first screen of a nested stack has no native back button, so it gets a close button. */
-export function getNestedStackOptions({ route, navigation }: NestedScreenProps): NativeStackNavigationOptions {
+export function getNestedStackOptions({ route, navigation }: ScreenProps): NativeStackNavigationOptions {
   const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
   return isFirstScreen ? { ...cardOptions, headerLeft: () => <CloseButton /> } : cardOptions;
+}
+
+function isModal({ name }: StackRoute): boolean {
+  return name.startsWith('(modals)/');
+}
+
+function containsModal(route: StackRoute): boolean {
+  return isModal(route) || (route.state?.routes ?? []).some(containsModal);
 }
 
 function CloseButton(): ReactNode {

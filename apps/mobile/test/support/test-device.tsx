@@ -18,6 +18,7 @@ export function createTestDevice(overrides = {}) {
     connectivity: network,
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     push: createFakePush(),
+    hideSplashScreen: jest.fn(),
     showDialog: (options) => new Promise((resolve) => openDialogs.push({ ...options, resolve })),
     PickerDialog: ({ value, onConfirm }) => <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />,
     copyText: jest.fn().mockResolvedValue(undefined),
