@@ -59,10 +59,10 @@ export function planDemoVisits(input: PlanInput): DemoVisit[] {
   return visits;
 }
 
-/** The days around today are the busiest. */
+/** The days around today are the busiest. The coming week keeps free slots for the booking page to offer. */
 function getDemandRatio(daysFromToday: number): number {
   if (daysFromToday < -3 || daysFromToday > 14) return 0.4;
-  return daysFromToday <= 7 ? 1 : 0.7;
+  return daysFromToday <= 1 ? 1 : 0.7;
 }
 
 /** Lists a start time once for each staff member who is free then. */
