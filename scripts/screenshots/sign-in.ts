@@ -17,16 +17,16 @@ export async function signIn(serverUrl: string, email: string, locale: Locale): 
   const refreshToken = refreshTokenByAccount.get(accountKey);
   const session = refreshToken
     ? await createSceneApi(serverUrl).request('POST /api/auth/refresh', { body: { refreshToken } })
-    : await signInWithCode(serverUrl, email);
+    : await signInWithCode(serverUrl, email, locale);
   refreshTokenByAccount.set(accountKey, session.refreshToken);
 
   const user = await createSceneApi(serverUrl, session.accessToken).request('PATCH /api/me', { body: { locale } });
   return { ...session, user };
 }
 
-async function signInWithCode(serverUrl: string, email: string): Promise<Session> {
+async function signInWithCode(serverUrl: string, email: string, locale: Locale): Promise<Session> {
   const api = createSceneApi(serverUrl);
-  await api.request('POST /api/auth/codes', { body: { email } });
+  await api.request('POST /api/auth/codes', { body: { email, locale } });
   return api.request('POST /api/auth/sessions', { body: { email, code: await readSignInCode(serverUrl, email) } });
 }
 
