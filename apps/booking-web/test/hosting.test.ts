@@ -91,6 +91,12 @@ test('serves the script precompressed and immutable', async ({ page, server }) =
   });
 });
 
+test('refuses a byte range beyond the end of an asset', async ({ page, server }) => {
+  const response = await page.request.get(`${server.url}/icons/icon.png`, { headers: { range: 'bytes=99999999-' } });
+
+  expect(response.status()).toBe(400);
+});
+
 test('switches the language without losing typed text', async ({ page, server }) => {
   await fillConfirmForm(page, await createTestBusiness(server));
 

@@ -26,5 +26,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
     const fieldName = error.code.startsWith('FST_ERR_CTP') ? 'body' : 'url';
     return createValidationError({ [fieldName]: `is malformed: ${error.message}` });
   }
+  // @fastify/static sets `expose` on its 4xx errors, such as the one for an unsatisfiable Range header.
+  if ('expose' in error && error.expose) return createValidationError({ request: `is invalid: ${error.message}` });
   return new ApiError('internal_error', `Unexpected error in request ${request.id}`);
 }

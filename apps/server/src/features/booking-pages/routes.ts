@@ -51,8 +51,19 @@ export async function registerBookingPages(app: FastifyInstance, context: Server
     for (const [path, loadPage] of Object.entries(LOADER_BY_PATH)) {
       scope.get(path, (_request, reply) => sendBookingPage(context, reply, loadPage));
     }
-    scope.get('/*', ({ url }, reply) =>
-      url.startsWith('/api/') ? reply.callNotFound() : sendBookingPage(context, reply, () => Promise.resolve(null)),
-    );
+    scope.get('/*', ({ url }, reply) => {
+      if (url.startsWith('/api/')) return reply.callNotFound();
+
+      const canonicalUrl = removeExtraSlashes(url);
+      if (canonicalUrl !== url) return reply.redirect(canonicalUrl, 301);
+      return sendBookingPage(context, reply, () => Promise.resolve(null));
+    });
   });
+}
+
+/** Browsers read a backslash as a slash, and a leading pair as the start of another host. */
+function removeExtraSlashes(url: string): string {
+  const [path = ''] = url.split('?');
+  const segments = path.split(/[/\\]/).filter(Boolean);
+  return `/${segments.join('/')}${url.slice(path.length)}`;
 }
