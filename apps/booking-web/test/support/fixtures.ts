@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DEFAULT_TEST_TIME, setServerTime } from '@salon/server/test/factories';
 import { startServerProcess } from '@salon/server/test/server-process';
 
-/** Gives each worker its own server, resets the clocks, and fails a test on an uncaught error or a hydration error. */
+/** Gives each worker its own server, resets the clocks, and fails a test on an uncaught, hydration or CSP error. */
 export const test = baseTest.extend<object, { server: { url: string } }>({
   server: [
     // Playwright requires a destructuring pattern, and the browser has to close its connections before the server stops.
@@ -18,6 +18,11 @@ export const test = baseTest.extend<object, { server: { url: string } }>({
   page: async ({ page, server }, provide) => {
     const errorMessages: string[] = [];
     page.on('pageerror', ({ message }) => errorMessages.push(message));
+    await page.addInitScript(() =>
+      document.addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
+        throw new Error(`${blockedURI} violates ${violatedDirective}`);
+      }),
+    );
     await setServerTime(server, DEFAULT_TEST_TIME);
     await page.clock.install({ time: `${DEFAULT_TEST_TIME}+02:00` });
 

@@ -11,8 +11,15 @@ const PAGE_HEADERS = {
   'cache-control': 'no-store',
   // A page's URL can contain a token.
   'referrer-policy': 'no-referrer',
-  // React's streaming renderer and react-native-web write inline scripts and styles without a nonce.
-  'content-security-policy': "default-src 'self' 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'",
+  'content-security-policy': [
+    // React's streaming renderer and react-native-web write inline scripts and styles, and Expo passes them no nonce.
+    "default-src 'self' 'unsafe-inline'",
+    "script-src-attr 'none'",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join('; '),
 };
 
 export async function sendBookingPage(
