@@ -14,7 +14,7 @@ export default {
     {
       name: 'domain-is-pure',
       from: { path: '^packages/domain/src/' },
-      to: { pathNot: ['^packages/domain/src/', 'node_modules/(temporal-polyfill|libphonenumber-js)/'] },
+      to: { pathNot: ['^packages/domain/src/', 'node_modules/libphonenumber-js/'] },
     },
     {
       name: 'only-entry-points-import-adapters',

@@ -16,7 +16,6 @@ const packagesToTransform = [
   'lucide-react-native',
   'ofetch',
   '@shopify/flash-list',
-  'temporal-',
 ];
 
 function createProject(platform, testMatch) {
