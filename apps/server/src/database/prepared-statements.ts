@@ -9,8 +9,8 @@ const MAX_PARAMETER_COUNT = 40;
 const FEATURE_NOT_SUPPORTED = '0A000';
 
 /**
- * Makes Kysely run its queries as named prepared statements, which PostgreSQL parses once per connection and can
- * run with a generic plan. Such a plan uses a partial index only if the query states the index's condition with
+ * Makes Kysely run its queries as named prepared statements, which PostgreSQL parses and plans once per connection.
+ * Such a generic plan uses a partial index only if the query states the index's condition with
  * literals (`sql.lit`) instead of parameters.
  */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {

@@ -8,7 +8,7 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
-import { clonePool, createDatabase } from '../database/connection';
+import { ALLOW_CUSTOM_PLANS, clonePool, createDatabase } from '../database/connection';
 import { lockKey } from '../database/locks';
 import { createTask } from './create-task';
 import type { Job, ScheduledJob } from './job';
@@ -36,7 +36,7 @@ export async function migrateJobQueue(context: ServerContext): Promise<void> {
 
 /** Runs jobs until it is stopped, on a pool of its own, so that jobs and requests do not wait for each other. */
 export function startWorker(serverContext: ServerContext, registry: JobRegistry): Worker {
-  const pool = clonePool(serverContext.pool, serverContext.logger);
+  const pool = clonePool(serverContext.pool, serverContext.logger, ALLOW_CUSTOM_PLANS);
   const context = { ...serverContext, pool, database: createDatabase(pool) };
   const abortController = new AbortController();
   const supervision = superviseRunner(() => startRunner(context, registry), context.logger, abortController.signal);

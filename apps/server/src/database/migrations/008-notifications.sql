@@ -22,6 +22,7 @@ create table pending_pushes (
   sent_at timestamptz not null,
   expires_at timestamptz not null
 );
+create index on pending_pushes (user_id);
 create index on pending_pushes (appointment_id);
 
 -- The two views below decide what an e-mail address gives access to, and where messages go.
