@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { createValidationError } from '@salon/api/errors';
 import type { NewAppointmentSeries } from '@salon/api/routes/appointment-series';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import type { LocalDate } from '@salon/domain/local-date';
 import { getMaxOccurrenceCount, isRepeatAllowed, listRepeatStarts, type Recurrence } from '@salon/domain/recurrence';
+import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import { enqueueAppointmentEvents } from '../appointments/appointment-events';
 import { getAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
 import { loadCalendarSchedule, toAppointmentPeriod } from '../appointments/calendar-schedule';
 import { insertManualAppointment } from '../appointments/create-manual-appointment';
-import { insertAppointment } from '../appointments/insert-appointment';
-import { hasOverlappingAppointment } from '../appointments/overlap';
+import { insertAppointmentRows } from '../appointments/insert-appointment';
+import { filterOverlappingAppointments } from '../appointments/overlap';
 import { calculateTimeColumns } from '../appointments/time-columns';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
@@ -39,12 +41,12 @@ export async function createAppointmentSeries(
 
   const services = selectAppointmentServices(await listServices(transaction, business.id), newSeries.serviceIds);
   const { staffId, clientId, notes, status, source } = firstAppointment;
-  const appointmentIds = [firstAppointment.id];
-  for (const start of freeStarts) {
-    const repeat = { services, start, seriesId, staffId, clientId, notes, status, source };
-    appointmentIds.push(await insertAppointment(context, repeat));
-  }
+  const sharedFields = { services, seriesId, staffId, clientId, notes, status, source };
+  const repeats = freeStarts.map((start) => ({ ...sharedFields, id: randomUUID(), start }));
+  await insertAppointmentRows(context, repeats);
+  await publishChange(context, { resource: 'calendar' });
 
+  const appointmentIds = [firstAppointment, ...repeats].map(({ id }) => id);
   await enqueueAppointmentEvents(context, appointmentIds, { type: 'confirmed', actor: 'owner' });
   return seriesId;
 }
@@ -65,14 +67,18 @@ async function planRepeats(
 ): Promise<RepeatPlan> {
   const { staffId, services, startAt, endAt } = firstAppointment;
   const firstPeriod = toAppointmentPeriod(staffId, firstAppointment);
-  const repeats = listRepeatStarts(startAt, recurrence).map((start) => calculateTimeColumns(services, start));
+  const repeats = listRepeatStarts(startAt, recurrence).map((start) => ({
+    staffId,
+    ...calculateTimeColumns(services, start),
+  }));
   const schedule = await loadCalendarSchedule(context, { start: startAt, end: repeats.at(-1)?.endAt ?? endAt });
+  const overlappingRepeats = await filterOverlappingAppointments(context, repeats);
 
   const plan: RepeatPlan = { freeStarts: [], skippedDates: [] };
   for (const repeat of repeats) {
     const isFree =
       isRepeatAllowed(toAppointmentPeriod(staffId, repeat), firstPeriod, schedule) &&
-      !(await hasOverlappingAppointment(context, { staffId, ...repeat }));
+      !overlappingRepeats.includes(repeat);
     if (isFree) {
       plan.freeStarts.push(repeat.startAt);
     } else {

@@ -16,21 +16,30 @@ type AppointmentInput = { services: Service[]; start: Date } & Pick<
   Partial<AppointmentColumns>;
 
 /** Stores an appointment whose time the caller has checked, and returns its id. It sends no confirmation. */
-export async function insertAppointment(
-  context: BusinessWriteContext,
-  { services, start, ...columns }: AppointmentInput,
-): Promise<string> {
-  const appointmentId = columns.id ?? randomUUID();
-  const serviceLines = services.map((service, lineIndex) => ({ ...toServiceLine(service), appointmentId, lineIndex }));
+export async function insertAppointment(context: BusinessWriteContext, input: AppointmentInput): Promise<string> {
+  const id = input.id ?? randomUUID();
+  await insertAppointmentRows(context, [{ ...input, id }]);
+  await publishAppointmentChange(context, { id, clientId: input.clientId ?? null });
+  return id;
+}
 
-  // One statement for both tables saves a round trip while the business lock is held.
-  const appointment = await context.transaction
+/** Writes both tables in one statement, which saves round trips while the business lock is held. */
+export async function insertAppointmentRows(
+  context: BusinessWriteContext,
+  inputs: (AppointmentInput & { id: string })[],
+): Promise<void> {
+  if (inputs.length === 0) return;
+
+  const appointments = inputs.map(({ services, start, ...columns }) => ({
+    ...createAppointmentColumns(context, services, start),
+    ...columns,
+  }));
+  const serviceLines = inputs.flatMap(({ id: appointmentId, services }) =>
+    services.map((service, lineIndex) => ({ ...toServiceLine(service), appointmentId, lineIndex })),
+  );
+  await context.transaction
     .with('insertedLines', (creator) => creator.insertInto('appointmentServices').values(serviceLines))
     .insertInto('appointments')
-    .values({ ...createAppointmentColumns(context, services, start), ...columns, id: appointmentId })
-    .returning(['id', 'clientId'])
-    .executeTakeFirstOrThrow();
-
-  await publishAppointmentChange(context, appointment);
-  return appointment.id;
+    .values(appointments)
+    .execute();
 }
