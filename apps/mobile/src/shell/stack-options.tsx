@@ -10,6 +10,8 @@ const cardOptions: NativeStackNavigationOptions = {
   title: '',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // Since iOS 26 a swipe to the right anywhere goes back, which would take the swipe from a date strip.
+  fullScreenGestureEnabled: false,
 };
 
 const modalOptions: NativeStackNavigationOptions = {
