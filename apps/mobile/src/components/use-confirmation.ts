@@ -13,8 +13,10 @@ interface ConfirmationOptions {
 export function useConfirmation(): (options: ConfirmationOptions) => Promise<boolean> {
   const { t } = useLingui();
   const { showDialog } = useDependencies();
+  // The context keeps this apart from the "Cancel" that cancels an appointment.
+  const defaultCancelLabel = t({ message: 'Cancel', context: 'dialog' });
 
-  return async ({ title, message, confirmLabel, cancelLabel = t`Cancel`, isDestructive }) => {
+  return async ({ title, message, confirmLabel, cancelLabel = defaultCancelLabel, isDestructive }) => {
     const actions = [{ value: 'confirm', label: confirmLabel, isDestructive }];
     return (await showDialog({ title, message, actions, cancelLabel })) !== null;
   };
