@@ -154,3 +154,9 @@ test.each([
 test.each(['', 'Naam;Telefoon', 'BEGIN:VCARD\nEND:VCARD', 'BEGIN:VCALENDAR\nBEGIN:VEVENT'])('refuses %j', (text) => {
   expect(() => listStarts(createTextFile(text))).toThrow(expect.objectContaining({ code: 'invalid_calendar_file' }));
 });
+
+test('refuses a time with a UTC offset, and names its line', () => {
+  const file = createCalendarFile(['SUMMARY:Bram', 'DTSTART:20270608T100000+0000', 'DURATION:PT30M']);
+
+  expect(() => listStarts(file)).toThrow('DTSTART:20270608T100000+0000');
+});

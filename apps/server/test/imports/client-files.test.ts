@@ -211,6 +211,8 @@ describe('row problems', () => {
     ['heading_or_total', 'Aantal klanten;912;;'],
     ['invalid_name', 'x'.repeat(101)],
     ['unbalanced_quotes', 'Bram;;;"kleur 6\nChloë;;;'],
+    ['unbalanced_quotes', 'Bram;;;"\nChloë;;;"'],
+    ['unbalanced_quotes', 'Bram;";;\nChloë;";;'],
   ])('skips a row for %s', async (reason, line) => {
     expect((await parseFile(createTextFile(LINES[0], line))).skippedRows).toMatchObject([{ rowNumber: 2, reason }]);
   });

@@ -13,6 +13,9 @@ import { removeIanaDefinitions, resolveTimeZones } from './time-zones';
 // Accepts an all-day event that lacks `VALUE=DATE`.
 ICAL.design.strict = false;
 
+// iCalendar forbids a time such as `20270608T100000+0000`, and ical.js would ignore its offset.
+const TIME_WITH_OFFSET_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)\b.{0,200}T\d{6}[+-]\d+/im;
+
 /** The limit of a time block's reason. */
 const MAX_TITLE_LENGTH = 100;
 export const SUPPORTED_YEARS: Interval = { startMs: Date.UTC(2000, 0), endMs: Date.UTC(2100, 0) };
@@ -89,6 +92,9 @@ function readEventComponents(file: Uint8Array): ICAL.Component[] {
   const text = unifyLineEndings(decodeText(file))
     .replace(/ +\n(?![ \t])/g, '\n')
     .trim();
+  const [lineWithOffset] = TIME_WITH_OFFSET_PATTERN.exec(text) ?? [];
+  if (lineWithOffset) throw new ApiError('invalid_calendar_file', `file has a time with an offset: ${lineWithOffset}`);
+
   const calendars = parseComponents(text).filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0) throw new ApiError('invalid_calendar_file', 'file has no VCALENDAR component');
   calendars.forEach(removeIanaDefinitions);

@@ -21,15 +21,22 @@ export function readCsvRows(file: Uint8Array): TableRow[] {
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
     delimiter: detectDelimiter(text),
-    step({ data, errors }) {
+    step({ data, errors, meta }) {
       rowNumber++;
       const cells = data.map((cell) => cell && unescapeFormula(cleanText(cell)));
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasUnbalancedQuotes: errors.length > 0 });
+      const hasUnbalancedQuotes = errors.length > 0 || data.some((cell) => spansDittoMarks(cell, meta.delimiter));
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasUnbalancedQuotes });
       // Stops early. The exact count is checked once the header is known.
       assertRowLimit(rows.length - HEADER_SEARCH_ROW_COUNT, 'rows');
     },
   });
   return rows;
+}
+
+/** Two cells that hold a lone `"` parse as one quoted cell, with everything between them as its text. */
+function spansDittoMarks(cell: string, delimiter: string): boolean {
+  const isCellBoundary = (character?: string): boolean => character === delimiter || character === '\n';
+  return cell.includes('\n') && cell.includes(delimiter) && isCellBoundary(cell.at(0)) && isCellBoundary(cell.at(-1));
 }
 
 /** A title or commas in the values can mislead Papa Parse's guess, so a delimiter that gives more known headers wins. */
