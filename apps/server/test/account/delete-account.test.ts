@@ -61,13 +61,21 @@ async function expectRetainedRefundedPayment(paymentId) {
 }
 
 describe('a client', () => {
-  test('leaves no personal data in any table, and the payment remains', async () => {
+  test('leaves no personal data in any table', async () => {
+    const account = await createAccount();
+    await visitBusiness(account, await createDepositBusiness(server));
+
+    await deleteAccount(account);
+
+    expect(await listRowsContaining(account.personalValues)).toEqual([]);
+  });
+
+  test('leaves the record of a refunded payment', async () => {
     const account = await createAccount();
     const { paymentId } = await visitBusiness(account, await createDepositBusiness(server));
 
     await deleteAccount(account);
 
-    expect(await listRowsContaining(account.personalValues)).toEqual([]);
     await expectRetainedRefundedPayment(paymentId);
   });
 
@@ -112,14 +120,22 @@ describe('a client', () => {
 });
 
 describe('an owner', () => {
-  test('leaves no personal data or business in any table, and the payment remains', async () => {
+  test('leaves no personal data or business in any table', async () => {
     const business = await createDepositBusiness(server);
     const owner = await createAccount(business.ownerEmail);
-    const { paymentId } = await visitBusiness(await createAccount(), business);
+    await visitBusiness(await createAccount(), business);
 
     await deleteAccount(owner);
 
     expect(await listRowsContaining([...owner.personalValues, business.slug])).toEqual([]);
+  });
+
+  test('leaves the record of a refunded payment', async () => {
+    const business = await createDepositBusiness(server);
+    const { paymentId } = await visitBusiness(await createAccount(), business);
+
+    await deleteAccount(business);
+
     await expectRetainedRefundedPayment(paymentId);
   });
 
@@ -151,17 +167,29 @@ describe('an owner', () => {
 });
 
 describe('an owner who is also a client', () => {
-  test('leaves no personal data in any table, and both payments remain', async () => {
+  async function createVisitingOwner() {
     const ownBusiness = await createDepositBusiness(server);
     const account = await createAccount(ownBusiness.ownerEmail);
     const visits = [
       await visitBusiness(account, ownBusiness),
       await visitBusiness(account, await createDepositBusiness(server)),
     ];
+    return { account, visits };
+  }
+
+  test('leaves no personal data in any table', async () => {
+    const { account } = await createVisitingOwner();
 
     await deleteAccount(account);
 
     expect(await listRowsContaining(account.personalValues)).toEqual([]);
+  });
+
+  test('leaves the payment records of both businesses', async () => {
+    const { account, visits } = await createVisitingOwner();
+
+    await deleteAccount(account);
+
     for (const { paymentId } of visits) await expectRetainedRefundedPayment(paymentId);
   });
 

@@ -8,6 +8,7 @@ import {
   createTestBusiness,
   createTestService,
   DEFAULT_TEST_TIME,
+  getPublicBusiness,
   setServerTime,
   signInUser,
 } from '../support/factories';
@@ -24,10 +25,6 @@ const server = await startTestServer();
 
 function getSubscription({ api }) {
   return api.request('GET /api/subscription', {});
-}
-
-function getPublicBusiness({ guestApi, slug }) {
-  return guestApi.request('GET /api/public/businesses/:slug', { params: { slug } });
 }
 
 async function createProBusiness() {
@@ -142,7 +139,7 @@ test('resumes online booking when the renewal is paid, also without its webhook'
   expect((await getPublicBusiness(business)).onlineBookingAvailable).toBe(true);
 });
 
-test('keeps all services after a downgrade, and the first five bookable', async () => {
+test('restricts only the services after the fifth on a downgrade', async () => {
   const business = await createProBusiness();
   await createServicesConcurrently(business, 5);
 
@@ -150,7 +147,16 @@ test('keeps all services after a downgrade, and the first five bookable', async 
 
   const { items } = await business.api.request('GET /api/services', {});
   expect(items.map((service) => service.bookingRestriction)).toEqual([null, null, null, null, null, 'plan_limit']);
-  await expect(createTestBooking(business, { serviceIds: [items[5].id] })).rejects.toMatchObject({
+});
+
+test('refuses to book the sixth service after a downgrade', async () => {
+  const business = await createProBusiness();
+  await createServicesConcurrently(business, 4);
+  const sixthService = await createTestService(business);
+
+  await changeSubscription(business, 'cancel');
+
+  await expect(createTestBooking(business, { serviceIds: [sixthService.id] })).rejects.toMatchObject({
     code: 'service_not_bookable',
   });
 });

@@ -3,6 +3,7 @@ import {
   createBusinessFields,
   createTestBooking,
   createTestBusiness,
+  getPublicBusiness,
   listSlotTimes,
   signInUser,
 } from '../support/factories';
@@ -12,10 +13,6 @@ const server = await startTestServer();
 
 function updateBusiness({ api }, body) {
   return api.request('PATCH /api/business', { body });
-}
-
-function getPublicBusiness({ guestApi, slug }) {
-  return guestApi.request('GET /api/public/businesses/:slug', { params: { slug } });
 }
 
 test('creates an unpublished business with the default booking rules', async () => {

@@ -136,16 +136,27 @@ test("keeps a socket open when the owner's other device signs out", async () => 
   expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
 });
 
-test('closes its sockets when the LISTEN connection is lost, and delivers again after a reconnect', async () => {
-  const business = await createTestBusiness(server);
-  const interruptedSocket = await subscribeToChanges(business);
-
+/** Terminates the server's LISTEN connection, and returns the close code of a socket that was subscribed. */
+async function interruptSubscription(business) {
+  const socket = await subscribeToChanges(business);
   await server.pool.query(
     "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'",
   );
-  expect(await interruptedSocket.closeCode).toBe(TRY_AGAIN_CLOSE_CODE);
+  return socket.closeCode;
+}
 
+test('closes its sockets when the LISTEN connection is lost', async () => {
+  const business = await createTestBusiness(server);
+
+  expect(await interruptSubscription(business)).toBe(TRY_AGAIN_CLOSE_CODE);
+});
+
+test('delivers to a socket that reconnects after the LISTEN connection was lost', async () => {
+  const business = await createTestBusiness(server);
+  await interruptSubscription(business);
   const socket = await subscribeToChanges(business);
+
   await createTestService(business);
+
   expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
 });

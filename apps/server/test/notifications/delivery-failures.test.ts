@@ -64,17 +64,32 @@ test('delays the last retry of an e-mail by an hour', async () => {
   expect(rows).toEqual([{ delay: '01:00:00' }]);
 });
 
-test('logs an e-mail after three failed retries, and keeps its address out of the queue and the log', async () => {
+/** Returns the recipient of a confirmation whose first attempt and three retries have failed. */
+async function failConfirmationEmail() {
   const business = await createTestBusiness(server);
   const email = createUniqueEmail();
   server.inbox.isAcceptingEmail = false;
   await createTestBooking(business, { email });
-
   await attemptQueuedJobs(server, 4);
+  return email;
+}
+
+test('logs an e-mail after three failed retries', async () => {
+  await failConfirmationEmail();
+
+  expect(server.logLines.join()).toContain('"jobName":"send-email","msg":"Job failed permanently"');
+});
+
+test('keeps the recipient of a failed e-mail out of the log', async () => {
+  const email = await failConfirmationEmail();
+
+  expect(server.logLines.join()).not.toContain(email);
+});
+
+test('deletes a failed e-mail from the queue', async () => {
+  await failConfirmationEmail();
 
   expect((await listDatabaseRows(server)).filter((row) => row.startsWith('graphile_worker'))).toEqual([]);
-  expect(server.logLines.join()).toContain('"jobName":"send-email","msg":"Job failed permanently"');
-  expect(server.logLines.join()).not.toContain(email);
 });
 
 test('falls back to e-mail when a push outage outlasts the retries', async () => {

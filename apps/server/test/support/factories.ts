@@ -160,3 +160,7 @@ export async function listSlotTimes(business, date = '2027-06-08', queryOverride
   });
   return days[0].slots.map((start) => start.slice(11, 16));
 }
+
+export function getPublicBusiness({ guestApi, slug }) {
+  return guestApi.request('GET /api/public/businesses/:slug', { params: { slug } });
+}

@@ -65,7 +65,6 @@ export function cancelBooking(business, { managementToken }, body = {}) {
   });
 }
 
-/** Moves as the client. */
 /** Lists the start times on 8 June to which the client can move. */
 export async function listMoveStarts({ guestApi }, { managementToken }) {
   const { days } = await guestApi.request('GET /api/public/bookings/:managementToken/availability', {
@@ -75,6 +74,7 @@ export async function listMoveStarts({ guestApi }, { managementToken }) {
   return days[0].slots;
 }
 
+/** Moves as the client. */
 export function moveBooking(business, { managementToken }, start) {
   return business.guestApi.request('POST /api/public/bookings/:managementToken/move', {
     params: { managementToken },
