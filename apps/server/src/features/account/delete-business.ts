@@ -4,7 +4,7 @@ import { cancelAppointments } from '../appointments/cancel-appointment';
 import { listUpcomingAppointments } from '../appointments/list-upcoming-appointments';
 import { endSubscriptionJob } from '../billing/end-subscription';
 
-/** The refunds and messages are sent after the business is gone. Its payments remain, without a link to anyone. */
+/** The refunds and messages are sent after the business is deleted. Its payments remain, without a link to anyone. */
 export async function deleteBusiness(context: BusinessWriteContext): Promise<void> {
   const { transaction, business, now } = context;
   const appointments = await listUpcomingAppointments(transaction, business.id, { after: now });

@@ -1,3 +1,4 @@
+import { OPEN_STATUSES } from '@salon/domain/appointment-status';
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
@@ -27,7 +28,7 @@ async function cancelUpcomingAppointments(context: BusinessWriteContext, email: 
     .where('businessId', '=', context.business.id)
     .where(isAccountAppointment(email))
     .where('startAt', '>', context.now)
-    .where('status', 'in', ['pending_payment', 'confirmed'])
+    .where('status', 'in', OPEN_STATUSES)
     .execute();
   await cancelAppointments(context, appointments, { reason: 'by_client', actor: 'client' });
 }

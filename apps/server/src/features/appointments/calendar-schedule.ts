@@ -2,7 +2,7 @@ import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import type { AppointmentPeriod, CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import type { BusinessWriteContext } from '../../context';
 import { dateHoursJson, openingHoursJson } from '../business/opening-hours';
-import { listStaffRows } from '../staff/list-staff-rows';
+import { listActiveStaffMembers } from '../staff/read-staff-members';
 import { listTimeBlocks } from '../time-blocks/read-time-blocks';
 import type { TimeColumns } from './time-columns';
 
@@ -18,7 +18,7 @@ export async function loadCalendarSchedule(
     .executeTakeFirstOrThrow();
   return {
     ...rules,
-    staff: await listStaffRows(transaction, business.id),
+    staff: await listActiveStaffMembers(transaction, business.id),
     timeBlocks: await listTimeBlocks(transaction, business.id, range),
   };
 }

@@ -1,12 +1,13 @@
 import { createValidationError } from '@salon/api/errors';
 import type { NewAppointment } from '@salon/api/routes/appointments';
+import type { StaffMember } from '@salon/api/routes/staff';
 import { listScheduleConflicts } from '@salon/domain/schedule-conflicts';
 import { performsServices } from '@salon/domain/staff-services';
 import type { BusinessWriteContext } from '../../context';
 import { getClientRow } from '../clients/get-client-row';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
-import { getStaffRow, listStaffRows, type StaffRow } from '../staff/list-staff-rows';
+import { getActiveStaffMember, listActiveStaffMembers } from '../staff/read-staff-members';
 import { enqueueAppointmentEvents } from './appointment-events';
 import { loadCalendarSchedule, toAppointmentPeriod } from './calendar-schedule';
 import { expireOverdueHolds } from './expire-overdue-holds';
@@ -56,18 +57,18 @@ async function listCandidateStaff(
   context: BusinessWriteContext,
   { staffId, serviceIds }: NewAppointment,
   timeColumns: TimeColumns,
-): Promise<StaffRow[]> {
+): Promise<StaffMember[]> {
   const { transaction, business } = context;
-  if (staffId) return [await getStaffRow(transaction, business.id, staffId)];
+  if (staffId) return [await getActiveStaffMember(transaction, business.id, staffId)];
 
-  const staff = await listStaffRows(transaction, business.id);
+  const staff = await listActiveStaffMembers(transaction, business.id);
   const candidates = staff.filter((staffMember) => performsServices(staffMember, serviceIds));
   if (candidates.length === 0) {
     throw createValidationError({ staffId: 'is required, because no staff member performs all of serviceIds' });
   }
 
   const schedule = await loadCalendarSchedule(context, { start: timeColumns.startAt, end: timeColumns.endAt });
-  const countConflicts = ({ id }: StaffRow): number =>
+  const countConflicts = ({ id }: StaffMember): number =>
     listScheduleConflicts(toAppointmentPeriod(id, timeColumns), schedule).length;
   return candidates.sort((first, second) => countConflicts(first) - countConflicts(second));
 }

@@ -1,4 +1,5 @@
 import type { Appointment } from '@salon/api/routes/appointments';
+import { OPEN_STATUSES } from '@salon/domain/appointment-status';
 import type { Database } from '../../database/connection';
 import { listAppointments } from './read-appointments';
 
@@ -16,10 +17,6 @@ export function listUpcomingAppointments(
   { after, ...ids }: UpcomingQuery,
 ): Promise<Appointment[]> {
   return listAppointments(database, businessId, (expression) =>
-    expression.and([
-      expression.and(ids),
-      expression('startAt', '>', after),
-      expression('status', 'in', ['pending_payment', 'confirmed']),
-    ]),
+    expression.and([expression.and(ids), expression('startAt', '>', after), expression('status', 'in', OPEN_STATUSES)]),
   );
 }

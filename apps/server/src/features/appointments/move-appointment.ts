@@ -1,6 +1,6 @@
 import type { MoveRequest } from '@salon/api/routes/appointments';
 import type { BusinessWriteContext } from '../../context';
-import { getStaffRow } from '../staff/list-staff-rows';
+import { getActiveStaffMember } from '../staff/read-staff-members';
 import { assertActionAllowed, getAppointmentRow, updateAppointmentRow } from './appointment-row';
 import { expireOverdueHolds } from './expire-overdue-holds';
 import { assertNoOverlap } from './overlap';
@@ -19,7 +19,7 @@ export async function moveAppointment(
 
   const staffId = move.staffId ?? appointment.staffId;
   // An archived staff member keeps their own appointments, but cannot take over a colleague's.
-  if (staffId !== appointment.staffId) await getStaffRow(transaction, business.id, staffId);
+  if (staffId !== appointment.staffId) await getActiveStaffMember(transaction, business.id, staffId);
 
   const timeColumns = calculateTimeColumns(appointment.services, move.start);
   await expireOverdueHolds(context);

@@ -18,7 +18,7 @@ export async function refundAppointment(
   if (!payment?.paidAt) throw new ApiError('nothing_to_refund', `Appointment ${appointmentId} was not paid online`);
 
   const settlement = calculateOwnerRefundSettlement(payment);
-  // A second tap finds the whole payment already on its way back.
+  // On a repeated request, the whole payment already has a refund.
   if (settlement.refundCents === 0) return;
 
   assertExpectedSettlement(settlement, expectedSettlement);

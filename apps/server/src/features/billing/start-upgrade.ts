@@ -13,7 +13,7 @@ export async function startUpgrade(
   businessId: string,
   idempotencyKey: string,
 ): Promise<HostedPage> {
-  // The webhook of an earlier upgrade may still be on its way.
+  // The webhook of an earlier upgrade may not have arrived yet.
   await syncSubscription(context, { id: businessId });
   const { plan } = await getSubscription(context, businessId);
   if (plan === 'pro') throw new ApiError('already_subscribed', `Business ${businessId} already has the Pro plan`);

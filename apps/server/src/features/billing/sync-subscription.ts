@@ -5,7 +5,7 @@ import type { ScheduledJob } from '../../jobs/job';
 import { processEach } from '../../jobs/process-each';
 import type { SubscriptionState } from '../../providers/billing-provider';
 
-/** Covers for lost webhooks. */
+/** Polls the provider, so a lost webhook only delays a change. */
 export const reconcileSubscriptionsJob: ScheduledJob = {
   name: 'reconcile-subscriptions',
   cronPattern: '40 * * * *',

@@ -1,5 +1,6 @@
 import { ApiError } from '@salon/api/errors';
 import type { ContactDetails } from '@salon/api/schemas/contact';
+import { OPEN_STATUSES } from '@salon/domain/appointment-status';
 import type { BusinessWriteContext } from '../../context';
 import { consumeRateLimit } from '../../rate-limits';
 import { getBookingRateLimits } from './booking-rate-limits';
@@ -25,7 +26,7 @@ export async function enforceBookingLimits(
     .where('businessId', '=', business.id)
     .where((expression) => expression.or({ contactPhone: phone, contactEmail: email }))
     .where('startAt', '>', now)
-    .where('status', 'in', ['pending_payment', 'confirmed'])
+    .where('status', 'in', OPEN_STATUSES)
     .executeTakeFirstOrThrow();
 
   if (Math.max(phoneCount, emailCount) >= MAX_UPCOMING_BOOKINGS_PER_CONTACT) {

@@ -1,10 +1,9 @@
 import type { ServerContext } from '../../context';
 import { getCallerIp } from '../../http/caller-ip';
 import type { Router } from '../../http/router';
-import { openCheckout } from '../checkouts/open-checkout';
-import { allowBookingRetry } from './allow-booking-retry';
 import { cancelBooking } from './cancel-booking';
 import { createBooking } from './create-booking';
+import { getBookingWithCheckout } from './get-booking-with-checkout';
 import { getMoveAvailability } from './get-move-availability';
 import { moveBooking } from './move-booking';
 import { getBooking } from './read-bookings';
@@ -13,18 +12,8 @@ export function registerBookingRoutes(router: Router, serverContext: ServerConte
   router.addWriteRoute('POST /api/public/businesses/:slug/bookings', {
     execute: (context, { params, body, request }) =>
       createBooking(context, { ...body, slug: params.slug, ipAddress: getCallerIp(request) }),
-    async respond({ body, request }, id) {
-      const booking = await getBooking(serverContext, { id });
-      if (booking.appointment.status !== 'pending_payment' || booking.checkoutUrl) return booking;
-
-      try {
-        await openCheckout(serverContext, id);
-      } catch (error) {
-        await allowBookingRetry(serverContext, request, { appointmentId: id, email: body.email });
-        throw error;
-      }
-      return getBooking(serverContext, { id });
-    },
+    respond: ({ body, request }, appointmentId) =>
+      getBookingWithCheckout(serverContext, request, { appointmentId, email: body.email }),
   });
 
   router.addRoute('GET /api/public/bookings/:managementToken', ({ params }) => getBooking(serverContext, params));

@@ -1,7 +1,7 @@
 import { performsServices } from '@salon/domain/staff-services';
 import type { Database } from '../../database/connection';
 import type { AppointmentRow } from '../appointments/appointment-row';
-import { listStaffRows } from '../staff/list-staff-rows';
+import { listActiveStaffMembers } from '../staff/read-staff-members';
 
 /** `undefined` means anyone who performs the services. */
 interface MoveStaff {
@@ -16,7 +16,7 @@ export async function selectMoveStaff(
 ): Promise<MoveStaff> {
   const { businessId, staffId, acceptsAnyStaff, services } = appointment;
   const serviceIds = services.map(({ serviceId }) => serviceId);
-  const staffMember = (await listStaffRows(database, businessId)).find(({ id }) => id === staffId);
+  const staffMember = (await listActiveStaffMembers(database, businessId)).find(({ id }) => id === staffId);
   if (!staffMember || !performsServices(staffMember, serviceIds)) return {};
 
   return { preferredStaffId: staffId, requiredStaffId: acceptsAnyStaff ? undefined : staffId };

@@ -7,7 +7,7 @@ interface ProviderProfile extends Omit<BusinessRegistration, 'idempotencyKey'> {
   billingCustomerId: string | null;
 }
 
-/** Returns how the payment and billing providers know a business. `email` and `locale` are its owner's. */
+/** Returns a business's details and ids for the providers. `email` and `locale` are its owner's. */
 export function getProviderProfile(database: Database, businessId: string): Promise<ProviderProfile> {
   return database
     .selectFrom('businesses')

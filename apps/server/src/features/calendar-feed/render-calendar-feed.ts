@@ -6,7 +6,7 @@ import { foldLines, ICalCalendar, ICalEvent } from 'ical-generator';
 import { mapInBatches } from '../../batches';
 import type { ServerContext } from '../../context';
 import { listPeriodAppointments } from '../exports/list-period-appointments';
-import { listStaffRows } from '../staff/list-staff-rows';
+import { listActiveStaffMembers } from '../staff/read-staff-members';
 
 const PAST_DAY_COUNT = 30;
 const FUTURE_DAY_COUNT = 366;
@@ -26,7 +26,7 @@ export async function renderCalendarFeed({ database, clock }: ServerContext, tok
   const today = toLocalDate(now);
   const dateRange = { from: addDays(today, -PAST_DAY_COUNT), to: addDays(today, FUTURE_DAY_COUNT) };
   const rows = await listPeriodAppointments(database, business.id, dateRange);
-  const hasTeam = (await listStaffRows(database, business.id)).length > 1;
+  const hasTeam = (await listActiveStaffMembers(database, business.id)).length > 1;
 
   const calendar = new ICalCalendar({
     prodId: { company: PRODUCT_NAME, product: PRODUCT_NAME },

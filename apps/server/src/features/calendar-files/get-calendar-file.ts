@@ -1,4 +1,5 @@
 import { ApiError } from '@salon/api/errors';
+import { DEFAULT_LOCALE } from '@salon/domain/locale';
 import type { ServerContext } from '../../context';
 import { selectBusinessContact } from '../business/business-contact';
 import { serviceLinesJson } from '../services/service-lines';
@@ -15,5 +16,5 @@ export async function getCalendarFile(
     .where('managementToken', '=', managementToken)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'No appointment has this managementToken'));
 
-  return createCalendarFile(config, [appointment], appointment.contactLocale ?? 'nl');
+  return createCalendarFile(config, [appointment], appointment.contactLocale ?? DEFAULT_LOCALE);
 }

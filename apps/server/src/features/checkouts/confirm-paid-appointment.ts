@@ -4,7 +4,7 @@ import { getAppointmentRow, type AppointmentRow } from '../appointments/appointm
 import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
 import { publishAppointmentChange } from '../appointments/publish-appointment-change';
 import { findOfferedSlot } from '../availability/get-offered-slot';
-import { listStaffRows } from '../staff/list-staff-rows';
+import { listActiveStaffMembers } from '../staff/read-staff-members';
 
 /** Confirms the appointment for which a payment has arrived. Returns `false` if the client can no longer have it. */
 export async function confirmPaidAppointment(context: BusinessWriteContext, appointmentId: string): Promise<boolean> {
@@ -37,7 +37,7 @@ async function canRestoreHold(context: BusinessWriteContext, appointment: Appoin
   const isClientDeleted = clientId === null;
   if (cancellationReason !== 'hold_expired' || startAt <= context.now || isClientDeleted) return false;
 
-  const staff = await listStaffRows(context.transaction, context.business.id);
+  const staff = await listActiveStaffMembers(context.transaction, context.business.id);
   if (!staff.some(({ id }) => id === staffId)) return false;
 
   // The client met the notice period when booking, so the slot is judged as of that time.

@@ -31,7 +31,7 @@ export async function recordPayment(
   else await refundLatePayment(context, payment);
 }
 
-/** The only place where a payment is returned because it arrived after its appointment was gone. */
+/** The only place where a payment is refunded because it arrived after its appointment was cancelled or deleted. */
 async function refundLatePayment(context: PaymentWriteContext, payment: PaymentRow): Promise<void> {
   const { appointmentId, amountCents } = payment;
   await requestRefund(context, payment, { amountCents, requestedBy: 'system' });

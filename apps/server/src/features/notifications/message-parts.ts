@@ -26,7 +26,7 @@ export function createTimeHighlight(wording: Wording, appointment: AppointmentSn
   };
 }
 
-/** Lists what both the client and the owner are told. */
+/** Lists the details that the client's and the owner's messages share. */
 export function listAppointmentDetails(
   wording: Wording,
   [appointment, ...others]: AppointmentGroup,

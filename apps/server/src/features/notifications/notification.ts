@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../batches';
 import type { WriteContext } from '../../context';
 import { enqueueJobs, type JobOptions } from '../../jobs/job';
 import type { EmailMessage } from '../../providers/email-sender';
@@ -9,7 +10,7 @@ import { sendPushesJob, type UserPush } from './send-pushes';
 // With up to four devices per user, a job is one request to the push service, so its retry repeats no push.
 const MAX_USERS_PER_PUSH_JOB = 25;
 
-/** The same news in the form for each channel. */
+/** The same content, rendered for each channel. */
 export interface Message {
   email: EmailMessage;
   push: PushContent;
@@ -36,14 +37,7 @@ export async function enqueueNotifications(
     if (channels !== 'push_only' && !fallbackEmail) emails.push(message.email);
   }
 
-  await enqueueJobs(context, sendPushesJob, createPushBatches(pushes), options);
+  const pushPayloads = splitIntoBatches(pushes, MAX_USERS_PER_PUSH_JOB).map((batch) => ({ pushes: batch }));
+  await enqueueJobs(context, sendPushesJob, pushPayloads, options);
   await enqueueJobs(context, sendEmailJob, emails, options);
-}
-
-function createPushBatches(pushes: UserPush[]): { pushes: UserPush[] }[] {
-  const batches = [];
-  for (let startIndex = 0; startIndex < pushes.length; startIndex += MAX_USERS_PER_PUSH_JOB) {
-    batches.push({ pushes: pushes.slice(startIndex, startIndex + MAX_USERS_PER_PUSH_JOB) });
-  }
-  return batches;
 }

@@ -15,7 +15,7 @@ export async function notifyClient(context: WriteContext, event: ClientEvent): P
   await enqueueNotifications(context, [{ recipient, message, channels: 'push_and_email' }]);
 }
 
-/** The owner can record, move or cancel a visit after it has started, which is no news to the client. */
+/** The owner can record, move or cancel a visit after it has started, which needs no message to the client. */
 function isCorrectionOfPast({ appointments, previousStartAt }: ClientEvent): boolean {
   const [{ updatedAt, pendingRefundCents }] = appointments;
   const starts = appointments.map(({ startAt }) => startAt);

@@ -5,14 +5,14 @@ import { tryConsumeRateLimit } from '../../rate-limits';
 import type { AppointmentSnapshot } from './appointment-snapshot';
 
 /**
- * Returns whether the client may be told about a change that the owner made. Anyone can register a business and
+ * Returns whether the client may be notified of a change that the owner made. Anyone can register a business and
  * enter any address for a client, so these messages need a limit. The change itself is never refused.
  */
 export async function tryConsumeOwnerMessageLimits(
   context: WriteContext,
   { business, recipientEmail, source, status }: AppointmentSnapshot,
 ): Promise<boolean> {
-  // An online booking has passed the limits on booking and is cancelled once, so its client is always told.
+  // An online booking has passed the limits on booking and is cancelled once, so its client is always notified.
   const isCancelledBooking = source === 'online' && status === 'cancelled';
   if (!recipientEmail || isCancelledBooking) return true;
 

@@ -1,4 +1,4 @@
-import type { Locale } from '@salon/domain/locale';
+import { DEFAULT_LOCALE, type Locale } from '@salon/domain/locale';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { WriteContext } from '../../context';
 import type { Users } from '../../database/tables';
@@ -33,5 +33,5 @@ export async function getAccountsByEmail(
 
 /** A manual appointment has no `contactLocale`. */
 export function createGuestRecipient(email: string, contactLocale: Locale | null): Recipient {
-  return { email, locale: contactLocale ?? 'nl' };
+  return { email, locale: contactLocale ?? DEFAULT_LOCALE };
 }

@@ -13,7 +13,7 @@ interface AccountRead {
   readNumber: number;
 }
 
-/** Covers for lost webhooks. */
+/** Polls the provider, so a lost webhook only delays a change. */
 export const reconcilePayoutAccountsJob: ScheduledJob = {
   name: 'reconcile-payout-accounts',
   cronPattern: '10 * * * *',

@@ -8,7 +8,7 @@ import { getBookingPageUrl } from '../../public-urls';
 import { isOnlineBookingAvailable } from '../billing/booking-usage';
 import { openingHoursJson } from '../business/opening-hours';
 import { listServices } from '../services/list-services';
-import { listStaffRows } from '../staff/list-staff-rows';
+import { listActiveStaffMembers } from '../staff/read-staff-members';
 
 export async function getPublicBusiness(
   { database, config, clock }: ServerContext,
@@ -27,7 +27,7 @@ export async function getPublicBusiness(
   const [onlineBookingAvailable, services, staff, dateHours] = await Promise.all([
     isOnlineBookingAvailable(database, business, now),
     listServices(database, business.id),
-    listStaffRows(database, business.id),
+    listActiveStaffMembers(database, business.id),
     database
       .selectFrom('dateHours')
       .select(['date', 'hours'])

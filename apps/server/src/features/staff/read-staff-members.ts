@@ -20,3 +20,18 @@ export function getStaffMember(database: Database, businessId: string, staffId: 
     .where('businessId', '=', businessId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Staff member', staffId));
 }
+
+/** Lists the staff members who are not archived, in the owner's order. */
+export async function listActiveStaffMembers(database: Database, businessId: string): Promise<StaffMember[]> {
+  return (await listStaffMembers(database, businessId)).filter(({ active }) => active);
+}
+
+export async function getActiveStaffMember(
+  database: Database,
+  businessId: string,
+  staffId: string,
+): Promise<StaffMember> {
+  const staffMember = await getStaffMember(database, businessId, staffId);
+  if (!staffMember.active) throw createNotFoundError('Staff member', staffId);
+  return staffMember;
+}

@@ -1,4 +1,5 @@
 import type { CalendarImportOptions, EventConflict } from '@salon/api/routes/imports';
+import type { StaffMember } from '@salon/api/routes/staff';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { listScheduleConflicts, type CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import { performsServices } from '@salon/domain/staff-services';
@@ -6,7 +7,7 @@ import { mapInBatches } from '../../../batches';
 import type { BusinessWriteContext } from '../../../context';
 import { loadCalendarSchedule } from '../../appointments/calendar-schedule';
 import { expireOverdueHolds } from '../../appointments/expire-overdue-holds';
-import { getStaffRow, listStaffRows, type StaffRow } from '../../staff/list-staff-rows';
+import { getActiveStaffMember, listActiveStaffMembers } from '../../staff/read-staff-members';
 import { BusyTimes, loadBusyTimes } from './busy-times';
 import { classifyEvents, type ClassifiedEvent } from './classify-events';
 import { SUPPORTED_YEARS, type CalendarEvent, type Occurrence } from './parse-calendar-file';
@@ -24,7 +25,7 @@ interface Assignment {
 export type PlannedOccurrence = EventOccurrence & Assignment;
 
 interface PlanningState {
-  staff: StaffRow[];
+  staff: StaffMember[];
   schedule: CalendarSchedule;
   storedTimes: BusyTimes;
   plannedTimes: BusyTimes;
@@ -40,8 +41,8 @@ export async function planCalendarImport(
   await expireOverdueHolds(context);
   const state: PlanningState = {
     staff: options.staffId
-      ? [await getStaffRow(transaction, business.id, options.staffId)]
-      : await listStaffRows(transaction, business.id),
+      ? [await getActiveStaffMember(transaction, business.id, options.staffId)]
+      : await listActiveStaffMembers(transaction, business.id),
     schedule: await loadCalendarSchedule(context, { start: now, end: new Date(SUPPORTED_YEARS.endMs) }),
     storedTimes: await loadBusyTimes(context),
     plannedTimes: new BusyTimes(),

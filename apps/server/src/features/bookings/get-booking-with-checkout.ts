@@ -1,15 +1,41 @@
+import type { Booking } from '@salon/api/routes/bookings';
 import type { FastifyRequest } from 'fastify';
 import { runTransaction, type ServerContext } from '../../context';
 import { getCallerIp } from '../../http/caller-ip';
 import { deleteIdempotencyKey } from '../../http/idempotency';
 import { releaseRateLimit } from '../../rate-limits';
+import { openCheckout } from '../checkouts/open-checkout';
 import { getBookingRateLimits } from './booking-rate-limits';
+import { getBooking } from './read-bookings';
 
-/** After a failed checkout has released the hold, lets `request` book again without counting twice toward a limit. */
-export async function allowBookingRetry(
+interface CommittedBooking {
+  appointmentId: string;
+  email: string;
+}
+
+/** Returns the booking that `request` created. If it is a hold without a checkout, opens the checkout first. */
+export async function getBookingWithCheckout(
   serverContext: ServerContext,
   request: FastifyRequest,
-  { appointmentId, email }: { appointmentId: string; email: string },
+  { appointmentId, email }: CommittedBooking,
+): Promise<Booking> {
+  const booking = await getBooking(serverContext, { id: appointmentId });
+  if (booking.appointment.status !== 'pending_payment' || booking.checkoutUrl) return booking;
+
+  try {
+    await openCheckout(serverContext, appointmentId);
+  } catch (error) {
+    await allowBookingRetry(serverContext, request, { appointmentId, email });
+    throw error;
+  }
+  return getBooking(serverContext, { id: appointmentId });
+}
+
+/** After a failed checkout has released the hold, lets `request` book again without counting twice toward a limit. */
+async function allowBookingRetry(
+  serverContext: ServerContext,
+  request: FastifyRequest,
+  { appointmentId, email }: CommittedBooking,
 ): Promise<void> {
   const { businessId, status } = await serverContext.database
     .selectFrom('appointments')
