@@ -1,6 +1,7 @@
 import { publishChange } from '../../change-events/publish-change';
 import { runBusinessTransaction, type BusinessWriteContext, type ServerContext } from '../../context';
 import { createProviderReadNumber } from '../../database/provider-read-number';
+import { enqueueBatches, type BatchJob } from '../../jobs/enqueue-batches';
 import type { ScheduledJob } from '../../jobs/job';
 import { processEach } from '../../jobs/process-each';
 import type { SubscriptionState } from '../../providers/billing-provider';
@@ -15,8 +16,14 @@ export const reconcileSubscriptionsJob: ScheduledJob = {
       .select('id')
       .where('billingCustomerId', 'is not', null)
       .execute();
-    await processEach(context, businesses, ({ id }) => syncSubscription(context, { id }));
+    await enqueueBatches(context, syncSubscriptionsJob, businesses);
   },
+};
+
+export const syncSubscriptionsJob: BatchJob = {
+  name: 'sync-subscriptions',
+  maxAttempts: 1,
+  run: (context, { rows }) => processEach(context, rows, ({ id }) => syncSubscription(context, { id })),
 };
 
 /** Reads the subscription of a business from the provider and stores it. */

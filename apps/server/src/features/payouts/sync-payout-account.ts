@@ -2,6 +2,7 @@ import type { NotNull } from 'kysely';
 import { publishChange } from '../../change-events/publish-change';
 import { runTransaction, type BusinessWriteContext, type ServerContext } from '../../context';
 import { createProviderReadNumber } from '../../database/provider-read-number';
+import { enqueueBatches, type BatchJob } from '../../jobs/enqueue-batches';
 import type { ScheduledJob } from '../../jobs/job';
 import { processEach } from '../../jobs/process-each';
 import type { PayoutAccountStatus } from '../../providers/payment-provider';
@@ -24,8 +25,15 @@ export const reconcilePayoutAccountsJob: ScheduledJob = {
       .where('payoutAccountId', 'is not', null)
       .$narrowType<{ id: NotNull }>()
       .execute();
-    await processEach(context, accounts, ({ id }) => syncPayoutAccount(context, { payoutAccountId: id }));
+    await enqueueBatches(context, syncPayoutAccountsJob, accounts);
   },
+};
+
+export const syncPayoutAccountsJob: BatchJob = {
+  name: 'sync-payout-accounts',
+  maxAttempts: 1,
+  run: (context, { rows }) =>
+    processEach(context, rows, ({ id }) => syncPayoutAccount(context, { payoutAccountId: id })),
 };
 
 /**

@@ -1,0 +1,14 @@
+import { splitIntoBatches } from '../batches';
+import { runTransaction, type ServerContext } from '../context';
+import { enqueueJobs, type Job } from './job';
+
+/** A batch occupies a worker for one provider call per row, so a small one keeps other jobs from waiting. */
+const ROWS_PER_BATCH = 10;
+
+export type BatchJob = Job<{ rows: { id: string }[] }>;
+
+/** Divides work that grows with the number of businesses among the workers of all server processes. */
+export function enqueueBatches(serverContext: ServerContext, job: BatchJob, rows: { id: string }[]): Promise<void> {
+  const payloads = splitIntoBatches(rows, ROWS_PER_BATCH).map((batch) => ({ rows: batch }));
+  return runTransaction(serverContext, (context) => enqueueJobs(context, job, payloads, { isLowPriority: true }));
+}
