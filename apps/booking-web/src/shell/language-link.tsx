@@ -8,6 +8,7 @@ import { useLocale } from '@salon/ui/i18n/use-formatters';
 import { router, useLocalSearchParams } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePageData } from '../page-data';
 
 /** Switches to the other language. Once the JavaScript has loaded it needs no reload, so typed text stays. */
@@ -27,6 +28,7 @@ export function LanguageLink(): ReactNode {
 
   return (
     <Button
+      style={styles.link}
       variant="plain"
       icon={Globe}
       label={LANGUAGE_NAMES[otherLocale]}
@@ -39,3 +41,5 @@ function setDocumentLocale(locale: Locale, homeUrl: string): void {
   document.documentElement.lang = locale;
   document.cookie = createLocaleCookie(locale, homeUrl);
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: 0 } });
