@@ -4,7 +4,7 @@ import { DEMO_OWNER, type Scene, type SceneContext } from '../scene';
 
 const today = toLocalDate(new Date());
 
-/** The calendar opens at the device's time, and outside the opening hours it has nothing to show. */
+/** Puts the now line in view, whatever the real time. */
 async function openAtMidday({ page }: SceneContext): Promise<string> {
   await page.clock.setSystemTime(toEpochMs(today, '11:20'));
   return '/calendar';

@@ -15,7 +15,7 @@ async function reachServiceLimit(context: SceneContext): Promise<string> {
 async function openNewService({ page }: SceneContext): Promise<void> {
   await page.getByRole('tab', { name: 'Salon' }).click();
   await page.getByRole('button', { name: /^(Services|Behandelingen)/ }).click();
-  await page.getByRole('button', { name: /^(Add service|Behandeling toevoegen)$/ }).click();
+  await page.getByRole('button', { name: /^(New service|Nieuwe behandeling)$/ }).click();
 }
 
 async function failRenewal(context: SceneContext): Promise<string> {

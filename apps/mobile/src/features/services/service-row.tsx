@@ -4,8 +4,10 @@ import { Badge } from '@salon/ui/components/badge';
 import { ListRow } from '@salon/ui/components/list-row';
 import { useDescribeTotalPrice } from '@salon/ui/i18n/use-describe-total-price';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { spacing } from '@salon/ui/theme/metrics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BOOKING_RESTRICTION_MESSAGES } from './booking-restriction-messages';
 
 export function ServiceRow({ service }: { service: Service }): ReactNode {
@@ -20,8 +22,12 @@ export function ServiceRow({ service }: { service: Service }): ReactNode {
   return (
     <ListRow title={service.name} subtitle={details.join(' · ')} onPress={() => router.push(`/services/${service.id}`)}>
       {service.bookingRestriction && (
-        <Badge tone="warning" label={t(BOOKING_RESTRICTION_MESSAGES[service.bookingRestriction])} />
+        <View style={styles.restriction}>
+          <Badge tone="warning" label={t(BOOKING_RESTRICTION_MESSAGES[service.bookingRestriction])} />
+        </View>
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ restriction: { marginTop: spacing.xs } });

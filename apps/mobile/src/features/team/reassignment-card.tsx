@@ -48,8 +48,8 @@ export function ReassignmentCard({ appointment, colleagues }: ReassignmentCardPr
         onPress={() => router.push(`/appointments/${id}`)}
       />
       <Column gap="sm" style={styles.actions}>
+        <Text variant="detail" color="textMuted" aria-hidden>{t`Reassign to`}</Text>
         <Row gap="sm" canWrap>
-          <Text variant="detail" color="textMuted" aria-hidden>{t`Reassign to`}</Text>
           {colleagues.map((colleague) => (
             <Chip
               key={colleague.id}
@@ -68,4 +68,4 @@ export function ReassignmentCard({ appointment, colleagues }: ReassignmentCardPr
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
