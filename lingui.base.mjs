@@ -1,6 +1,6 @@
 import { formatter } from '@lingui/format-po';
 
-// Each workspace has its own catalogs, so the booking page does not ship the owner's text.
+// Catalogs are compiled per workspace, so an app bundles only the messages of the workspaces that it uses.
 export default {
   sourceLocale: 'en',
   locales: ['en', 'nl'],

@@ -1,4 +1,4 @@
-// Starts the server, the booking page, Metro for a phone and the browser preview. Ctrl+C stops them all.
+// Runs the four development processes: server, web build, phone bundler and preview. Ctrl+C stops them all.
 import { networkInterfaces } from 'node:os';
 import concurrently from 'concurrently';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../apps/server/dev/databases';

@@ -1,5 +1,5 @@
 import { createFetch, FetchError } from 'ofetch';
-// A type-only import keeps arktype out of the booking page's first load.
+// Importing a value from the contract would add arktype to the booking page's entry bundle.
 import type { RouteKey, RouteRequest, RouteResponse } from './contract';
 import { ApiError, NetworkError, type ErrorResponse } from './errors';
 import { FILE_CONTENT_TYPE, parseRouteKey } from './route-definition';

@@ -12,7 +12,7 @@ export function calculateCancellationDeadline(start: Date, cancelCutoffHours: nu
   return addMilliseconds(start, -cancelCutoffHours * HOUR_MS);
 }
 
-/** If the owner's move takes an appointment past its deadline, the client can cancel until the start time. */
+/** Returns `start` if the usual deadline is before `now`, because the client did not choose the new time. */
 export function calculateDeadlineAfterOwnerMove(start: Date, cancelCutoffHours: number, now: Date): Date {
   const deadline = calculateCancellationDeadline(start, cancelCutoffHours);
   return now > deadline ? start : deadline;

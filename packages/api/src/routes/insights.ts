@@ -8,7 +8,7 @@ const insightsQuerySchema = type({ period: "'week' | 'month'", date: localDateSc
 const dailyTurnoverSchema = type({ date: 'string', turnoverCents: 'number' });
 const occupancySchema = type({ bookedMinutes: 'number', availableMinutes: 'number' });
 
-/** docs/import-export.md defines the figures. */
+/** docs/insights.md defines the figures. */
 const insightsSchema = occupancySchema.merge({
   turnoverCents: 'number',
   /** While the period is in progress, this covers equally many days of the previous period. */

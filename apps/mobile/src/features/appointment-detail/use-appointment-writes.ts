@@ -19,7 +19,7 @@ interface AppointmentWrites {
   refundPayment: (settlement: Settlement) => Promise<void>;
 }
 
-/** A write that claims a slot or starts a refund needs a connection. Every other write is queued. */
+/** Queues each write, unless it starts a refund or takes a slot: only the server can decide those. */
 export function useAppointmentWrites({ id, status }: Appointment): AppointmentWrites {
   const api = useApi();
   const enqueueWrite = useEnqueueWrite();

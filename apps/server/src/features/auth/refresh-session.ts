@@ -22,7 +22,7 @@ async function rotateRefreshToken(context: WriteContext, refreshToken: string): 
     .executeTakeFirst();
   if (!token) return null;
 
-  // A token stays valid until its successor is used, so a lost response signs nobody out. Later use indicates theft.
+  // A client that missed the response repeats its token. A token older than `usedGeneration` indicates theft.
   if (token.generation < token.usedGeneration) {
     await transaction.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
     return null;

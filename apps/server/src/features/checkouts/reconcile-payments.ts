@@ -10,7 +10,7 @@ import { syncCheckout } from './sync-checkout';
 // Ends a run before the next one starts, so a slow provider cannot occupy every worker.
 const RUN_TIMEOUT_MS = 45 * SECOND_MS;
 
-/** Asks the provider about open checkouts and pending refunds, so a lost webhook changes no outcome. */
+/** Polls the provider for each payment whose `reconcileAt` has passed, in case its webhook never arrives. */
 export const reconcilePaymentsJob: ScheduledJob = {
   name: 'reconcile-payments',
   cronPattern: '* * * * *',

@@ -7,7 +7,7 @@ import { deleteClientRows } from '../clients/delete-client-rows';
 import { getClientRow } from '../clients/get-client-row';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 
-/** Cancels the client's upcoming appointments. All appointments stay in the calendar, without personal data. */
+/** Cancels the client's upcoming appointments, and anonymizes all of their appointments instead of deleting them. */
 export async function deleteClient(context: BusinessWriteContext, clientId: string): Promise<void> {
   const { transaction, business, now } = context;
   const client = await getClientRow(context, clientId);
