@@ -115,6 +115,15 @@ describe('booking', () => {
   });
 });
 
+test('follows a link with a former slug to the salon', async () => {
+  const { api, slug } = await createTestBusiness(server, { service: { name: 'Beard trim' } });
+  await api.request('PATCH /api/business', { body: { slug: `${slug}-new` } });
+
+  await renderApp({ url: `/businesses/${slug}` });
+
+  expect(await screen.findByText('Beard trim')).toBeOnTheScreen();
+});
+
 test('leads from an unknown link to the home screen', async () => {
   const { session } = await signInClient();
   await renderApp({ session, url: '/unknown' });

@@ -126,3 +126,13 @@ describe('order', () => {
     expect(await saveOrder()).toEqual(['Shave', 'Wash', 'Cut']);
   });
 });
+
+test('warns about a service that no staff member performs', async () => {
+  const { api, session } = await createTestBusiness(server);
+  const { items } = await api.request('GET /api/staff', {});
+  await api.request('PATCH /api/staff/:id', { params: { id: items[0].id }, body: { serviceIds: [] } });
+
+  await renderApp({ session, url: '/services' });
+
+  expect(await screen.findByText('Not bookable online: nobody in your team does this')).toBeOnTheScreen();
+});

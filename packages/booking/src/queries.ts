@@ -16,9 +16,19 @@ const staleTime = 10 * SECOND_MS;
 export function getBusinessQueryOptions(api: ApiClient, slug: string): UseQueryOptions<PublicBusiness> {
   return {
     queryKey: ['public-business', slug],
-    queryFn: () => api.request('GET /api/public/businesses/:slug', { params: { slug } }),
+    queryFn: () => fetchBusiness(api, slug),
     staleTime,
   };
+}
+
+/** The phone app opens an old link or QR code itself, so it has to follow a slug change as a browser would. */
+async function fetchBusiness(api: ApiClient, slug: string): Promise<PublicBusiness> {
+  const params = { slug };
+  const business = await api.request('GET /api/public/businesses/:slug', { params }).catch(convertNotFoundToNull);
+  if (business) return business;
+
+  const redirect = await api.request('GET /api/public/slug-redirects/:slug', { params });
+  return api.request('GET /api/public/businesses/:slug', { params: { slug: redirect.slug } });
 }
 
 export function getAvailabilityQueryOptions(

@@ -89,4 +89,10 @@ export const publicBusinessRoutes = {
     query: availabilityQuerySchema,
     response: availabilitySchema,
   },
+  /** Returns the current slug of the business that had this one. */
+  'GET /api/public/slug-redirects/:slug': {
+    access: 'public',
+    params: slugParamsSchema,
+    response: type({ slug: 'string' }),
+  },
 } satisfies RouteDefinitions;

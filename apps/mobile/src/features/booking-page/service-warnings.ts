@@ -3,9 +3,9 @@ import { msg } from '@lingui/core/macro';
 import type { Service } from '@salon/api/routes/services';
 import type { StaffMember } from '@salon/api/routes/staff';
 import { BOOKING_RESTRICTIONS, type BookingRestriction } from '@salon/domain/booking-restriction';
-import { performsServices } from '@salon/domain/staff-services';
 import { router } from 'expo-router';
 import { BOOKING_RESTRICTION_MESSAGES } from '../services/booking-restriction-messages';
+import { isServiceUnstaffed, UNSTAFFED_SERVICE_MESSAGE } from '../services/unstaffed-services';
 
 export interface ServiceWarning {
   message: MessageDescriptor;
@@ -34,11 +34,9 @@ export function listServiceWarnings(services: Service[], staff: StaffMember[]): 
     serviceNames: services.filter((service) => service.bookingRestriction === restriction).map(({ name }) => name),
     action: ACTION_BY_RESTRICTION[restriction],
   }));
-  const unstaffedServices = services.filter(
-    ({ id }) => !staff.some((member) => member.active && performsServices(member, [id])),
-  );
+  const unstaffedServices = services.filter(({ id }) => isServiceUnstaffed(id, staff));
   const staffWarning: ServiceWarning = {
-    message: msg`Not bookable online: nobody in your team does this`,
+    message: UNSTAFFED_SERVICE_MESSAGE,
     serviceNames: unstaffedServices.map(({ name }) => name),
     action: { label: msg`Go to Team`, openScreen: () => router.push('/team') },
   };

@@ -1,17 +1,15 @@
-import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@salon/api/routes/bookings';
+import { CancelAction } from '@salon/booking/appointment/cancel-action';
 import { DateTile } from '@salon/booking/components/date-tile';
-import { getRebookHref } from '@salon/booking/hrefs';
 import { getDatePart } from '@salon/domain/wall-clock';
-import { Chip } from '@salon/ui/components/chip';
-import { Row } from '@salon/ui/components/layout';
+import { Column, Row } from '@salon/ui/components/layout';
 import { ListRow } from '@salon/ui/components/list-row';
 import { StatusBadge } from '@salon/ui/components/status-badge';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
-import { router } from 'expo-router';
+import { spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getBusinessHref } from '../links/get-business-href';
+import { RebookChip } from './rebook-chip';
 import { useDescribeServices } from './use-describe-services';
 import { useOpenBooking } from './use-open-booking';
 
@@ -22,19 +20,24 @@ export function UpcomingBookingRow({ booking }: { booking: Booking }): ReactNode
   const { appointment, business } = booking;
 
   return (
-    <ListRow
-      leading={<DateTile date={getDatePart(appointment.start)} />}
-      title={describeServices(appointment)}
-      subtitle={`${formatDateTime(appointment.start)}\n${business.name}`}
-      onPress={openBooking}
-    >
-      {appointment.status === 'pending_payment' && <StatusBadge status={appointment.status} />}
-    </ListRow>
+    <Column>
+      <ListRow
+        leading={<DateTile date={getDatePart(appointment.start)} />}
+        title={describeServices(appointment)}
+        subtitle={`${formatDateTime(appointment.start)}\n${business.name}`}
+        onPress={openBooking}
+      >
+        {appointment.status === 'pending_payment' && <StatusBadge status={appointment.status} />}
+      </ListRow>
+      <Column gap="sm" style={styles.actions}>
+        <RebookChip booking={booking} />
+        <CancelAction key={appointment.status} booking={booking} />
+      </Column>
+    </Column>
   );
 }
 
 export function PastBookingRow({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useLingui();
   const { formatDateWithYear } = useFormatters();
   const describeServices = useDescribeServices();
   const openBooking = useOpenBooking(booking);
@@ -53,13 +56,12 @@ export function PastBookingRow({ booking }: { booking: Booking }): ReactNode {
       >
         {(status === 'cancelled' || status === 'no_show') && <StatusBadge status={status} />}
       </ListRow>
-      <Chip
-        label={t`Rebook`}
-        aria-label={t`Rebook ${services}`}
-        onPress={() => router.push(getRebookHref(getBusinessHref(business), appointment))}
-      />
+      <RebookChip booking={booking} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ pastRow: { flex: 1, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  pastRow: { flex: 1, paddingHorizontal: 0 },
+});

@@ -20,6 +20,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RebookChip } from './rebook-chip';
 import { useDescribeServices } from './use-describe-services';
 import { useOpenBooking } from './use-open-booking';
 
@@ -63,6 +64,7 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactNode {
             onPress={() => router.push(getMoveHref(managementToken))}
           />
         )}
+        <RebookChip booking={booking} />
         <CancelAction key={appointment.status} booking={booking} />
       </Column>
     </Card>

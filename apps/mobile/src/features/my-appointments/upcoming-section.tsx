@@ -31,14 +31,14 @@ export function UpcomingSection({ bookings }: { bookings: Booking[] }): ReactNod
     <Section title={t`Upcoming appointments`}>
       <PhoneBookingProvider>
         <NextBookingCard key={nextBooking.appointment.id} booking={nextBooking} />
+        {laterBookings.length > 0 && (
+          <ListCard>
+            {laterBookings.map((booking) => (
+              <UpcomingBookingRow key={booking.appointment.id} booking={booking} />
+            ))}
+          </ListCard>
+        )}
       </PhoneBookingProvider>
-      {laterBookings.length > 0 && (
-        <ListCard>
-          {laterBookings.map((booking) => (
-            <UpcomingBookingRow key={booking.appointment.id} booking={booking} />
-          ))}
-        </ListCard>
-      )}
     </Section>
   );
 }

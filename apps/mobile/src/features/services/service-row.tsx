@@ -8,12 +8,18 @@ import { spacing } from '@salon/ui/theme/metrics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStaff } from '../staff/staff-queries';
 import { BOOKING_RESTRICTION_MESSAGES } from './booking-restriction-messages';
+import { isServiceUnstaffed, UNSTAFFED_SERVICE_MESSAGE } from './unstaffed-services';
 
 export function ServiceRow({ service }: { service: Service }): ReactNode {
   const { t } = useLingui();
   const { formatDuration, formatPrice } = useFormatters();
   const describeTotalPrice = useDescribeTotalPrice();
+  const { data: staff } = useStaff();
+
+  const staffWarning = staff && isServiceUnstaffed(service.id, staff) ? UNSTAFFED_SERVICE_MESSAGE : null;
+  const warning = service.bookingRestriction ? BOOKING_RESTRICTION_MESSAGES[service.bookingRestriction] : staffWarning;
 
   const deposit = formatPrice(service.depositCents);
   const details = [formatDuration(service.durationMin), describeTotalPrice([service])];
@@ -21,9 +27,9 @@ export function ServiceRow({ service }: { service: Service }): ReactNode {
 
   return (
     <ListRow title={service.name} subtitle={details.join(' · ')} onPress={() => router.push(`/services/${service.id}`)}>
-      {service.bookingRestriction && (
+      {warning && (
         <View style={styles.restriction}>
-          <Badge tone="warning" label={t(BOOKING_RESTRICTION_MESSAGES[service.bookingRestriction])} />
+          <Badge tone="warning" label={t(warning)} />
         </View>
       )}
     </ListRow>

@@ -2,7 +2,7 @@ import { createLocaleCookie, LOCALE_PARAMETER, type PageData, type PreloadedData
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../../context';
 import { getBookingPageUrl } from '../../public-urls';
-import { findCurrentSlug } from './find-current-slug';
+import { findCurrentSlug } from '../public-business/find-current-slug';
 import type { PageLoader } from './page-loaders';
 import { parsePageRequest } from './page-request';
 
