@@ -11,15 +11,9 @@ import { Linking, Share } from 'react-native';
 import { nativeConnectivity } from './src/adapters/native-connectivity';
 import { listNativeContacts } from './src/adapters/native-contacts';
 import { showNativeDialog } from './src/adapters/native-dialog';
-import {
-  deleteNativeSharedFiles,
-  pickNativeFile,
-  shareNativeCsvFile,
-  shareNativeJsonFile,
-} from './src/adapters/native-files';
+import { deleteNativeSharedFiles, pickNativeFile, shareNativeFile } from './src/adapters/native-files';
 import { nativeHaptics } from './src/adapters/native-haptics';
 import { openNativeHostedPage } from './src/adapters/native-hosted-page';
-import { shareNativePngImage } from './src/adapters/native-image-sharing';
 import { NativePickerDialog } from './src/adapters/native-picker-dialog';
 import { nativePush } from './src/adapters/native-push';
 import { secureStorage } from './src/adapters/secure-storage';
@@ -43,9 +37,7 @@ const dependencies: AppDependencies = {
   PickerDialog: NativePickerDialog,
   copyText: setStringAsync,
   shareText: (message) => Share.share({ message }),
-  sharePngImage: shareNativePngImage,
-  shareCsvFile: shareNativeCsvFile,
-  shareJsonFile: shareNativeJsonFile,
+  shareFile: shareNativeFile,
   deleteSharedFiles: deleteNativeSharedFiles,
   pickFile: pickNativeFile,
   listContacts: listNativeContacts,

@@ -6,9 +6,8 @@ import { AppRoot } from '../src/app-root';
 import type { AppDependencies } from '../src/dependencies';
 import { browserConnectivity } from './stand-ins/browser-connectivity';
 import { showBrowserDialog } from './stand-ins/browser-dialog';
-import { downloadTextFile, pickBrowserFile } from './stand-ins/browser-files';
+import { downloadBrowserFile, pickBrowserFile } from './stand-ins/browser-files';
 import { openBrowserHostedPage } from './stand-ins/browser-hosted-page';
-import { downloadPngImage } from './stand-ins/browser-image-download';
 import { BrowserPickerDialog } from './stand-ins/browser-picker-dialog';
 import { browserPush } from './stand-ins/browser-push';
 import { browserStorage } from './stand-ins/browser-storage';
@@ -29,9 +28,7 @@ const dependencies: AppDependencies = {
   PickerDialog: BrowserPickerDialog,
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (message) => showBrowserDialog({ title: 'Share sheet', message, actions: [], cancelLabel: 'Close' }),
-  sharePngImage: downloadPngImage,
-  shareCsvFile: downloadTextFile,
-  shareJsonFile: downloadTextFile,
+  shareFile: downloadBrowserFile,
   deleteSharedFiles: () => undefined,
   pickFile: pickBrowserFile,
   listContacts: () => Promise.resolve(sampleContacts),

@@ -49,8 +49,10 @@ export interface DeviceContact {
   email: string | null;
 }
 
-export interface TextFile {
+export interface SharedFile {
+  type: 'csv' | 'json' | 'png';
   filename: string;
+  /** Base64 for `png`. */
   content: string;
 }
 
@@ -87,10 +89,8 @@ export interface AppDependencies {
   PickerDialog: ComponentType<PickerDialogProps>;
   copyText: (text: string) => Promise<unknown>;
   shareText: (text: string) => Promise<unknown>;
-  sharePngImage: (fileName: string, base64: string) => Promise<void>;
-  shareCsvFile: (file: TextFile) => Promise<void>;
-  shareJsonFile: (file: TextFile) => Promise<void>;
-  /** Deletes the copies that `shareCsvFile` and `shareJsonFile` leave on the device. */
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` leaves on the device. */
   deleteSharedFiles: () => void;
   /** Resolves to `null` when cancelled. */
   pickFile: () => Promise<PickedFile | null>;

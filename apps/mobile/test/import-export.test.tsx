@@ -131,8 +131,9 @@ test("shares the previous quarter's appointments", async () => {
   await pressButton('Previous period');
   await pressButton('Share CSV file');
 
-  await waitFor(() => expect(device.dependencies.shareCsvFile).toHaveBeenCalled());
-  expect(device.dependencies.shareCsvFile.mock.calls[0][0]).toMatchObject({
+  await waitFor(() => expect(device.dependencies.shareFile).toHaveBeenCalled());
+  expect(device.dependencies.shareFile.mock.calls[0][0]).toMatchObject({
+    type: 'csv',
     filename: 'appointments_2027-01-01_2027-03-31.csv',
     content: expect.stringContaining('2027-03-31;10:00'),
   });

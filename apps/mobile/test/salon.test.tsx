@@ -130,7 +130,11 @@ describe('Booking Page', () => {
 
     await pressButton('Save or print QR code');
 
-    expect(device.dependencies.sharePngImage).toHaveBeenCalledWith(`${business.slug}-qr.png`, 'cG5n');
+    expect(device.dependencies.shareFile).toHaveBeenCalledWith({
+      type: 'png',
+      filename: `${business.slug}-qr.png`,
+      content: 'cG5n',
+    });
   });
 
   test('copies the link', async () => {

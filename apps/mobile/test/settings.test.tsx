@@ -57,8 +57,9 @@ test("shares the account's data as a JSON file", async () => {
 
   await pressButton('Download my data');
 
-  await waitFor(() => expect(device.dependencies.shareJsonFile).toHaveBeenCalled());
-  const [{ filename, content }] = device.dependencies.shareJsonFile.mock.lastCall;
+  await waitFor(() => expect(device.dependencies.shareFile).toHaveBeenCalled());
+  const [{ type, filename, content }] = device.dependencies.shareFile.mock.lastCall;
+  expect(type).toBe('json');
   expect(filename).toBe('Kappersagenda-2027-06-01.json');
   expect(JSON.parse(content).user.email).toBe(email);
 });

@@ -1,4 +1,4 @@
-import type { PickedFile, TextFile } from '../../src/dependencies';
+import type { PickedFile, SharedFile } from '../../src/dependencies';
 
 export function pickBrowserFile(): Promise<PickedFile | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -9,8 +9,8 @@ export function pickBrowserFile(): Promise<PickedFile | null> {
   });
 }
 
-export function downloadTextFile({ filename, content }: TextFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([content]));
+export function downloadBrowserFile({ type, filename, content }: SharedFile): Promise<void> {
+  const href = type === 'png' ? `data:image/png;base64,${content}` : URL.createObjectURL(new Blob([content]));
   Object.assign(document.createElement('a'), { href, download: filename }).click();
   return Promise.resolve();
 }

@@ -1,9 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
-import type { PickedFile, TextFile } from '../dependencies';
+import type { PickedFile, SharedFile } from '../dependencies';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+const SHARING_OPTIONS_BY_TYPE: Record<SharedFile['type'], SharingOptions> = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
+};
 
 export async function pickNativeFile(): Promise<PickedFile | null> {
   // No type filter: providers report CSV and iCalendar files under many types, and the server checks the content.
@@ -19,26 +24,22 @@ export async function pickNativeFile(): Promise<PickedFile | null> {
   };
 }
 
-export function shareNativeCsvFile(file: TextFile): Promise<void> {
-  return shareTextFile(file, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-}
-
-export function shareNativeJsonFile(file: TextFile): Promise<void> {
-  return shareTextFile(file, { mimeType: 'application/json', UTI: 'public.json' });
-}
-
 export function deleteNativeSharedFiles(): void {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
 }
 
-async function shareTextFile({ filename, content }: TextFile, options: SharingOptions): Promise<void> {
+export async function shareNativeFile({ type, filename, content }: SharedFile): Promise<void> {
   // The receiving app can read the file after the sheet has closed, so it stays until the next export.
   deleteNativeSharedFiles();
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
 
   const file = new File(directory, filename);
-  file.write(new TextEncoder().encode(content));
-  await shareAsync(file.uri, options);
+  if (type === 'png') {
+    file.write(content, { encoding: 'base64' });
+  } else {
+    file.write(new TextEncoder().encode(content));
+  }
+  await shareAsync(file.uri, SHARING_OPTIONS_BY_TYPE[type]);
 }

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { listNativeContacts } from '../../src/adapters/native-contacts';
-import { pickNativeFile, shareNativeCsvFile } from '../../src/adapters/native-files';
+import { pickNativeFile, shareNativeFile } from '../../src/adapters/native-files';
 
 jest.mock('expo-contacts', () => ({
   Contact: { getAllDetails: jest.fn() },
@@ -48,7 +48,7 @@ test('deletes the cached copy of a picked file after reading it', async () => {
 });
 
 test('shares a file that keeps its byte order mark', async () => {
-  await shareNativeCsvFile({ filename: 'klanten.csv', content: '\ufeffë' });
+  await shareNativeFile({ type: 'csv', filename: 'klanten.csv', content: '\ufeffë' });
 
   const [uri] = shareAsync.mock.calls[0];
   expect([...(await new File(uri).bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xab]);

@@ -18,13 +18,13 @@ const QUIET_ZONE_SIZE = 24;
 
 export function QrCodeCard({ business: { bookingPageUrl, slug } }: { business: Business }): ReactNode {
   const { t } = useLingui();
-  const { sharePngImage } = useDependencies();
+  const { shareFile } = useDependencies();
   const { showError } = useToasts();
   const [svg, setSvg] = useState<Svg | null>(null);
   const address = formatPageAddress(bookingPageUrl);
 
   function shareQrCode(): void {
-    svg?.toDataURL((base64) => void sharePngImage(`${slug}-qr.png`, base64).catch(showError));
+    svg?.toDataURL((content) => void shareFile({ type: 'png', filename: `${slug}-qr.png`, content }).catch(showError));
   }
 
   return (

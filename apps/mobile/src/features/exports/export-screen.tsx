@@ -20,7 +20,7 @@ type ExportName = 'clients' | 'appointments' | 'payments';
 export function ExportScreen(): ReactNode {
   const { t } = useLingui();
   const api = useApi();
-  const { shareCsvFile, getCurrentTime } = useDependencies();
+  const { shareFile, getCurrentTime } = useDependencies();
   const [exportName, setExportName] = useState<ExportName>('clients');
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const [date, setDate] = useState(() => toLocalDate(getCurrentTime()));
@@ -29,7 +29,7 @@ export function ExportScreen(): ReactNode {
     const file = await (exportName === 'clients'
       ? api.request('GET /api/exports/clients', {})
       : api.request(`GET /api/exports/${exportName}`, { query: getPeriodRange(unit, date) }));
-    await shareCsvFile(file);
+    await shareFile({ type: 'csv', ...file });
   }
   const { mutate, isPending, error } = useMutation({ mutationFn: shareExport });
 

@@ -18,13 +18,13 @@ import { useSession } from '../../session/session-context';
 export function PrivacySection(): ReactNode {
   const { t } = useLingui();
   const { api, user } = useSession();
-  const { apiUrl, openUrl, shareJsonFile } = useDependencies();
+  const { apiUrl, openUrl, shareFile } = useDependencies();
   const { runAction, isRunning } = useActionRunner();
 
   async function downloadData(): Promise<void> {
     const data = await api.request('GET /api/me/data', {});
     const filename = `${PRODUCT_NAME}-${getDatePart(data.exportedAt)}.json`;
-    await shareJsonFile({ filename, content: JSON.stringify(data, null, 2) });
+    await shareFile({ type: 'json', filename, content: JSON.stringify(data, null, 2) });
   }
 
   return (
