@@ -35,7 +35,7 @@ test('acceptance check 12: in airplane mode the cached calendar shows, and a not
   await waitForEmptyQueue(device, business.session);
 
   expect((await getClient(business, client.id)).notes).toBe('Allergic to ammonia');
-  await waitFor(() => expect(screen.queryByText(/Offline|unsent/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Offline|unsent/)).not.toBeOnTheScreen());
 });
 
 test('keeps an offline note edit through a restart 48 hours later and a lost response', async () => {

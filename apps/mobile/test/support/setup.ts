@@ -29,6 +29,9 @@ jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
   default: () => null,
 }));
 
+// React captures a stack trace for each element in development, and Jest raises the limit from 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from the real server and real timers update the screen at any time, so no act() scope can contain them.
