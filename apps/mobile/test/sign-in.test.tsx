@@ -98,3 +98,13 @@ test('signs out before a role is chosen', async () => {
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });
+
+test('deletes exported files on sign-out', async () => {
+  const { session } = await signInUser(server);
+  const { device } = await renderApp({ session });
+
+  await pressButton('Uitloggen');
+  await screen.findByRole('button', { name: 'Send code' });
+
+  expect(device.dependencies.deleteSharedFiles).toHaveBeenCalled();
+});

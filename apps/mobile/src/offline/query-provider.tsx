@@ -39,7 +39,7 @@ interface AccountProps {
 }
 
 function AccountQueryProvider({ userId, children }: AccountProps): ReactNode {
-  const { storage, getCurrentTime } = useDependencies();
+  const { storage, getCurrentTime, deleteSharedFiles } = useDependencies();
   const { sessionStore } = useSession();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
@@ -50,9 +50,11 @@ function AccountQueryProvider({ userId, children }: AccountProps): ReactNode {
   useEffect(
     () =>
       sessionStore.subscribe(() => {
-        if (!sessionStore.isSignedIn(userId)) void persistOptions.persister.removeClient();
+        if (sessionStore.isSignedIn(userId)) return;
+        void persistOptions.persister.removeClient();
+        deleteSharedFiles();
       }),
-    [sessionStore, userId, persistOptions],
+    [sessionStore, userId, persistOptions, deleteSharedFiles],
   );
 
   return (

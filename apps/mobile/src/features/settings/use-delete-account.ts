@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
-import { useDependencies } from '../../dependencies';
 import { useWriteQueue } from '../../offline/write-queue-context';
 import { useSession } from '../../session/session-context';
 
@@ -10,7 +9,6 @@ import { useSession } from '../../session/session-context';
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { t } = useLingui();
   const { api, sessionStore } = useSession();
-  const { deleteSharedFiles } = useDependencies();
   const { showSuccess } = useToasts();
   const askConfirmation = useConfirmation();
   const writeQueue = useWriteQueue();
@@ -28,7 +26,6 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     await writeQueue.removeAllWrites();
     // `QueryProvider` removes the cache when the session ends.
     await sessionStore.clearSession();
-    deleteSharedFiles();
     showSuccess(t`Your account has been deleted`);
   }
 
