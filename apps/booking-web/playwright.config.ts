@@ -3,7 +3,8 @@ import { findChromiumPath } from '@salon/server/test/chromium';
 
 export default defineConfig({
   testDir: 'test',
-  workers: 2,
+  fullyParallel: true,
+  workers: 3,
   timeout: 60_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
