@@ -58,6 +58,8 @@ export async function startDevServer({
     maxHourlyEmailsPerIp: UNREACHABLE_LIMIT,
     maxDailyEmailsPerIpAndRecipient: UNREACHABLE_LIMIT,
     maxDailyBookingsPerIp: UNREACHABLE_LIMIT,
+    // The stand-ins have no rate limit.
+    maxProviderPollsPerSecond: Infinity,
     applicationId: DEFAULT_APPLICATION_ID,
     ...configOverrides,
   };

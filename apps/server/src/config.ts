@@ -14,6 +14,8 @@ export interface ServerConfig {
   maxHourlyEmailsPerIp: number;
   maxDailyEmailsPerIpAndRecipient: number;
   maxDailyBookingsPerIp: number;
+  /** The rate at which each hourly job reads its businesses from Stripe, across all server processes. */
+  maxProviderPollsPerSecond: number;
   applicationId: string;
   /** Without it, iOS opens links in the browser. */
   appleTeamId?: string;
@@ -71,6 +73,7 @@ const environmentSchema = type({
   MAX_HOURLY_EMAILS_PER_IP: limitSchema.default('30'),
   MAX_DAILY_EMAILS_PER_IP_AND_RECIPIENT: limitSchema.default('20'),
   MAX_DAILY_BOOKINGS_PER_IP: limitSchema.default('8'),
+  MAX_PROVIDER_POLLS_PER_SECOND: limitSchema.default('10'),
 });
 
 /** Validates the production settings. The error lists every missing or invalid one, without its value. */

@@ -32,6 +32,7 @@ async function runProductionServer(): Promise<void> {
       maxHourlyEmailsPerIp: settings.MAX_HOURLY_EMAILS_PER_IP,
       maxDailyEmailsPerIpAndRecipient: settings.MAX_DAILY_EMAILS_PER_IP_AND_RECIPIENT,
       maxDailyBookingsPerIp: settings.MAX_DAILY_BOOKINGS_PER_IP,
+      maxProviderPollsPerSecond: settings.MAX_PROVIDER_POLLS_PER_SECOND,
       applicationId: settings.APPLICATION_ID,
       appleTeamId: settings.APPLE_TEAM_ID,
       androidCertificateFingerprints: settings.ANDROID_CERTIFICATE_FINGERPRINTS,

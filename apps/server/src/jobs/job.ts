@@ -21,6 +21,8 @@ export interface Job<Payload> {
 export interface JobOptions {
   /** Lets other due jobs run first. */
   isLowPriority?: boolean;
+  /** The first job is due at once, and each further job this much later than the previous one. */
+  intervalMs?: number;
 }
 
 /** Periodic work that finds its due rows with the injected clock. */
@@ -50,11 +52,17 @@ export async function enqueueSelectedJobs(
   { transaction }: WriteContext,
   { name, maxAttempts }: Job<never>,
   payloadQuery: RawBuilder<unknown>,
-  { isLowPriority = false }: JobOptions = {},
+  { isLowPriority = false, intervalMs = 0 }: JobOptions = {},
 ): Promise<void> {
   await sql`
     select
-    from (${payloadQuery}) as payloads (payload),
-      graphile_worker.add_job(${name}, payload, max_attempts => ${maxAttempts}, priority => ${isLowPriority ? 1 : 0})
+    from (select payload, row_number() over () - 1 as job_index from (${payloadQuery}) as payloads (payload)) as jobs,
+      graphile_worker.add_job(
+        ${name},
+        payload,
+        run_at => now() + job_index * (${intervalMs} * interval '1 millisecond'),
+        max_attempts => ${maxAttempts},
+        priority => ${isLowPriority ? 1 : 0}
+      )
   `.execute(transaction);
 }

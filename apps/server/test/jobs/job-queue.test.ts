@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runTransaction } from '../../src/context';
+import { enqueueBatches } from '../../src/jobs/enqueue-batches';
 import { enqueueJob, enqueueJobs, JOB_TIMEOUT_MS } from '../../src/jobs/job';
 import { deleteFailedJobsJob, unlockStaleJobsJob } from '../../src/jobs/queue-maintenance';
 import { createRunnerOptions, startWorker } from '../../src/jobs/worker';
@@ -9,7 +10,7 @@ import { startTestServer } from '../support/test-server';
 
 const PAYLOAD = { appointmentId: 'appointment' };
 
-const server = await startTestServer();
+const server = await startTestServer({ maxProviderPollsPerSecond: 4 });
 
 function createTestJob(overrides = {}) {
   return { name: `job-${randomUUID()}`, maxAttempts: 3, run: vi.fn(), ...overrides };
@@ -26,6 +27,14 @@ async function lockJob(job, lockAge) {
      where id = (select id from graphile_worker.jobs where task_identifier = $1)`,
     [job.name, lockAge],
   );
+}
+
+async function listDelays(job) {
+  const { rows } = await server.pool.query(
+    'select (run_at - created_at)::text as delay from graphile_worker.jobs where task_identifier = $1 order by run_at',
+    [job.name],
+  );
+  return rows.map(({ delay }) => delay);
 }
 
 /** Runs the queue once, without waiting for the backoff of a failed attempt. */
@@ -72,15 +81,14 @@ test("waits for the job's own delay before each retry", async () => {
   const run = vi.fn().mockRejectedValue(new Error('Simulated failure'));
   const job = createTestJob({ maxAttempts: 3, retryDelaysMs: [60_000, 3_600_000], run });
   await commitJob(job);
-  const delayQuery = 'select (run_at - created_at)::text as delay from graphile_worker.jobs where task_identifier = $1';
 
-  const rows = [];
+  const delays = [];
   for (let runIndex = 0; runIndex < 2; runIndex++) {
     await runQueue(job);
-    rows.push(...(await server.pool.query(delayQuery, [job.name])).rows);
+    delays.push(...(await listDelays(job)));
   }
 
-  expect(rows).toEqual([{ delay: '00:01:00' }, { delay: '01:00:00' }]);
+  expect(delays).toEqual(['00:01:00', '01:00:00']);
 });
 
 test('keeps the low priority of a job for its delayed retry', async () => {
@@ -91,6 +99,15 @@ test('keeps the low priority of a job for its delayed retry', async () => {
 
   const priorityQuery = 'select priority from graphile_worker.jobs where task_identifier = $1';
   expect((await server.pool.query(priorityQuery, [job.name])).rows).toEqual([{ priority: 1 }]);
+});
+
+test('spreads batches of 10 rows over time at maxProviderPollsPerSecond', async () => {
+  const job = createTestJob();
+  const rows = Array.from({ length: 30 }, () => ({ id: randomUUID() }));
+
+  await enqueueBatches(server, job, rows);
+
+  expect(await listDelays(job)).toEqual(['00:00:00', '00:00:02.5', '00:00:05']);
 });
 
 test('hands a new job to a running worker', async () => {
