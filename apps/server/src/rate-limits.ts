@@ -31,7 +31,7 @@ export async function recordRateLimitEvent(context: WriteContext, limit: RateLim
   await buildInsertQuery(context, [limit]).execute(context.transaction);
 }
 
-/** Checks and records in one round trip. The counts exclude the new events, which a refusal rolls back. */
+/** Checks and records in one round trip. The counts exclude the new events, which the error rolls back. */
 export async function consumeRateLimit(context: WriteContext, ...limits: RateLimit[]): Promise<void> {
   const { rows } = await sql<EventCountRow>`
     with new_events as (${buildInsertQuery(context, limits)}) ${buildCountQuery(context, limits)}
