@@ -26,3 +26,7 @@ const ALLOWED_STATUSES_BY_ACTION: Record<AppointmentAction, readonly Appointment
 export function isActionAllowed(action: AppointmentAction, status: AppointmentStatus): boolean {
   return ALLOWED_STATUSES_BY_ACTION[action].includes(status);
 }
+
+export function isUpcoming({ status, start }: { status: AppointmentStatus; start: string }, now: Date): boolean {
+  return OPEN_STATUSES.includes(status) && new Date(start) > now;
+}

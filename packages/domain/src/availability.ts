@@ -2,15 +2,10 @@ import { toEpochMs, toLocalDate } from './amsterdam-time';
 import { MINUTE_MS } from './duration';
 import { containsInterval, hasOverlap, mergeIntervals, type Interval } from './intervals';
 import { addDays, type LocalDate } from './local-date';
-import {
-  getOpeningHoursOnDate,
-  getWeekdayHours,
-  type OpeningSchedule,
-  type TimeRange,
-  type WeekdayHours,
-} from './opening-hours';
+import { getOpeningHoursOnDate, type OpeningSchedule, type TimeRange, type WeekdayHours } from './opening-hours';
 import { calculateDurationMinutes, listBusyIntervals, MAX_TOTAL_BUFFER_MS, type ServiceTiming } from './service-timing';
 import { sumBy } from './sum-by';
+import { getWorkingHoursOnDate } from './working-hours';
 
 export interface StaffSchedule {
   id: string;
@@ -61,7 +56,7 @@ export function listAvailableSlots({ schedule, services, date, now }: SlotQuery)
   const stepMs = schedule.slotStepMinutes * MINUTE_MS;
   const busyOffsets = listBusyIntervals(services, 0);
   const staffDays = schedule.staff
-    .map((staffSchedule) => getStaffDay(staffSchedule, date))
+    .map((staffSchedule) => getStaffDay(schedule, staffSchedule, date))
     .sort((first, second) => first.bookedMs - second.bookedMs);
 
   const slots: Slot[] = [];
@@ -92,7 +87,8 @@ function isStaffFree(staffDay: StaffDay, appointment: Interval, requiredInterval
   );
 }
 
-function getStaffDay({ id, workingHours, busyIntervals, timeBlocks }: StaffSchedule, date: LocalDate): StaffDay {
+function getStaffDay(schedule: OpeningSchedule, staffSchedule: StaffSchedule, date: LocalDate): StaffDay {
+  const { id, workingHours, busyIntervals, timeBlocks } = staffSchedule;
   const day = { startMs: toEpochMs(date, '00:00'), endMs: toEpochMs(date, '24:00') };
   // The buffer of a late appointment can extend past midnight.
   const extendedDay = { startMs: day.startMs, endMs: day.endMs + MAX_TOTAL_BUFFER_MS };
@@ -100,7 +96,7 @@ function getStaffDay({ id, workingHours, busyIntervals, timeBlocks }: StaffSched
   const sameDayIntervals = relevantIntervals.filter((busy) => hasOverlap(busy, day));
   return {
     id,
-    workingIntervals: workingHours ? toIntervals(date, getWeekdayHours(workingHours, date)) : [day],
+    workingIntervals: toIntervals(date, getWorkingHoursOnDate(schedule, workingHours, date)),
     busyIntervals: relevantIntervals,
     timeBlocks: timeBlocks.filter((timeBlock) => hasOverlap(timeBlock, day)),
     bookedMs: sumBy(sameDayIntervals, (busy) => Math.min(busy.endMs, day.endMs) - Math.max(busy.startMs, day.startMs)),

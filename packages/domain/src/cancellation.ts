@@ -25,7 +25,7 @@ export function isPastDeadline(cancellationDeadline: Date | DateTimeString, now:
 
 /** A client can release a hold at any time, and cancel a confirmed appointment until it starts. */
 export function canClientCancel({ status, startAt }: AppointmentTerms, now: Date): boolean {
-  return status === 'pending_payment' || (isActionAllowed('cancel', status) && now < startAt);
+  return status === 'pending_payment' || (status === 'confirmed' && now < startAt);
 }
 
 export function canClientMove({ status, startAt, cancellationDeadline }: AppointmentTerms, now: Date): boolean {

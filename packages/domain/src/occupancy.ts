@@ -2,8 +2,9 @@ import { toIntervals, type Schedule } from './availability';
 import { MINUTE_MS } from './duration';
 import { hasOverlap, mergeIntervals, type Interval } from './intervals';
 import type { LocalDate } from './local-date';
-import { getOpeningHoursOnDate, getWeekdayHours } from './opening-hours';
+import { getOpeningHoursOnDate } from './opening-hours';
 import { sumBy } from './sum-by';
+import { getWorkingHoursOnDate } from './working-hours';
 
 interface Occupancy {
   /** The part of `availableMinutes` that appointments occupy. */
@@ -17,9 +18,10 @@ export function calculateOccupancy(schedule: Schedule, date: LocalDate): Occupan
   const occupancy = { bookedMinutes: 0, availableMinutes: 0 };
 
   for (const { workingHours, busyIntervals, timeBlocks } of schedule.staff) {
-    const workingIntervals = workingHours
-      ? intersectIntervals(openIntervals, toIntervals(date, getWeekdayHours(workingHours, date)))
-      : openIntervals;
+    const workingIntervals = intersectIntervals(
+      openIntervals,
+      toIntervals(date, getWorkingHoursOnDate(schedule, workingHours, date)),
+    );
     const countUnblockedMinutes = (intervals: Interval[]): number =>
       countMinutes(intervals) - countMinutes(intersectIntervals(intervals, timeBlocks));
 

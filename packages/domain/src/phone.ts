@@ -1,4 +1,5 @@
 import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { memoize } from './memoize';
 
 // Separators, including the dashes and direction marks that a number copied from a contacts app contains.
 const SEPARATORS = /[\s()./\-\u200e-\u2015\u202a-\u202e]/g;
@@ -33,14 +34,14 @@ export function findFirstPhone(text: string): string | undefined {
   return phones.find(hasValidDigitCount);
 }
 
-/** Tells whether an E.164 number fits its country's numbering plan, which `parsePhone` does not require. */
+/** Returns whether an E.164 number fits its country's numbering plan, which `parsePhone` does not require. */
 export function isAssignablePhone(phone: string): boolean {
   return parsePhoneNumberFromString(phone)?.isValid() ?? false;
 }
 
 /** Formats an E.164 number for display: national notation for a Dutch number, international for others. */
-export function formatPhone(phone: string): string {
+export const formatPhone = memoize((phone: string): string => {
   const parsedNumber = parsePhoneNumberFromString(phone);
   if (!parsedNumber?.isValid()) return phone;
   return parsedNumber.country === 'NL' ? parsedNumber.formatNational() : parsedNumber.formatInternational();
-}
+});

@@ -1,16 +1,11 @@
 import { parseDateTime, toLocalDate } from './amsterdam-time';
-import { isActionAllowed, type AppointmentStatus } from './appointment-status';
+import { OPEN_STATUSES, type AppointmentStatus } from './appointment-status';
 import { toIntervals } from './availability';
 import { MINUTE_MS } from './duration';
 import { containsInterval, hasOverlap, type Interval } from './intervals';
-import {
-  getOpeningHoursOnDate,
-  getWeekdayHours,
-  type OpeningSchedule,
-  type TimeRange,
-  type WeekdayHours,
-} from './opening-hours';
+import { getOpeningHoursOnDate, type OpeningSchedule, type TimeRange, type WeekdayHours } from './opening-hours';
 import type { DateTimeString } from './wall-clock';
+import { getWorkingHoursOnDate } from './working-hours';
 
 export type ScheduleConflict = 'outside_opening_hours' | 'outside_working_hours' | 'over_time_block';
 export type BookingWarning = ScheduleConflict | 'in_past' | 'inside_notice_period';
@@ -52,7 +47,9 @@ export function listScheduleConflicts(appointment: AppointmentPeriod, schedule: 
 
   const conflicts: ScheduleConflict[] = [];
   if (!isInside(getOpeningHoursOnDate(schedule, date))) conflicts.push('outside_opening_hours');
-  if (workingHours && !isInside(getWeekdayHours(workingHours, date))) conflicts.push('outside_working_hours');
+  if (workingHours && !isInside(getWorkingHoursOnDate(schedule, workingHours, date))) {
+    conflicts.push('outside_working_hours');
+  }
   if (timeBlocks.some((timeBlock) => hasOverlap(toInterval(timeBlock), interval))) conflicts.push('over_time_block');
   return conflicts;
 }
@@ -82,7 +79,7 @@ export function listAffectedAppointments<Appointment extends AppointmentPeriod &
   const changedSchedule = { ...previousSchedule, ...changes };
 
   return appointments
-    .filter(({ status, end }) => isActionAllowed('cancel', status) && parseDateTime(end) > now)
+    .filter(({ status, end }) => OPEN_STATUSES.includes(status) && parseDateTime(end) > now)
     .filter((appointment) => {
       const previousConflicts = listScheduleConflicts(appointment, previousSchedule);
       const conflicts = listScheduleConflicts(appointment, changedSchedule);

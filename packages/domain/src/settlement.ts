@@ -2,6 +2,7 @@
 import type { CancellationReason } from './appointment-status';
 import { isPastDeadline } from './cancellation';
 import { calculateRetainedCents, type PaymentAmounts } from './payment-summary';
+import { sumBy } from './sum-by';
 import type { DateTimeString } from './wall-clock';
 
 /** How a cancellation, a no-show or a refund divides a payment. */
@@ -15,13 +16,25 @@ interface PaidAppointment extends PaymentAmounts {
   depositCents: number;
 }
 
+interface CancellableAppointment extends PaidAppointment {
+  cancellationDeadline: Date | DateTimeString;
+}
+
 export function calculateCancellationSettlement(
-  appointment: PaidAppointment & { cancellationDeadline: Date | DateTimeString },
+  appointment: CancellableAppointment,
   reason: CancellationReason,
   now: Date,
 ): Settlement {
   const isDepositKept = reason === 'by_client' && isPastDeadline(appointment.cancellationDeadline, now);
   return calculateSettlement(appointment, isDepositKept ? appointment.depositCents : 0);
+}
+
+/** Returns the total refund if the salon cancels all of `appointments`. */
+export function calculateSalonRefundCents(appointments: CancellableAppointment[], now: Date): number {
+  return sumBy(
+    appointments,
+    (appointment) => calculateCancellationSettlement(appointment, 'by_salon', now).refundCents,
+  );
 }
 
 export function calculateNoShowSettlement(appointment: PaidAppointment): Settlement {

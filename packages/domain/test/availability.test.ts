@@ -131,6 +131,46 @@ describe('staff', () => {
   });
 });
 
+describe('staff on a Tuesday that is open 08:00–12:00 instead of 09:00–11:00', () => {
+  function listStaffTimes(workingHours) {
+    const dateHours = [{ date: DATE, hours: [{ start: '08:00', end: '12:00' }] }];
+    const services = [{ ...CUT, durationMin: 60 }];
+    return listTimes({ dateHours, services, slotStepMinutes: 60, staff: [createStaff({ workingHours })] });
+  }
+
+  test.each([
+    { start: '09:00', end: '11:00', expected: ['08:00', '09:00', '10:00', '11:00'] },
+    { start: '09:00', end: '10:00', expected: ['08:00', '09:00'] },
+    { start: '10:00', end: '11:00', expected: ['10:00', '11:00'] },
+  ])('offers $expected for the working hours $start–$end', ({ start, end, expected }) => {
+    expect(listStaffTimes(createDailyHours(start, end))).toEqual(expected);
+  });
+
+  test('keeps a day off', () => {
+    expect(listStaffTimes([{ weekday: 3, start: '09:00', end: '11:00' }])).toEqual([]);
+  });
+});
+
+describe('staff on a Tuesday that is open 12:00–13:00 instead of closed', () => {
+  test.each([
+    {
+      situation: 'works on other days',
+      workingHours: [{ weekday: 3, start: '09:00', end: '11:00' }],
+      expected: ['12:00', '12:15', '12:30'],
+    },
+    {
+      situation: 'has hours for Tuesday',
+      workingHours: [{ weekday: 2, start: '12:30', end: '13:00' }],
+      expected: ['12:30'],
+    },
+    { situation: 'has no working hours', workingHours: [], expected: [] },
+  ])('offers $expected for a staff member who $situation', ({ workingHours, expected }) => {
+    const dateHours = [{ date: DATE, hours: [{ start: '12:00', end: '13:00' }] }];
+
+    expect(listTimes({ openingHours: [], dateHours, staff: [createStaff({ workingHours })] })).toEqual(expected);
+  });
+});
+
 describe('daylight saving', () => {
   const yearAhead = { now: '2027-01-01T08:00', bookingHorizonDays: 366 };
 

@@ -26,7 +26,7 @@ export function listSlotsByBruteForce({ schedule, services, day, now }) {
   const openMask = createHoursMask(day, dateHours?.hours ?? selectWeekday(day, schedule.openingHours));
   const clientMask = services.flatMap(({ durationMin }) => Array(durationMin).fill(true));
   const workMask = createWorkMask(services);
-  const staffDays = schedule.staff.map((staff) => createStaffDay(day, staff));
+  const staffDays = schedule.staff.map((staff) => createStaffDay(day, schedule, staff));
 
   const slots = [];
   for (const [index, { epochMs: startMs }] of day.minutes.entries()) {
@@ -49,17 +49,29 @@ export function listSlotsByBruteForce({ schedule, services, day, now }) {
   return slots;
 }
 
-function createStaffDay(day, { id, workingHours, busyIntervals, timeBlocks }) {
-  const workingMask = createHoursMask(
-    day,
-    workingHours ? selectWeekday(day, workingHours) : [{ start: '00:00', end: '24:00' }],
-  );
+function createStaffDay(day, schedule, { id, workingHours, busyIntervals, timeBlocks }) {
+  const workingMask = createWorkingHoursMask(day, schedule, workingHours);
   return {
     id,
     busyIntervals,
     presenceMask: day.minutes.map(({ epochMs }, index) => workingMask[index] && !containsInstant(timeBlocks, epochMs)),
     bookedMinutes: day.minutes.filter(({ epochMs }) => containsInstant(busyIntervals, epochMs)).length,
   };
+}
+
+/** Assumes that the weekday has opening hours. */
+function createWorkingHoursMask(day, { openingHours, dateHours }, workingHours) {
+  if (!workingHours) return day.minutes.map(() => true);
+
+  const ownMask = createHoursMask(day, selectWeekday(day, workingHours));
+  if (!dateHours.some(({ date }) => date === day.date)) return ownMask;
+
+  const usualMask = createHoursMask(day, selectWeekday(day, openingHours));
+  const [openingIndex, closingIndex] = [usualMask.indexOf(true), usualMask.lastIndexOf(true)];
+  return ownMask.map(
+    (isWorking, index) =>
+      isWorking || (index < openingIndex && ownMask[openingIndex]) || (index > closingIndex && ownMask[closingIndex]),
+  );
 }
 
 /** For each minute from the start of the appointment: whether it needs the staff member. */
