@@ -5,7 +5,7 @@ import type { Booking } from './routes/bookings';
 import type { Availability, PublicBusiness } from './routes/public-business';
 import type { PublicWaitlistEntry } from './routes/waitlist';
 
-/** The header of the render request that holds `PageData`, as URI-encoded JSON. */
+/** The header of the render request that holds the result of `serializePageData`. */
 export const PAGE_DATA_HEADER = 'x-page-data';
 
 /** The query parameter that selects a language, and the cookie that keeps it. */
@@ -29,6 +29,14 @@ export interface PageData extends PreloadedData {
   /** `null` on the base host. */
   slug: string | null;
   statusCode: 200 | 404 | 503;
+}
+
+/** Returns JSON that is valid in an HTTP header and in a script element: printable ASCII without `<`. */
+export function serializePageData(pageData: PageData): string {
+  return JSON.stringify(pageData).replace(
+    /[^ -~]|</g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }
 
 /** Creates a cookie for the base host and its subdomains, because a payment returns to the base host. */

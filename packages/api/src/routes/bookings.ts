@@ -12,7 +12,7 @@ import { availabilitySchema, MAX_AVAILABILITY_DAY_COUNT, slugParamsSchema } from
 import { serviceIdsSchema } from './services';
 import { localeSchema } from './users';
 
-const newBookingSchema = contactDetailsSchema.merge({
+const bookingChoicesSchema = type({
   serviceIds: serviceIdsSchema,
   start: dateTimeSchema,
   'staffId?': idSchema,
@@ -25,6 +25,8 @@ const newBookingSchema = contactDetailsSchema.merge({
   /** The phone app sets this, so that the page on which the payment ends can link back to it. */
   'bookedInApp?': 'boolean',
 });
+
+const newBookingSchema = contactDetailsSchema.merge(bookingChoicesSchema);
 
 /** An appointment as its client sees it: no notes, no buffers and nothing from the stored client record. */
 export const bookingSchema = type({
@@ -53,6 +55,10 @@ export const bookingSchema = type({
       services: serviceLineSchema.pick('serviceId', 'name', 'durationMin', 'priceCents', 'isFromPrice').array(),
       /** The amount of the online payment, whether or not it was paid. */
       checkoutCents: 'number',
+      /** Whether the client entered contact details for it, which a rebooking can reuse. */
+      hasContactDetails: 'boolean',
+      /** The cutoff at the time of booking, which also sets the deadline after a move. */
+      cancelCutoffHours: 'number',
       canMove: 'boolean',
       /** For a hold, cancelling releases the slot. */
       canCancel: 'boolean',
@@ -94,4 +100,6 @@ export const bookingRoutes = {
   },
   'POST /api/public/bookings/:managementToken/move': { ...managementRoute, body: type({ start: dateTimeSchema }) },
   'POST /api/public/bookings/:managementToken/cancel': { ...managementRoute, body: expectedSettlementSchema },
+  /** Books at the same business with the contact details entered for this appointment, without revealing them. */
+  'POST /api/public/bookings/:managementToken/rebook': { ...managementRoute, body: bookingChoicesSchema },
 } satisfies RouteDefinitions;

@@ -17,10 +17,9 @@ export const newTimeBlockSchema = type({
 
 const timeBlockChangesSchema = newTimeBlockSchema.omit('id').partial();
 
-const timeBlockSchema = type({
+export const timeBlockSchema = type({
   id: 'string',
-  /** In every response. Only the phone's copy of a queued record lacks it. */
-  'businessId?': 'string',
+  businessId: 'string',
   /** `null` blocks the whole business. */
   staffId: 'string | null',
   start: 'string',

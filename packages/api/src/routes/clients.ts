@@ -24,8 +24,7 @@ const clientChangesSchema = newClientSchema.omit('id').partial().merge({
 
 const clientSchema = type({
   id: 'string',
-  /** In every response. Only the phone's copy of a queued record lacks it. */
-  'businessId?': 'string',
+  businessId: 'string',
   name: 'string',
   phone: 'string | null',
   email: 'string | null',
@@ -47,6 +46,11 @@ const clientQuerySchema = type({
   /** Leaves out the clients that have not changed since the response with this `version`. */
   'changedAfter?': counterSchema.describe('the version of an earlier response'),
 });
+
+const limitSchema = type('string.integer.parse').to('number >= 0');
+
+/** What the owner has confirmed. If the deletion would cancel or refund more, the response is `appointments_changed`. */
+const deletionLimitsSchema = type({ 'maxCancellationCount?': limitSchema, 'maxRefundCents?': limitSchema });
 
 const clientPageSchema = type({
   items: clientSchema.array(),
@@ -70,6 +74,7 @@ export type Client = typeof clientSchema.infer;
 export type NewClient = typeof newClientSchema.infer;
 export type ClientChanges = typeof clientChangesSchema.infer;
 export type ClientQuery = typeof clientQuerySchema.infer;
+export type DeletionLimits = typeof deletionLimitsSchema.infer;
 export type ClientPage = typeof clientPageSchema.infer;
 export type ClientHistory = typeof clientHistorySchema.infer;
 export type EmailSource = typeof emailSourceSchema.infer;
@@ -81,7 +86,7 @@ export const clientRoutes = {
   'POST /api/clients': { access: 'owner', body: newClientSchema, response: clientSchema },
   'GET /api/clients/:id': clientRoute,
   'PATCH /api/clients/:id': { ...clientRoute, body: clientChangesSchema },
-  'DELETE /api/clients/:id': { access: 'owner', params: idParamsSchema },
+  'DELETE /api/clients/:id': { access: 'owner', params: idParamsSchema, query: deletionLimitsSchema },
   'GET /api/clients/:id/history': { ...clientRoute, response: clientHistorySchema },
   /** `id` in the body identifies the redemption. */
   'POST /api/clients/:id/redeem': { ...clientRoute, body: type({ 'id?': idSchema }) },

@@ -34,6 +34,7 @@ const rowWarningSchema = skippedRowSchema.merge({
     'unusual_phone',
     'invalid_email',
     'partial_value',
+    'formula_error',
     'truncated_notes',
     'extra_notes',
     'extra_cells',

@@ -4,6 +4,7 @@ import { nameSchema } from '../schemas/contact';
 import { weekdayHoursSchema, weeklyHoursSchema } from '../schemas/hours';
 import { idParamsSchema, idSchema } from '../schemas/id';
 import { appointmentListSchema } from './appointments';
+import { timeBlockSchema } from './calendar';
 
 export const newStaffMemberSchema = type({
   name: nameSchema,
@@ -12,7 +13,10 @@ export const newStaffMemberSchema = type({
   'workingHours?': weeklyHoursSchema.or('null'),
 });
 
-const staffMemberChangesSchema = newStaffMemberSchema.partial();
+const staffMemberChangesSchema = newStaffMemberSchema.partial().merge({
+  /** Restores an archived staff member. Archiving is `DELETE /api/staff/:id`. */
+  'active?': 'true',
+});
 
 export const staffMemberSchema = type({
   id: 'string',
@@ -45,5 +49,11 @@ export const staffRoutes = {
     access: 'owner',
     params: idParamsSchema,
     response: appointmentListSchema,
+  },
+  /** Leaves out the time blocks of the whole business. */
+  'GET /api/staff/:id/upcoming-time-blocks': {
+    access: 'owner',
+    params: idParamsSchema,
+    response: type({ items: timeBlockSchema.array() }),
   },
 } satisfies RouteDefinitions;
