@@ -1,10 +1,9 @@
-import type { Transaction } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { Database } from './database/connection';
 import { lockBusiness, type BusinessRow } from './database/locks';
-import type { DB } from './database/tables';
+import { executeInTransaction, type Transaction } from './database/transaction';
 import type { BillingProvider } from './providers/billing-provider';
 import type { Clock } from './providers/clock';
 import type { EmailSender } from './providers/email-sender';
@@ -31,7 +30,7 @@ export interface ServerContext extends ServerDependencies {
 
 /** The context inside a transaction. It has no providers, because provider calls happen outside transactions. */
 export interface WriteContext {
-  transaction: Transaction<DB>;
+  transaction: Transaction;
   now: Date;
   config: ServerConfig;
 }
@@ -42,12 +41,10 @@ export interface BusinessWriteContext extends WriteContext {
 }
 
 export function runTransaction<Result>(
-  { database, clock, config }: ServerContext,
+  { pool, clock, config }: ServerContext,
   operation: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
-  return database
-    .transaction()
-    .execute((transaction) => operation({ transaction, now: clock.getCurrentTime(), config }));
+  return executeInTransaction(pool, (transaction) => operation({ transaction, now: clock.getCurrentTime(), config }));
 }
 
 export function runBusinessTransaction<Result>(

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { PAGE_DATA_HEADER } from '@salon/api/page-data';
+import { PAGE_DATA_HEADER, serializePageData } from '@salon/api/page-data';
 import type * as ExpoAdapter from 'expo-server/adapter/bun';
 import type { PageRenderer } from '../providers/page-renderer';
 
@@ -18,12 +18,12 @@ export function createExpoPageRenderer(buildDirectory: string): PageRenderer {
   return {
     assetDirectory: join(buildDirectory, 'client'),
     async renderPage(url, pageData) {
-      const headers = { [PAGE_DATA_HEADER]: encodeURIComponent(JSON.stringify(pageData)) };
+      const headers = { [PAGE_DATA_HEADER]: serializePageData(pageData) };
       const response = await handleRequest(new Request(pageData.homeUrl + url, { headers }));
       if (response.headers.get('content-type') !== 'text/html') {
         throw new Error(`${buildDirectory} has no build of the booking page. Run npm run build.`);
       }
-      return response.text();
+      return Buffer.from(await response.arrayBuffer());
     },
   };
 }

@@ -1,13 +1,14 @@
-import { Kysely } from 'kysely';
+import { Kysely, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
-import { camelCaseResultPlugin, SnakeCaseDialect } from './camel-case';
-import { enablePreparedStatements } from './prepared-statements';
+import { SnakeCaseDialect } from './camel-case';
+import { acquireConnection, type Connection } from './prepared-statements';
 import type { DB } from './tables';
 
 const POOL_OPTIONS: pg.PoolConfig = {
   max: 10,
+  pipeline: true,
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
@@ -32,6 +33,11 @@ export const NO_QUERY_TIMEOUTS: pg.PoolConfig = {
 
 /** The connection pool or a transaction. A function that only reads accepts either. */
 export type Database = Kysely<DB>;
+
+interface ConnectionSource {
+  connect: () => Promise<Connection>;
+  end?: () => Promise<void>;
+}
 
 /** Opens a connection pool and checks that the database answers. */
 export async function connectPool(databaseUrl: string, logger: Logger, overrides?: pg.PoolConfig): Promise<pg.Pool> {
@@ -61,10 +67,13 @@ export function clonePool(pool: pg.Pool, logger: Logger, overrides?: pg.PoolConf
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({
-    dialect: new SnakeCaseDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [camelCaseResultPlugin],
-  });
+  return createQueryBuilder({ connect: () => acquireConnection(pool), end: () => pool.end() });
+}
+
+export function createQueryBuilder(source: ConnectionSource): Database {
+  // The assertion omits the overload for cursors, which the dialect is not configured with.
+  const pool = source as unknown as PostgresPool;
+  return new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool }) });
 }
 
 function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {

@@ -1,6 +1,7 @@
 import { createNotFoundError } from '@salon/api/errors';
-import { sql, type Selectable, type Transaction } from 'kysely';
-import type { Businesses, DB } from './tables';
+import { sql, type Selectable } from 'kysely';
+import type { Businesses } from './tables';
+import type { Transaction } from './transaction';
 
 export type BusinessRow = Selectable<Businesses>;
 
@@ -8,7 +9,7 @@ export type BusinessRow = Selectable<Businesses>;
  * Serializes the writes of one business until the transaction ends, so a check stays true for the write after it.
  * The exclusion constraint alone is not enough: concurrent inserts can deadlock on it.
  */
-export function lockBusiness(transaction: Transaction<DB>, businessId: string): Promise<BusinessRow> {
+export function lockBusiness(transaction: Transaction, businessId: string): Promise<BusinessRow> {
   return transaction
     .selectFrom('businesses')
     .selectAll()
@@ -18,6 +19,6 @@ export function lockBusiness(transaction: Transaction<DB>, businessId: string): 
 }
 
 /** Serializes transactions on a `key` that has no row to lock. */
-export async function lockKey(transaction: Transaction<DB>, key: string): Promise<void> {
+export async function lockKey(transaction: Transaction, key: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
 }

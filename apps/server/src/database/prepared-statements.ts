@@ -1,5 +1,5 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { toCamelCaseRows } from './camel-case';
 
 /** Bounds the memory of each PostgreSQL connection. Further statements run unprepared. */
 const MAX_STATEMENT_COUNT = 500;
@@ -8,45 +8,46 @@ const MAX_PARAMETER_COUNT = 40;
 /** The SQLSTATE of "cached plan must not change result type". */
 const FEATURE_NOT_SUPPORTED = '0A000';
 
+const statementNamesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
+
+export interface Connection {
+  query: (text: string, values?: unknown[]) => Promise<pg.QueryResult>;
+  release: (shouldClose?: boolean) => void;
+}
+
 /**
- * Makes Kysely run its queries as named prepared statements, which PostgreSQL parses and plans once per connection.
+ * Returns a connection that runs its queries as named prepared statements, which PostgreSQL parses and plans once.
  * Such a generic plan uses a partial index only if the query states the index's condition with
  * literals (`sql.lit`) instead of parameters.
  */
-export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
-  const statementNames = new Map<string, string>();
+export async function acquireConnection(pool: pg.Pool): Promise<Connection> {
+  const client = await pool.connect();
+  let isBroken = false;
 
-  function getStatementName(text: string, parameterCount: number): string | undefined {
-    // Text without parameters can hold several statements, as a migration does, and those cannot be prepared.
-    if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
-
-    if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {
-      statementNames.set(text, `statement_${statementNames.size}`);
-    }
-    return statementNames.get(text);
-  }
-
-  async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
-    let mustClose = false;
-
-    async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  return {
+    async query(text, values = []) {
       try {
-        return await client.query({ name: getStatementName(text, values.length), text, values });
+        const name = getStatementName(client, text, values.length);
+        const result = await client.query({ name, text, values, rowMode: 'array' });
+        // Text with several statements, as in a migration, gives an array of results that no caller reads.
+        return { ...result, rows: Array.isArray(result) ? [] : toCamelCaseRows(result) };
       } catch (error) {
-        mustClose ||= requiresNewConnection(error);
+        isBroken ||= requiresNewConnection(error);
         throw error;
       }
-    }
+    },
+    release: (shouldClose) => client.release(shouldClose || isBroken),
+  };
+}
 
-    // The assertion omits the overload for cursors, which the dialect is not configured with.
-    return {
-      query: query as unknown as PostgresPoolClient['query'],
-      release: (destroy) => client.release(destroy || mustClose),
-    };
-  }
+function getStatementName(client: pg.PoolClient, text: string, parameterCount: number): string | undefined {
+  // Text without parameters can hold several statements, as a migration does, and those cannot be prepared.
+  if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
 
-  return { connect, end: () => pool.end() };
+  const names = statementNamesByClient.get(client) ?? new Map<string, string>();
+  statementNamesByClient.set(client, names);
+  if (!names.has(text) && names.size < MAX_STATEMENT_COUNT) names.set(text, `statement_${names.size}`);
+  return names.get(text);
 }
 
 function requiresNewConnection(error: unknown): boolean {

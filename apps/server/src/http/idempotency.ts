@@ -15,7 +15,7 @@ interface IdempotentRequest {
 
 interface IdempotentWrite extends IdempotentRequest {
   /** Applies the write and returns the id of the resource, if the response needs one. */
-  execute: () => Promise<unknown>;
+  execute: (newId: string) => Promise<unknown>;
 }
 
 /** Calls `execute` unless the same request with the same `Idempotency-Key` has committed. Returns the resource id. */
@@ -23,13 +23,14 @@ export async function executeOnce(
   { transaction, now, config }: WriteContext,
   { request, userId, execute }: IdempotentWrite,
 ): Promise<unknown> {
-  if (!request.headers['idempotency-key']) return execute();
+  const newId = randomUUID();
+  if (!request.headers['idempotency-key']) return execute(newId);
 
   const requestHash = hashRequest(config, { request, userId });
   // A concurrent duplicate waits on this insert until the first transaction has committed or rolled back.
   const insertedRow = await transaction
     .insertInto('idempotencyKeys')
-    .values({ requestHash, expiresAt: addMilliseconds(now, IDEMPOTENCY_KEY_LIFETIME_MS) })
+    .values({ requestHash, resourceId: newId, expiresAt: addMilliseconds(now, IDEMPOTENCY_KEY_LIFETIME_MS) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('requestHash')
     .executeTakeFirst();
@@ -43,8 +44,8 @@ export async function executeOnce(
     return resourceId;
   }
 
-  const resourceId = await execute();
-  if (typeof resourceId === 'string') {
+  const resourceId = await execute(newId);
+  if (typeof resourceId === 'string' && resourceId !== newId) {
     await transaction
       .updateTable('idempotencyKeys')
       .set({ resourceId })

@@ -19,6 +19,7 @@ import {
 import { authenticateOwner, authenticateUser, type OwnerCaller, type UserCaller } from './authentication';
 import { executeOnce } from './idempotency';
 import { parseInput } from './validation';
+import { WriteLimiter } from './write-limiter';
 
 interface TypesByAccess {
   public: { caller: undefined; writeContext: WriteContext };
@@ -40,14 +41,23 @@ type WriteInput<Key extends RouteKey, Prepared> = RouteInput<Key> & { prepared: 
 interface WriteHandlers<Key extends RouteKey, ResourceId, Prepared> {
   /** Does slow work, such as parsing a file, before the transaction. Its result is the input's `prepared`. */
   prepare?: (input: RouteInput<Key>) => Promise<Prepared>;
-  /** Runs in the transaction, and not on a replay. A write that creates a resource returns its id. */
-  execute: (context: AccessTypes<Key>['writeContext'], input: WriteInput<Key, Prepared>) => Promise<ResourceId>;
+  /**
+   * Runs in the transaction, and not on a replay. A write that creates a resource returns its id. Using `newId` for it
+   * saves a statement, because that id is already stored with the `Idempotency-Key`.
+   */
+  execute: (
+    context: AccessTypes<Key>['writeContext'],
+    input: WriteInput<Key, Prepared>,
+    newId: string,
+  ) => Promise<ResourceId>;
   /** Builds the response after the commit, also on a replay. */
   respond?: (input: WriteInput<Key, Prepared>, resourceId: ResourceId) => Promise<RouteResponse<Key>>;
 }
 
 /** Connects the routes of the contract to their handlers, with authentication and validation in both directions. */
 export class Router {
+  private readonly writeLimiter = new WriteLimiter();
+
   constructor(
     private readonly app: FastifyInstance,
     private readonly context: ServerContext,
@@ -103,13 +113,16 @@ export class Router {
         executeOnce(context, {
           request: input.request,
           userId: caller?.userId,
-          execute: () => execute(context, input),
+          execute: (newId) => execute(context, input, newId),
         });
 
-      const resourceId =
-        access === 'owner' && caller?.businessId
-          ? await runBusinessTransaction(this.context, caller.businessId, executeWrite)
-          : await runTransaction(this.context, executeWrite);
+      const businessId = access === 'owner' ? caller?.businessId : undefined;
+      const { slug, managementToken } = input.request.params as Partial<Record<string, string>>;
+      const resourceId = await this.writeLimiter.runWrite(businessId ?? slug ?? managementToken, () =>
+        businessId
+          ? runBusinessTransaction(this.context, businessId, executeWrite)
+          : runTransaction(this.context, executeWrite),
+      );
 
       return (await respond?.(input, resourceId as ResourceId)) as RouteResponse<Key>;
     });

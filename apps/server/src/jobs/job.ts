@@ -55,14 +55,18 @@ export async function enqueueSelectedJobs(
   { isLowPriority = false, intervalMs = 0 }: JobOptions = {},
 ): Promise<void> {
   await sql`
-    select
-    from (select payload, row_number() over () - 1 as job_index from (${payloadQuery}) as payloads (payload)) as jobs,
-      graphile_worker.add_job(
-        ${name},
+    with job_specs as (
+      select
+        ${name}::text as identifier,
         payload,
-        run_at => now() + job_index * (${intervalMs} * interval '1 millisecond'),
-        max_attempts => ${maxAttempts},
-        priority => ${isLowPriority ? 1 : 0}
-      )
+        null as queue_name,
+        now() + (row_number() over () - 1) * (${intervalMs} * interval '1 millisecond') as run_at,
+        ${maxAttempts}::smallint as max_attempts,
+        null as job_key,
+        ${isLowPriority ? 1 : 0}::smallint as priority,
+        null::text[] as flags
+      from (${payloadQuery}) as payloads (payload)
+    )
+    select from graphile_worker.add_jobs(array(select row(job_specs.*)::graphile_worker.job_spec from job_specs))
   `.execute(transaction);
 }

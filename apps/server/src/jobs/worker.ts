@@ -5,13 +5,17 @@ import {
   runMigrations,
   type Runner,
   type RunnerOptions,
+  type Task,
   type TaskList,
 } from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
 import { ALLOW_CUSTOM_PLANS, clonePool, createDatabase } from '../database/connection';
 import { lockKey } from '../database/locks';
+import { executeInTransaction } from '../database/transaction';
 import { createTask } from './create-task';
 import type { Job, ScheduledJob } from './job';
+import { RequestPriority } from './request-priority';
 import { superviseRunner } from './supervise-runner';
 
 const WORKER_CONCURRENCY = 5;
@@ -27,7 +31,7 @@ export interface Worker {
 }
 
 export async function migrateJobQueue(context: ServerContext): Promise<void> {
-  await context.database.transaction().execute(async (transaction) => {
+  await executeInTransaction(context.pool, async (transaction) => {
     // graphile-worker fails when two processes create its schema at the same time.
     await lockKey(transaction, 'migrate-job-queue');
     await runMigrations({ pgPool: context.pool, logger: createWorkerLogger(context) });
@@ -39,7 +43,11 @@ export function startWorker(serverContext: ServerContext, registry: JobRegistry)
   const pool = clonePool(serverContext.pool, serverContext.logger, ALLOW_CUSTOM_PLANS);
   const context = { ...serverContext, pool, database: createDatabase(pool) };
   const abortController = new AbortController();
-  const supervision = superviseRunner(() => startRunner(context, registry), context.logger, abortController.signal);
+  const supervision = superviseRunner(
+    () => startRunner(context, registry, serverContext.pool),
+    context.logger,
+    abortController.signal,
+  );
 
   return {
     async stop() {
@@ -50,32 +58,41 @@ export function startWorker(serverContext: ServerContext, registry: JobRegistry)
   };
 }
 
-function startRunner(context: ServerContext, registry: JobRegistry): Promise<Runner> {
+function startRunner(context: ServerContext, registry: JobRegistry, requestPool: Pool): Promise<Runner> {
   // A scheduled job needs no retry: its next run finds the same due rows.
   const cronItems = registry.scheduledJobs.map(({ name, cronPattern }) => ({
     task: name,
     match: cronPattern,
     options: { maxAttempts: 1 },
   }));
+  const requestPriority = new RequestPriority(requestPool);
   return run({
     ...createRunnerOptions(context, registry),
+    taskList: createTaskList(registry, (job) => async (payload, helpers) => {
+      await requestPriority.waitForRequests(helpers.job.run_at);
+      await createTask(context, job)(payload, helpers);
+    }),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
 }
 
-export function createRunnerOptions(context: ServerContext, { queuedJobs, scheduledJobs }: JobRegistry): RunnerOptions {
-  const taskList: TaskList = {};
-  for (const job of [...queuedJobs, ...scheduledJobs]) taskList[job.name] = createTask(context, job);
-
+export function createRunnerOptions(context: ServerContext, registry: JobRegistry): RunnerOptions {
   return {
     pgPool: context.pool,
     logger: createWorkerLogger(context),
-    taskList,
+    taskList: createTaskList(registry, (job) => createTask(context, job)),
     noHandleSignals: true,
     // Without batching, a runner can stop before it has recorded the results of its jobs.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
+}
+
+function createTaskList(
+  { queuedJobs, scheduledJobs }: JobRegistry,
+  toTask: (job: Job<unknown> | ScheduledJob) => Task,
+): TaskList {
+  return Object.fromEntries([...queuedJobs, ...scheduledJobs].map((job) => [job.name, toTask(job)]));
 }
 
 function createWorkerLogger({ logger }: ServerContext): Logger {

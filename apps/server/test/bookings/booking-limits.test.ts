@@ -1,9 +1,9 @@
-import { DAY_MS } from '@salon/domain/duration';
+import { DAY_MS, MINUTE_MS } from '@salon/domain/duration';
 import { addDays } from '@salon/domain/local-date';
 import { describe, expect, test } from 'vitest';
 import { applyAction } from '../support/appointment-actions';
 import { createBookingFields, createTestBusiness, listAppointments } from '../support/factories';
-import { connectPayouts } from '../support/payment-factories';
+import { connectPayouts, createDepositBusiness } from '../support/payment-factories';
 import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
 
@@ -99,6 +99,15 @@ describe('per contact', () => {
     await createBookings(business, 10, { phone: '0612345678' });
 
     server.clock.setTime('2027-06-08T10:00');
+
+    expect(await sendBooking(business, { phone: '0612345678' })).toBe('booked');
+  });
+
+  test('does not count a hold that has just expired', async () => {
+    const business = await createDepositBusiness(server);
+    await createBookings(business, 10, { phone: '0612345678' });
+
+    server.clock.advanceTime(15 * MINUTE_MS);
 
     expect(await sendBooking(business, { phone: '0612345678' })).toBe('booked');
   });

@@ -9,7 +9,7 @@ import {
   getClient,
   listSlotTimes,
 } from '../support/factories';
-import { connectPayouts } from '../support/payment-factories';
+import { createDepositBusiness } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -41,18 +41,23 @@ test('refuses a 45-minute cut inside a 35-minute processing gap', async () => {
   await expect(createTestAppointment(business, { start })).rejects.toMatchObject({ code: 'slot_taken' });
 });
 
-test('adds up the durations, prices and deposits of several services, and blocks the buffer', async () => {
-  const cut = { durationMin: 30, priceCents: 2500, depositType: 'percent', depositValue: 20 };
-  const business = await createTestBusiness(server, { service: cut });
-  await connectPayouts(business);
+/** Books a 30-minute cut at €25 with a 20% deposit, and a 15-minute beard trim at €15 with a 5-minute buffer. */
+async function bookCutAndBeardTrim(business, start) {
   const beardTrim = await createTestService(business, { durationMin: 15, priceCents: 1500, bufferMinutes: 5 });
+  return createTestBooking(business, { serviceIds: [business.service.id, beardTrim.id], start });
+}
 
-  const { appointment } = await createTestBooking(business, {
-    serviceIds: [business.service.id, beardTrim.id],
-    start: '2027-06-08T10:00',
-  });
+test('adds up the durations, prices and deposits of several services', async () => {
+  const { appointment } = await bookCutAndBeardTrim(await createDepositBusiness(server), '2027-06-08T10:00');
 
   expect(appointment).toMatchObject({ end: '2027-06-08T10:45:00+02:00', priceCents: 4000, depositCents: 500 });
+});
+
+test('offers no slot in the buffer after several services', async () => {
+  const business = await createDepositBusiness(server);
+
+  await bookCutAndBeardTrim(business, '2027-06-08T10:00');
+
   expect((await listSlotTimes(business, '2027-06-08')).find((time) => time >= '10:00')).toBe('11:00');
 });
 

@@ -4,19 +4,12 @@ import { toTimeOfDay } from '@salon/domain/wall-clock';
 import { afterAll, expect, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { countOutcomes } from '../support/count-outcomes';
-import {
-  createBookingFields,
-  createTestBusiness,
-  DEFAULT_TEST_TIME,
-  listAppointments,
-  setServerTime,
-} from '../support/factories';
+import { createBookingFields, createTestBusiness, listAppointments } from '../support/factories';
 import { startServerProcess } from '../support/server-process';
 
 // The database is empty, so both processes also run the migrations concurrently.
 const databaseUrl = await createTemporaryDatabase();
 const servers = await Promise.all([startServerProcess(databaseUrl), startServerProcess(databaseUrl)]);
-await Promise.all(servers.map((server) => setServerTime(server, DEFAULT_TEST_TIME)));
 
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.stop()));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { NetworkError } from '@salon/api/errors';
-import { createTestApi } from '../support/factories';
+import { createTestApi } from '../support/test-api';
 
 export const RETRY_DELAY_MS = 250;
 

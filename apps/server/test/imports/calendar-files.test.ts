@@ -158,5 +158,24 @@ test.each(['', 'Naam;Telefoon', 'BEGIN:VCARD\nEND:VCARD', 'BEGIN:VCALENDAR\nBEGI
 test('refuses a time with a UTC offset, and names its line', () => {
   const file = createCalendarFile(['SUMMARY:Bram', 'DTSTART:20270608T100000+0000', 'DURATION:PT30M']);
 
-  expect(() => listStarts(file)).toThrow('DTSTART:20270608T100000+0000');
+  expect(() => listStarts(file)).toThrow('line 5 of file has a time with an offset: DTSTART:20270608T100000+0000');
+});
+
+test.each(['graag kort', 'DTSTART;TZID="Europe/Amsterdam:20270608T100000', 'RRULE:FREQ=SOMS'])(
+  'names the line number of the malformed line %j',
+  (line) => {
+    const file = createTextFile('BEGIN:VCALENDAR', 'BEGIN:VEVENT', line, 'END:VEVENT', 'END:VCALENDAR');
+
+    expect(() => listStarts(file)).toThrow(`line 3 of file is malformed: ${line}`);
+  },
+);
+
+test('counts blank and folded lines in the line number', () => {
+  const file = createTextFile('', 'BEGIN:VCALENDAR', 'PRODID:Mijn', ' agenda', '', 'graag kort', 'END:VCALENDAR');
+
+  expect(() => listStarts(file)).toThrow('line 6 of file');
+});
+
+test('names no line of a file in another format', () => {
+  expect(() => listStarts(createTextFile('Naam;Telefoon'))).toThrow('file has no VCALENDAR component');
 });

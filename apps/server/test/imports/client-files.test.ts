@@ -16,12 +16,14 @@ function parseFile(file, mapping = {}) {
   return parseClientFile({ file: Buffer.from(file), mapping });
 }
 
+function formatCell(value, address) {
+  if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+  if (value.startsWith('#')) return `<c r="${address}" t="e"><f>Z1</f><v>${value}</v></c>`;
+  return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+}
+
 /** Returns a workbook with one sheet per list of rows, named Blad1, Blad2 and so on. */
 function createWorkbook(...sheets) {
-  const formatCell = (value, address) =>
-    typeof value === 'number'
-      ? `<c r="${address}"><v>${value}</v></c>`
-      : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
   const formatRow = (values, rowNumber) =>
     `<row r="${rowNumber}">${values.map((value, index) => formatCell(value, 'ABCD'[index] + rowNumber)).join('')}</row>`;
   const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -215,6 +217,33 @@ describe('row problems', () => {
     ['unbalanced_quotes', 'Bram;";;\nChloë;";;'],
   ])('skips a row for %s', async (reason, line) => {
     expect((await parseFile(createTextFile(LINES[0], line))).skippedRows).toMatchObject([{ rowNumber: 2, reason }]);
+  });
+});
+
+describe.each([
+  { format: 'CSV', createFile: (...rows) => createTextFile(...rows.map((cells) => cells.join(';'))) },
+  { format: 'XLSX', createFile: (...rows) => createWorkbook(rows) },
+])('formula errors in $format', ({ createFile }) => {
+  test.each([
+    ['Achternaam', '#REF!'],
+    ['Telefoon', '#NAME?'],
+    ['E-mail', '#N/A'],
+    ['Notities', '#N/B'],
+  ])('leaves out the %s %s, with a warning', async (header, value) => {
+    expect(await parseFile(createFile(['Voornaam', header], ['Chloë', value]))).toMatchObject({
+      clients: [{ name: 'Chloë', phone: null, email: null, notes: '' }],
+      warnings: [{ rowNumber: 2, reason: 'formula_error', value }],
+    });
+  });
+
+  test('skips a row whose name is an error', async () => {
+    const { skippedRows } = await parseFile(createFile(['Naam', 'Telefoon'], ['#N/A', '#N/A']));
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 2, reason: 'missing_name' }]);
+  });
+
+  test('ignores an error in an unmapped column', async () => {
+    expect((await parseFile(createFile(['Naam', 'Omzet'], ['Chloë', '#DIV/0!']))).warnings).toEqual([]);
   });
 });
 

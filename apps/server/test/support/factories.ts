@@ -1,14 +1,9 @@
 // Creates test data over HTTP only, so the suites of all three apps share it. `server` is any object with a `url`.
 import { randomInt, randomUUID } from 'node:crypto';
-import { createApiClient, type ApiClient } from '@salon/api/client';
+import { createTestApi, readSignInCode } from './test-api';
 
 /** Tuesday 1 June 2027, Amsterdam time. */
 export const DEFAULT_TEST_TIME = '2027-06-01T08:00';
-
-export function createTestApi(server, accessToken?: string): ApiClient {
-  const api = createApiClient({ baseUrl: server.url, fetch, createIdempotencyKey: randomUUID });
-  return { request: (routeKey, request) => api.request(routeKey, { ...request, accessToken }) };
-}
 
 export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
@@ -22,11 +17,6 @@ export function createUniqueSlug() {
   return `salon-${randomUUID().slice(0, 8)}`;
 }
 
-export async function listEmails(server, recipient) {
-  const response = await fetch(`${server.url}/dev/api/emails?to=${encodeURIComponent(recipient)}`);
-  return response.json();
-}
-
 /** Stops the server's clock at `now` and runs the jobs that are then due. */
 export async function setServerTime(server, now) {
   const response = await fetch(`${server.url}/dev/api/clock`, {
@@ -35,11 +25,6 @@ export async function setServerTime(server, now) {
     body: JSON.stringify({ now }),
   });
   if (!response.ok) throw new Error(`Setting the clock to ${now} failed: ${await response.text()}`);
-}
-
-export async function readSignInCode(server, email) {
-  const emails = await listEmails(server, email);
-  return emails.map(({ subject }) => /^\d{6}/.exec(subject)?.[0]).findLast(Boolean);
 }
 
 /** Returns the session and an `api` that sends its access token. Sign in again after advancing the clock. */

@@ -60,7 +60,12 @@ create table appointments (
     where (status in ('pending_payment', 'confirmed', 'completed'))
 );
 create index on appointments (business_id, start_at);
-create index on appointments (client_id, start_at);
+-- Without business_id, a generic plan can combine this index with a scan of all the business's appointments.
+create index on appointments (client_id, business_id, start_at);
+create index on appointments (client_id) where status = 'no_show';
+create index on appointments (business_id, staff_id, start_at);
+-- Gives a year of visits without reading their rows, which are scattered among those of other businesses.
+create index on appointments (business_id, start_at) include (client_id) where status = 'completed';
 create index on appointments (series_id, start_at) where series_id is not null;
 create index on appointments (contact_email, start_at) where contact_email is not null;
 create index on appointments (contact_phone, start_at) where contact_phone is not null;

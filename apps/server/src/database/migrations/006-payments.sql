@@ -13,6 +13,7 @@ alter table businesses
 alter table appointments
   add hold_expires_at timestamptz,
   add booked_in_app boolean not null default false,
+  -- For the operator, in a dispute. No rule reads it.
   add cancelled_by actor,
   -- The iCalendar SEQUENCE.
   add calendar_sequence integer not null default 0,
@@ -50,6 +51,7 @@ create table refunds (
   payment_id uuid not null references payments,
   amount_cents integer not null check (amount_cents > 0),
   status refund_status not null default 'pending',
+  -- For the operator, in a dispute. No rule reads it.
   requested_by actor not null,
   -- Null until the provider has accepted the request.
   provider_ref text unique,

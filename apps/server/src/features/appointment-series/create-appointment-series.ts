@@ -13,8 +13,6 @@ import { insertManualAppointment } from '../appointments/create-manual-appointme
 import { insertAppointmentRows } from '../appointments/insert-appointment';
 import { filterOverlappingAppointments } from '../appointments/overlap';
 import { calculateTimeColumns } from '../appointments/time-columns';
-import { listServices } from '../services/list-services';
-import { selectAppointmentServices } from '../services/select-appointment-services';
 
 interface RepeatPlan {
   freeStarts: Date[];
@@ -39,8 +37,7 @@ export async function createAppointmentSeries(
     .executeTakeFirstOrThrow();
   await transaction.updateTable('appointments').set({ seriesId }).where('id', '=', firstAppointment.id).execute();
 
-  const services = selectAppointmentServices(await listServices(transaction, business.id), newSeries.serviceIds);
-  const { staffId, clientId, notes, status, source } = firstAppointment;
+  const { services, staffId, clientId, notes, status, source } = firstAppointment;
   const sharedFields = { services, seriesId, staffId, clientId, notes, status, source };
   const repeats = freeStarts.map((start) => ({ ...sharedFields, id: randomUUID(), start }));
   await insertAppointmentRows(context, repeats);
@@ -71,8 +68,10 @@ async function planRepeats(
     staffId,
     ...calculateTimeColumns(services, start),
   }));
-  const schedule = await loadCalendarSchedule(context, { start: startAt, end: repeats.at(-1)?.endAt ?? endAt });
-  const overlappingRepeats = await filterOverlappingAppointments(context, repeats);
+  const [schedule, overlappingRepeats] = await Promise.all([
+    loadCalendarSchedule(context, { start: startAt, end: repeats.at(-1)?.endAt ?? endAt }),
+    filterOverlappingAppointments(context, repeats),
+  ]);
 
   const plan: RepeatPlan = { freeStarts: [], skippedDates: [] };
   for (const repeat of repeats) {

@@ -11,16 +11,16 @@ export async function loadCalendarSchedule(
   { transaction, business }: BusinessWriteContext,
   range: { start: Date; end: Date },
 ): Promise<CalendarSchedule> {
-  const rules = await transaction
+  const rulesQuery = transaction
     .selectFrom('businesses')
     .select(['minNoticeMinutes', openingHoursJson.as('openingHours'), dateHoursJson.as('dateHours')])
-    .where('id', '=', business.id)
-    .executeTakeFirstOrThrow();
-  return {
-    ...rules,
-    staff: await listActiveStaffMembers(transaction, business.id),
-    timeBlocks: await listTimeBlocks(transaction, business.id, range),
-  };
+    .where('id', '=', business.id);
+  const [rules, staff, timeBlocks] = await Promise.all([
+    rulesQuery.executeTakeFirstOrThrow(),
+    listActiveStaffMembers(transaction, business.id),
+    listTimeBlocks(transaction, business.id, range),
+  ]);
+  return { ...rules, staff, timeBlocks };
 }
 
 export function toAppointmentPeriod(staffId: string, { startAt, endAt }: TimeColumns): AppointmentPeriod {

@@ -10,6 +10,7 @@ export async function completeAppointment(context: BusinessWriteContext, appoint
   const { clientId } = appointment;
   const stampGranted = clientId !== null && context.business.loyaltyEnabled;
   await updateAppointmentRow(context, appointment, { status: 'completed', stampGranted });
-  if (clientId)
-    await updateLoyaltyCounts(context, clientId, (counts) => getCountsAfterCompletion(counts, context.business));
+  if (!clientId) return;
+
+  await updateLoyaltyCounts(context, clientId, (counts) => getCountsAfterCompletion(counts, context.business));
 }

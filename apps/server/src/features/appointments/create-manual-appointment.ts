@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createValidationError } from '@salon/api/errors';
 import type { NewAppointment } from '@salon/api/routes/appointments';
 import type { StaffMember } from '@salon/api/routes/staff';
@@ -7,6 +8,7 @@ import type { BusinessWriteContext } from '../../context';
 import { getClientRow } from '../clients/get-client-row';
 import { listServices } from '../services/list-services';
 import { selectAppointmentServices } from '../services/select-appointment-services';
+import { toServiceLine } from '../services/service-lines';
 import { getActiveStaffMember, listActiveStaffMembers } from '../staff/read-staff-members';
 import { enqueueAppointmentEvents } from './appointment-events';
 import { loadCalendarSchedule, toAppointmentPeriod } from './calendar-schedule';
@@ -39,8 +41,10 @@ export async function insertManualAppointment(
   for (const { id: staffId } of await listCandidateStaff(context, newAppointment, timeColumns)) {
     if (await hasOverlappingAppointment(context, { staffId, ...timeColumns })) continue;
 
-    return insertAppointment(context, {
-      services,
+    const id = randomUUID();
+    await insertAppointment(context, {
+      id,
+      services: services.map(toServiceLine),
       start,
       staffId,
       clientId: client?.id,
@@ -48,6 +52,7 @@ export async function insertManualAppointment(
       status: 'confirmed',
       source: 'manual',
     });
+    return id;
   }
   throw createOverlapError(start);
 }

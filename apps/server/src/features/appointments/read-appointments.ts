@@ -1,7 +1,7 @@
 import { createNotFoundError } from '@salon/api/errors';
 import type { Appointment } from '@salon/api/routes/appointments';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
-import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/tables';
 import { appointmentPaymentJson, toPaymentFields } from '../payments/payment-record';
@@ -12,8 +12,13 @@ export type AppointmentFilter = (expression: ExpressionBuilder<DB, 'appointments
 const seriesJson = sql<Appointment['series']>`(
   select json_build_object('id', id, 'intervalWeeks', interval_weeks)
   from appointment_series
-  where id = appointments.series_id
+  where appointments.series_id is not null and id = appointments.series_id
 )`;
+
+/** A number is cheaper than a timestamp for PostgreSQL to write and for the driver to parse. */
+function selectEpochMs(column: keyof DB['appointments']): RawBuilder<number> {
+  return sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
+}
 
 /** Lists the appointments of a business that match `filter`, as the owner sees them, earliest first. */
 export async function listAppointments(
@@ -33,20 +38,20 @@ export async function listAppointments(
       'contactEmail',
       'attendeeName',
       'hasEmailConflict',
-      'startAt as start',
-      'endAt as end',
       'priceCents',
       'depositCents',
       'status',
       'source',
-      'cancellationDeadline',
       'cancellationReason',
       'holdExpiresAt',
       'notes',
       'stampGranted',
       'reminderSent',
-      'createdAt',
-      'updatedAt',
+      selectEpochMs('startAt').as('start'),
+      selectEpochMs('endAt').as('end'),
+      selectEpochMs('cancellationDeadline').as('cancellationDeadline'),
+      selectEpochMs('createdAt').as('createdAt'),
+      selectEpochMs('updatedAt').as('updatedAt'),
       expression.selectFrom('clients').select('name').whereRef('clients.id', '=', 'clientId').as('clientName'),
       serviceLinesJson.as('services'),
       appointmentPaymentJson.as('payment'),

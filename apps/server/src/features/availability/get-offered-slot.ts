@@ -3,12 +3,13 @@ import type { ServiceLine } from '@salon/api/routes/appointments';
 import { toDateTimeString, toLocalDate } from '@salon/domain/amsterdam-time';
 import { listAvailableSlots, type Slot } from '@salon/domain/availability';
 import type { BusinessWriteContext } from '../../context';
+import { selectAppointmentServices } from '../services/select-appointment-services';
 import { loadSchedule, type ScheduleQuery } from './load-schedule';
 
-interface SlotRequest extends Pick<ScheduleQuery, 'staffId' | 'ignoredAppointmentId'> {
-  services: readonly ServiceLine[];
-  start: Date;
-}
+/** A new appointment has the ids of current services. An existing one has its services as they were booked. */
+type RequestedServices = { serviceIds: string[] } | { services: readonly ServiceLine[] };
+
+type SlotRequest = RequestedServices & Pick<ScheduleQuery, 'staffId' | 'ignoredAppointmentId'> & { start: Date };
 
 /** Returns the slot at `start` if a client would be offered it now, and otherwise throws `slot_taken`. */
 export async function getOfferedSlot(context: BusinessWriteContext, request: SlotRequest): Promise<Slot> {
@@ -19,18 +20,21 @@ export async function getOfferedSlot(context: BusinessWriteContext, request: Slo
 
 export async function findOfferedSlot(
   { transaction, business, now }: BusinessWriteContext,
-  { services, start, ...filters }: SlotRequest,
+  request: SlotRequest,
 ): Promise<Slot | undefined> {
+  const { start, staffId, ignoredAppointmentId } = request;
   const date = toLocalDate(start);
-  const serviceIds = services.map((service) => service.serviceId);
+  const serviceIds = 'services' in request ? request.services.map(({ serviceId }) => serviceId) : request.serviceIds;
   const schedule = await loadSchedule(transaction, {
-    ...filters,
     slug: business.slug,
     serviceIds,
+    staffId,
+    ignoredAppointmentId,
     from: date,
     to: date,
     now,
   });
 
+  const services = 'services' in request ? request.services : selectAppointmentServices(schedule.services, serviceIds);
   return listAvailableSlots({ schedule, services, date, now }).find(({ startMs }) => startMs === start.getTime());
 }

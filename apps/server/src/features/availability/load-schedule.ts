@@ -29,6 +29,17 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
   const { slug, serviceIds, staffId, ignoredAppointmentId = null } = query;
   const { start, end } = toInstantRange(query);
 
+  // Merging consecutive appointments leaves far fewer intervals to serialize and compare.
+  const busyRanges = sql`(
+    select range_agg(busy_ranges)
+    from appointments
+    where business_id = businesses.id and staff_id = staff_members.id
+      and start_at > ${addMilliseconds(start, -MAX_BUSY_SPAN_MS)}
+      and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
+      and status = any(${SLOT_HOLDING_STATUSES})
+      and (hold_expires_at is null or hold_expires_at > ${query.now})
+      and id is distinct from ${ignoredAppointmentId}
+  )`;
   const { rows } = await sql<BusinessSchedule>`
     select published, min_notice_minutes, booking_horizon_days, slot_step_minutes,
       ${openingHoursJson} as opening_hours,
@@ -49,25 +60,12 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
         where business_id = businesses.id and active and id = any(${serviceIds})
       )) as services,
       to_json(array(
-        -- Materialized, so that the appointments are scanned once and not once per staff member.
-        with busy_times as materialized (
-          -- Merging consecutive appointments leaves far fewer intervals to serialize and compare.
-          select staff_id as id, range_agg(busy_ranges) as busy_ranges
-          from appointments
-          where business_id = businesses.id
-            and start_at > ${addMilliseconds(start, -MAX_BUSY_SPAN_MS)}
-            and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
-            and status = any(${SLOT_HOLDING_STATUSES})
-            and (hold_expires_at is null or hold_expires_at > ${query.now})
-            and id is distinct from ${ignoredAppointmentId}
-          group by staff_id
-        )
         select json_build_object(
           'id', id,
           'serviceIds', service_ids,
           'workingHours', working_hours,
           'busyIntervals', array(
-            select interval_to_json(lower(busy_range), upper(busy_range)) from unnest(busy_ranges) as busy_range
+            select interval_to_json(lower(busy_range), upper(busy_range)) from unnest(${busyRanges}) as busy_range
           ),
           'timeBlocks', array(
             select interval_to_json(start_at, end_at)
@@ -77,7 +75,6 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
           )
         )
         from staff_members
-        left join busy_times using (id)
         where business_id = businesses.id and active
         order by sort_order
       )) as staff

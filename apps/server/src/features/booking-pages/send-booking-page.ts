@@ -44,7 +44,7 @@ export async function sendBookingPage(
   if (currentSlug) return reply.redirect(getBookingPageUrl(config, currentSlug) + url, 302);
 
   const document = await pageRenderer.renderPage(url, { ...result, locale, slug, homeUrl: config.publicUrl });
-  if (token) reply.header('x-robots-tag', 'noindex');
+  if (token || query.rebookingToken) reply.header('x-robots-tag', 'noindex');
   if (query[LOCALE_PARAMETER]) reply.header('set-cookie', createLocaleCookie(locale, config.publicUrl));
   return reply.code(result.statusCode).headers(PAGE_HEADERS).send(document);
 }

@@ -10,13 +10,18 @@ const MAX_UPCOMING_BOOKINGS_PER_CONTACT = 10;
 /** Keeps one caller from filling a salon's calendar. */
 export async function enforceBookingLimits(
   context: BusinessWriteContext,
-  { phone, email }: ContactDetails,
+  contact: ContactDetails,
   ipAddress: string,
 ): Promise<void> {
-  const { transaction, business, now, config } = context;
+  const { business, config } = context;
+  const rateLimits = getBookingRateLimits(config, { businessId: business.id, email: contact.email, ipAddress });
+  await Promise.all([consumeRateLimit(context, ...rateLimits), assertBelowUpcomingLimit(context, contact)]);
+}
 
-  await consumeRateLimit(context, ...getBookingRateLimits(config, { businessId: business.id, email, ipAddress }));
-
+async function assertBelowUpcomingLimit(
+  { transaction, business, now }: BusinessWriteContext,
+  { phone, email }: ContactDetails,
+): Promise<void> {
   const { phoneCount, emailCount } = await transaction
     .selectFrom('appointments')
     .select(({ fn }) => [
@@ -27,6 +32,7 @@ export async function enforceBookingLimits(
     .where((expression) => expression.or({ contactPhone: phone, contactEmail: email }))
     .where('startAt', '>', now)
     .where('status', 'in', OPEN_STATUSES)
+    .where((expression) => expression('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', now))
     .executeTakeFirstOrThrow();
 
   if (Math.max(phoneCount, emailCount) >= MAX_UPCOMING_BOOKINGS_PER_CONTACT) {

@@ -11,21 +11,24 @@ import { getBooking } from './read-bookings';
 interface CommittedBooking {
   appointmentId: string;
   email: string;
+  /** The caller did not enter `email`, so the checkout page must not show it. */
+  isEmailPrivate: boolean;
 }
 
 /** Returns the booking that `request` created. If it is a hold without a checkout, opens the checkout first. */
 export async function getBookingWithCheckout(
   serverContext: ServerContext,
   request: FastifyRequest,
-  { appointmentId, email }: CommittedBooking,
+  committedBooking: CommittedBooking,
 ): Promise<Booking> {
+  const { appointmentId, email, isEmailPrivate } = committedBooking;
   const booking = await getBooking(serverContext, { id: appointmentId });
   if (booking.appointment.status !== 'pending_payment' || booking.checkoutUrl) return booking;
 
   try {
-    await openCheckout(serverContext, appointmentId);
+    await openCheckout(serverContext, appointmentId, isEmailPrivate ? null : email);
   } catch (error) {
-    await allowBookingRetry(serverContext, request, { appointmentId, email });
+    await allowBookingRetry(serverContext, request, committedBooking);
     throw error;
   }
   return getBooking(serverContext, { id: appointmentId });

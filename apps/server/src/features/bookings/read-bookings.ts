@@ -52,6 +52,7 @@ export async function listBookings(
         end: toDateTimeString(row.endAt),
         cancellationDeadline: toDateTimeString(row.cancellationDeadline),
         checkoutCents: payment?.amountCents ?? 0,
+        hasContactDetails: row.contactEmail !== null,
         canMove: canClientMove(row, now),
         canCancel,
         cancellationEffect: canCancel ? calculateCancellationSettlement(appointment, 'by_client', now) : null,

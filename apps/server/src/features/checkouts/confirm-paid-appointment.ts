@@ -1,8 +1,7 @@
 import type { BusinessWriteContext } from '../../context';
 import { enqueueAppointmentEvents } from '../appointments/appointment-events';
-import { getAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
+import { getAppointmentRow, updateAppointmentRow, type AppointmentRow } from '../appointments/appointment-row';
 import { expireOverdueHolds } from '../appointments/expire-overdue-holds';
-import { publishAppointmentChange } from '../appointments/publish-appointment-change';
 import { findOfferedSlot } from '../availability/get-offered-slot';
 import { listActiveStaffMembers } from '../staff/read-staff-members';
 
@@ -15,26 +14,21 @@ export async function confirmPaidAppointment(context: BusinessWriteContext, appo
     if (!(await canRestoreHold(context, appointment))) return false;
   }
 
-  await context.transaction
-    .updateTable('appointments')
-    .set({
-      status: 'confirmed',
-      holdExpiresAt: null,
-      cancellationReason: null,
-      cancelledBy: null,
-      calendarSequence: appointment.calendarSequence + (isHeld ? 0 : 1),
-      updatedAt: context.now,
-    })
-    .where('id', '=', appointmentId)
-    .execute();
-  await publishAppointmentChange(context, appointment);
+  await updateAppointmentRow(context, appointment, {
+    status: 'confirmed',
+    holdExpiresAt: null,
+    cancellationReason: null,
+    cancelledBy: null,
+    calendarSequence: appointment.calendarSequence + (isHeld ? 0 : 1),
+  });
   await enqueueAppointmentEvents(context, [appointmentId], { type: 'confirmed', actor: 'client' });
   return true;
 }
 
 async function canRestoreHold(context: BusinessWriteContext, appointment: AppointmentRow): Promise<boolean> {
-  const { cancellationReason, clientId, services, staffId, startAt, createdAt } = appointment;
-  const isClientDeleted = clientId === null;
+  const { cancellationReason, contactEmail, services, staffId, startAt, createdAt } = appointment;
+  // Deleting a client or an account erases the contact details.
+  const isClientDeleted = contactEmail === null;
   if (cancellationReason !== 'hold_expired' || startAt <= context.now || isClientDeleted) return false;
 
   const staff = await listActiveStaffMembers(context.transaction, context.business.id);

@@ -7,13 +7,17 @@ import { serviceLinesJson } from '../services/service-lines';
 import { releaseHold } from './release-hold';
 
 /** Creates the provider's checkout for a hold. If that fails, the hold is released, so it cannot block a retry. */
-export async function openCheckout(serverContext: ServerContext, appointmentId: string): Promise<void> {
+export async function openCheckout(
+  serverContext: ServerContext,
+  appointmentId: string,
+  prefilledEmail: string | null,
+): Promise<void> {
   const { database, config, paymentProvider } = serverContext;
   const { holdExpiresAt, managementToken, services, ...checkout } = await database
     .selectFrom('appointments')
     .innerJoin('payments', 'payments.appointmentId', 'appointments.id')
     .select(['payments.id as paymentId', 'payoutAccountId', 'amountCents', 'holdExpiresAt', 'managementToken'])
-    .select(['contactEmail as email', 'contactLocale as locale', serviceLinesJson.as('services')])
+    .select(['contactLocale as locale', serviceLinesJson.as('services')])
     .where('appointments.id', '=', appointmentId)
     .executeTakeFirstOrThrow();
   if (!holdExpiresAt) return;
@@ -21,6 +25,7 @@ export async function openCheckout(serverContext: ServerContext, appointmentId: 
   try {
     const { checkoutId, checkoutUrl } = await paymentProvider.createCheckout({
       ...checkout,
+      email: prefilledEmail,
       holdExpiresAt,
       description: formatServiceNames(services),
       returnUrl: getManagementUrl(config, managementToken),

@@ -35,6 +35,7 @@ export async function recordPayment(
 async function refundLatePayment(context: PaymentWriteContext, payment: PaymentRow): Promise<void> {
   const { appointmentId, amountCents } = payment;
   await requestRefund(context, payment, { amountCents, requestedBy: 'system' });
-  if (appointmentId)
-    await enqueueAppointmentEvents(context, [appointmentId], { type: 'late_payment', actor: 'system' });
+  if (!appointmentId) return;
+
+  await enqueueAppointmentEvents(context, [appointmentId], { type: 'late_payment', actor: 'system' });
 }

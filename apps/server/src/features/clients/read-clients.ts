@@ -15,11 +15,17 @@ interface VisitSummary {
 
 type ClientSummaryRow = Selectable<Clients> & VisitSummary;
 
+// As separate subqueries, neither reads the client's older visits.
 const visitSummary = sql<VisitSummary>`(
-  select max(start_at) filter (where status = 'completed') as last_visit_at,
-    count(*) filter (where status = 'no_show') as no_show_count
-  from appointments
-  where client_id = clients.id
+  select
+    (
+      select start_at
+      from appointments
+      where client_id = clients.id and business_id = clients.business_id and status = 'completed'
+      order by start_at desc
+      limit 1
+    ) as last_visit_at,
+    (select count(*) from appointments where client_id = clients.id and status = 'no_show') as no_show_count
 )`;
 
 /** Returns the clients after `cursor` in order of creation, so an edit between two pages skips and repeats none. */

@@ -5,6 +5,7 @@ import { addDays } from '@salon/domain/local-date';
 import { formatServiceNames } from '@salon/domain/service-names';
 import type { Database } from '../../database/connection';
 import { listAppointments } from '../appointments/read-appointments';
+import { listStaffMembers } from '../staff/read-staff-members';
 
 // Converting a large salon's whole year in one step would block the event loop.
 const DAYS_PER_QUERY = 14;
@@ -21,11 +22,7 @@ export async function listPeriodAppointments(
   businessId: string,
   dateRange: DateRange,
 ): Promise<ExportedAppointment[]> {
-  const staff = await database
-    .selectFrom('staffMembers')
-    .select(['id', 'name'])
-    .where('businessId', '=', businessId)
-    .execute();
+  const staff = await listStaffMembers(database, businessId);
 
   const rows: ExportedAppointment[] = [];
   for (let from = dateRange.from; from <= dateRange.to; from = addDays(from, DAYS_PER_QUERY)) {

@@ -50,12 +50,10 @@ export class ParserPool {
   }
 
   private releaseProcess(child: ChildProcess): void {
-    if (this.idleProcess) child.disconnect();
-    else
-      this.idleProcess = {
-        child,
-        timer: setTimeout(() => child.connected && child.disconnect(), IDLE_TIMEOUT_MS).unref(),
-      };
+    if (this.idleProcess) return child.disconnect();
+
+    const timer = setTimeout(() => child.connected && child.disconnect(), IDLE_TIMEOUT_MS).unref();
+    this.idleProcess = { child, timer };
   }
 }
 

@@ -17,16 +17,23 @@ export async function listOverdueClients(
 ): Promise<OverdueClient[]> {
   const now = clock.getCurrentTime();
   const { rows } = await sql<OverdueClient>`
-    with visits as (
-      select distinct client_id, (start_at at time zone ${TIME_ZONE})::date as date
+    with candidates as (
+      -- Most clients have too few appointments, and need no conversion of times to dates.
+      select client_id, array_agg(start_at) as starts
       from appointments
       where business_id = ${businessId} and start_at >= ${addMilliseconds(now, -HISTORY_MS)} and status = 'completed'
+      group by client_id
+      having count(*) >= ${MIN_VISIT_COUNT}
+    ), visits as (
+      select distinct client_id, (unnest(starts) at time zone ${TIME_ZONE})::date as date from candidates
     ), regulars as (
       select client_id, count(*) as visit_count, max(date) as last_visit_date,
         round((max(date) - min(date))::numeric / nullif(count(*) - 1, 0))::integer as interval_days
       from visits
       group by client_id
       having count(*) >= ${MIN_VISIT_COUNT}
+      -- In the final order, so that the lookups below stop at the limit.
+      order by visit_count desc, last_visit_date desc, client_id
     )
     select clients.id, name, last_visit_date, interval_days
     from regulars
@@ -38,7 +45,7 @@ export async function listOverdueClients(
         where client_id = clients.id and status = 'confirmed'
           and start_at >= (last_visit_date + 1)::timestamp at time zone ${TIME_ZONE}
       )
-    order by regulars.visit_count desc, last_visit_date desc, name
+    order by regulars.visit_count desc, last_visit_date desc, client_id
     limit ${MAX_CLIENT_COUNT}
   `.execute(database);
   return rows;

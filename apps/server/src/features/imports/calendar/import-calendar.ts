@@ -3,7 +3,8 @@ import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { publishChange } from '../../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../../context';
 import type { Database } from '../../../database/connection';
-import { insertRows } from '../insert-rows';
+import { insertRows } from '../../../database/insert-rows';
+import { insertInBatches } from '../insert-in-batches';
 import { insertImportedAppointments, isAssigned } from './insert-imported-appointments';
 import type { CalendarFile } from './parse-calendar-file';
 import { planCalendarImport } from './plan-calendar-import';
@@ -28,7 +29,7 @@ export async function importCalendar(
     endAt: new Date(endMs),
     reason: event.title || null,
   }));
-  await insertRows(transaction, 'timeBlocks', timeBlockRows);
+  await insertInBatches(timeBlockRows, (batch) => insertRows(transaction, 'timeBlocks', batch));
   await publishChange(context, { resource: 'calendar' }, { resource: 'clients' });
 
   const { id } = await transaction

@@ -3,9 +3,9 @@ import type { ServiceLine } from '@salon/api/routes/appointments';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { mapInBatches } from '../../../batches';
 import type { BusinessWriteContext } from '../../../context';
-import { createAppointmentColumns } from '../../appointments/appointment-columns';
+import { insertAppointmentRows, type AppointmentInput } from '../../appointments/insert-appointment';
 import { getUser } from '../../users/get-user';
-import { insertRows } from '../insert-rows';
+import { insertInBatches } from '../insert-in-batches';
 import type { PlannedOccurrence } from './plan-calendar-import';
 
 const FALLBACK_SERVICE_NAMES = { nl: 'Geïmporteerde afspraak', en: 'Imported appointment' };
@@ -24,33 +24,17 @@ export async function insertImportedAppointments(
 ): Promise<void> {
   const fallbackService = await ensureFallbackService(context);
 
-  const rows = await mapInBatches(occurrences, (occurrence) => {
-    const { event, staffId, startMs } = occurrence;
-    const appointmentId = randomUUID();
-    const serviceLine = createServiceLine(occurrence, event.service ?? fallbackService);
-    return {
-      line: { ...serviceLine, appointmentId, lineIndex: 0 },
-      appointment: {
-        ...createAppointmentColumns(context, [serviceLine], new Date(startMs)),
-        id: appointmentId,
-        staffId,
-        clientId: event.client?.id ?? null,
-        notes: event.notes,
-        status: 'confirmed' as const,
-        source: 'manual' as const,
-      },
-    };
-  });
-  await insertRows(
-    context.transaction,
-    'appointments',
-    rows.map(({ appointment }) => appointment),
-  );
-  await insertRows(
-    context.transaction,
-    'appointmentServices',
-    rows.map(({ line }) => line),
-  );
+  const appointments = await mapInBatches(occurrences, (occurrence): AppointmentInput => ({
+    id: randomUUID(),
+    services: [createServiceLine(occurrence, occurrence.event.service ?? fallbackService)],
+    start: new Date(occurrence.startMs),
+    staffId: occurrence.staffId,
+    clientId: occurrence.event.client?.id ?? null,
+    notes: occurrence.event.notes,
+    status: 'confirmed',
+    source: 'manual',
+  }));
+  await insertInBatches(appointments, (batch) => insertAppointmentRows(context, batch));
 }
 
 /** The line occupies exactly the event's time, so that consecutive events cannot overlap through a buffer. */

@@ -6,15 +6,10 @@ import { MINUTE_MS } from '@salon/domain/duration';
 import { containsInterval, type Interval } from '@salon/domain/intervals';
 import ICAL from 'ical.js';
 import { assertRowLimit } from '../assert-row-limit';
-import { cleanText, decodeText, truncateText, unifyLineEndings } from '../file-text';
+import { cleanText, truncateText } from '../file-text';
 import { listEventIntervals } from './list-event-intervals';
-import { removeIanaDefinitions, resolveTimeZones } from './time-zones';
-
-// Accepts an all-day event that lacks `VALUE=DATE`.
-ICAL.design.strict = false;
-
-// iCalendar forbids a time such as `20270608T100000+0000`, and ical.js would ignore its offset.
-const TIME_WITH_OFFSET_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)\b.{0,200}T\d{6}[+-]\d+/im;
+import { readEventComponents } from './read-event-components';
+import { resolveTimeZones } from './time-zones';
 
 /** The limit of a time block's reason. */
 const MAX_TITLE_LENGTH = 100;
@@ -85,27 +80,6 @@ function parseEvents(components: ICAL.Component[], now: Date): CalendarFile {
     }
   }
   return calendarFile;
-}
-
-function readEventComponents(file: Uint8Array): ICAL.Component[] {
-  // A space before a folded line belongs to the value, so it stays.
-  const text = unifyLineEndings(decodeText(file))
-    .replace(/ +\n(?![ \t])/g, '\n')
-    .trim();
-  const [lineWithOffset] = TIME_WITH_OFFSET_PATTERN.exec(text) ?? [];
-  if (lineWithOffset) throw new ApiError('invalid_calendar_file', `file has a time with an offset: ${lineWithOffset}`);
-
-  const calendars = parseComponents(text).filter(({ name }) => name === 'vcalendar');
-  if (calendars.length === 0) throw new ApiError('invalid_calendar_file', 'file has no VCALENDAR component');
-  calendars.forEach(removeIanaDefinitions);
-  return calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
-}
-
-function parseComponents(text: string): ICAL.Component[] {
-  // The result is one component, which starts with its name, or a list of them.
-  const result = ICAL.parse(text) as unknown[];
-  const roots = typeof result[0] === 'string' ? [result] : (result as unknown[][]);
-  return roots.map((root) => new ICAL.Component(root));
 }
 
 function groupExceptionsByUid(components: ICAL.Component[]): Map<string, ICAL.Component[]> {

@@ -90,11 +90,11 @@ function assignStaff(
   // Comparing text spares `listScheduleConflicts` from parsing every time block for every occurrence.
   const timeBlocks = schedule.timeBlocks.filter((timeBlock) => timeBlock.start < end && start < timeBlock.end);
 
-  const assignments = (qualifiedStaff.length > 0 ? qualifiedStaff : freeStaff).map(({ id: staffId }) => ({
-    staffId,
-    conflict: listScheduleConflicts({ staffId, start, end }, { ...schedule, timeBlocks })[0],
-  }));
-  return (
-    assignments.find(({ conflict }) => !conflict) ?? assignments[0] ?? { staffId: null, conflict: 'overlaps_event' }
-  );
+  const findConflict = ({ id: staffId }: StaffMember): Assignment['conflict'] =>
+    listScheduleConflicts({ staffId, start, end }, { ...schedule, timeBlocks })[0];
+
+  const candidates = qualifiedStaff.length > 0 ? qualifiedStaff : freeStaff;
+  const staffMember = candidates.find((candidate) => !findConflict(candidate)) ?? candidates[0];
+  if (!staffMember) return { staffId: null, conflict: 'overlaps_event' };
+  return { staffId: staffMember.id, conflict: findConflict(staffMember) };
 }

@@ -2,7 +2,8 @@ import type { ClientImportPreview, ClientImportResult, SkippedRow } from '@salon
 import { publishChange } from '../../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../../context';
 import type { Database } from '../../../database/connection';
-import { insertRows } from '../insert-rows';
+import { insertRows } from '../../../database/insert-rows';
+import { insertInBatches } from '../insert-in-batches';
 import { findDuplicateRows } from './find-duplicate-rows';
 import type { ClientFile } from './parse-client-file';
 
@@ -25,7 +26,7 @@ export async function importClients(context: BusinessWriteContext, { clients }: 
   const newClients = clients
     .filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber))
     .map(({ name, phone, email, notes }) => ({ name, phone, email, notes, businessId: business.id, createdAt: now }));
-  await insertRows(transaction, 'clients', newClients);
+  await insertInBatches(newClients, (batch) => insertRows(transaction, 'clients', batch));
   await publishChange(context, { resource: 'clients' });
 
   const { id } = await transaction

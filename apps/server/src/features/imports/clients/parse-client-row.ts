@@ -11,6 +11,9 @@ import type { ParsedCell, TableRow } from './table';
 const MAX_EXCERPT_LENGTH = 60;
 /** Matches a whole row such as `Totaal: 912 klanten` or `Pagina 2 van 30`. */
 const FOOTER_PATTERN = /^(totaal|total|aantal|pagina)\b[a-z :]*[\d.]{1,6}( klanten| clients| van \d+)?$/i;
+/** What English and Dutch spreadsheets show for a formula that fails. */
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/[AB]|NAME\?|NAAM\?|(DIV\/0|DEEL\/0|REF|VERW|VALUE|WAARDE|NUM|GETAL|NULL|LEEG|SPILL|OVERLOOP|CALC|ERROR)!)$/;
 
 export interface ClientRow extends ImportedClient {
   rowNumber: number;
@@ -38,6 +41,9 @@ export function parseClientRow(row: TableRow, mapping: ColumnMapping, columnCoun
     return null;
   }
 
+  const mappedCells = listCells(row, Object.values(mapping).flat());
+  for (const cell of mappedCells.filter(isFormulaError)) addWarning('formula_error', cell);
+
   const phone = readContactDetail('phone', parsePhoneCell);
   const email = readContactDetail('email', parseEmailCell);
 
@@ -57,9 +63,17 @@ export function createExcerpt(text: string): string {
   return truncateText(text, MAX_EXCERPT_LENGTH);
 }
 
-/** Lists the distinct values of the columns, without empty ones. */
-function listValues({ cells }: TableRow, columnIndexes: number[]): string[] {
+/** Lists the distinct cells of the columns, without empty ones. */
+function listCells({ cells }: TableRow, columnIndexes: number[]): string[] {
   return [...new Set(columnIndexes.map((index) => cells[index] ?? ''))].filter(Boolean);
+}
+
+function listValues(row: TableRow, columnIndexes: number[]): string[] {
+  return listCells(row, columnIndexes).filter((cell) => !isFormulaError(cell));
+}
+
+function isFormulaError(cell: string): boolean {
+  return FORMULA_ERROR_PATTERN.test(cell);
 }
 
 function readName(row: TableRow, mapping: ColumnMapping): string {

@@ -1,12 +1,12 @@
 import { ApiError } from '@salon/api/errors';
 import { MAX_DECOMPRESSED_BYTES } from '@salon/domain/import-limits';
-import { unzipSync } from 'fflate';
-// Unlike the Node.js entry point, this one inflates an entry only up to its declared size.
+import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 import { cleanText } from '../file-text';
 import { findBestItem, scoreHeaders, type TableRow } from './table';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+const ERROR_CELL_TYPE_PATTERN = /(<(?:\w+:)?c\b[^<>]*\st=)["']e["']/g;
 
 export function isZipFile(file: Uint8Array): boolean {
   return ZIP_SIGNATURE.equals(file.subarray(0, ZIP_SIGNATURE.length));
@@ -26,7 +26,7 @@ export async function readXlsxRows(file: Uint8Array): Promise<{ rows: TableRow[]
 
 async function readSheets(file: Uint8Array): Promise<Sheet[]> {
   try {
-    if (getDecompressedByteCount(file) <= MAX_DECOMPRESSED_BYTES) return await readXlsxFile(file);
+    if (getDecompressedByteCount(file) <= MAX_DECOMPRESSED_BYTES) return await readXlsxFile(convertErrorsToText(file));
   } catch {
     throw new ApiError('invalid_client_file', 'file is a ZIP archive but not a readable XLSX workbook');
   }
@@ -43,6 +43,15 @@ function getDecompressedByteCount(file: Uint8Array): number {
     },
   });
   return byteCount;
+}
+
+/** read-excel-file reads a cell with an error such as `#N/A` as empty, which would hide that a value is missing. */
+function convertErrorsToText(file: Uint8Array): Uint8Array {
+  const entries = unzipSync(file, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+  for (const [name, bytes] of Object.entries(entries)) {
+    entries[name] = Buffer.from(Buffer.from(bytes).toString().replace(ERROR_CELL_TYPE_PATTERN, '$1"str"'));
+  }
+  return zipSync(entries, { level: 0 });
 }
 
 function toTableRows({ data }: Sheet): TableRow[] {
