@@ -20,7 +20,7 @@ export function createReloadingPageRenderer(buildDirectory: string): PageRendere
     assetDirectory: renderer.assetDirectory,
     async renderPage(url, pageData) {
       const buildTimeMs = statSync(buildDirectory, { throwIfNoEntry: false })?.mtimeMs;
-      if (buildTimeMs === undefined) return NO_BUILD_PAGE.markup;
+      if (buildTimeMs === undefined) return Buffer.from(NO_BUILD_PAGE.markup);
 
       if (buildTimeMs !== loadedBuildTimeMs) {
         unloadModules(buildDirectory);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@salon/domain/duration';
 import { isRewardReady } from '@salon/domain/loyalty';
 import type { BusinessWriteContext } from '../../src/context';
@@ -47,6 +48,7 @@ function bookVisit(
   if (!isOnline) return createManualAppointment(context, { ...appointment, clientId: client.id });
 
   return createBooking(context, {
+    id: randomUUID(),
     ...appointment,
     ...client.contact,
     locale: 'nl',

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Service } from '@salon/api/routes/services';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { addMilliseconds, DAY_MS } from '@salon/domain/duration';
@@ -117,6 +118,7 @@ async function bookFirstFreeSlot(context: DevContext, booking: DemoBooking): Pro
 
   return runTransaction(context, (writeContext) =>
     createBooking(writeContext, {
+      id: randomUUID(),
       ...contact,
       slug,
       serviceIds,
@@ -130,7 +132,7 @@ async function bookFirstFreeSlot(context: DevContext, booking: DemoBooking): Pro
 
 /** Returns the id of the payment. */
 async function payForHold(context: DevContext, appointmentId: string): Promise<string> {
-  await openCheckout(context, appointmentId);
+  await openCheckout(context, appointmentId, null);
   const payment = await findPaymentRow(context.database, { appointmentId });
   if (!payment?.checkoutId) throw new Error(`Appointment ${appointmentId} has no checkout`);
 

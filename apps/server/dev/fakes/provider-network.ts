@@ -81,8 +81,9 @@ export class ProviderNetwork {
       body,
     });
     await response.body?.cancel();
-    if (response.ok)
-      await this.database.updateTable('events').set({ isDelivered: true }).where('id', '=', id).execute();
+    if (!response.ok) return;
+
+    await this.database.updateTable('events').set({ isDelivered: true }).where('id', '=', id).execute();
   }
 
   async deliverWithheldEvents(businessId: string): Promise<void> {

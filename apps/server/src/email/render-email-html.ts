@@ -93,9 +93,11 @@ function renderHighlight({ title, subtitle, isCancelled }: EmailContent['highlig
   </td>`;
 }
 
+/** Each row is a table of its own, so that a long label does not narrow the values of the other rows. */
 function renderDetail({ label, value }: EmailDetail): Html {
-  return html`<td class="detail muted" valign="top" style="${STYLES.label}">${label}</td>
+  const cells = html`<td class="detail muted" valign="top" style="${STYLES.label}">${label}</td>
     <td class="detail" style="${STYLES.value}">${value}</td>`;
+  return html`<td>${renderTable('', [cells])}</td>`;
 }
 
 function renderButton({ label, url }: EmailLink): Html {

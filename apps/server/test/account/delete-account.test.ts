@@ -139,16 +139,25 @@ describe('an owner', () => {
     await expectRetainedRefundedPayment(paymentId);
   });
 
-  test("tells each client the refund amount and the salon's phone number, without a dead link", async () => {
+  test("e-mails each client the refund amount and the salon's phone number", async () => {
     const business = await createDepositBusiness(server);
     const { contact } = await createAccount();
-    const { managementUrl } = await createPaidBooking(business, contact);
+    await createPaidBooking(business, contact);
 
     await deleteAccount(business);
 
     const { text } = (await deliverEmails(server, contact.email)).at(-1);
-    expect(text).toMatch(/You get €5\.00 back.*call the salon on 030 123 4567/);
-    expect(text).not.toContain(managementUrl);
+    expect(text).toMatch(/You get €5\.00 back.*call the salon on 030\u00a0123\u00a04567/);
+  });
+
+  test('e-mails no link to a deleted appointment', async () => {
+    const business = await createTestBusiness(server);
+    const { contact } = await createAccount();
+    const { managementUrl } = await createTestBooking(business, contact);
+
+    await deleteAccount(business);
+
+    expect((await deliverEmails(server, contact.email)).at(-1).text).not.toContain(managementUrl);
   });
 
   test('ends the subscription', async () => {

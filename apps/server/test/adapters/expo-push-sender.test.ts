@@ -57,7 +57,7 @@ test('sends at most 100 messages per request, and returns the tickets in order',
   expect(tickets).toEqual(pushTokens.map((receiptId) => ({ status: 'accepted', receiptId })));
 });
 
-test('tells an unregistered token from another error in a ticket', async () => {
+test('distinguishes an unregistered token from another error in a ticket', async () => {
   const { sender } = await createSenderWithStub(() => ({
     data: ['DeviceNotRegistered', 'MessageTooBig'].map(createErrorResult),
   }));

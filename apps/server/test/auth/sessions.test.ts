@@ -1,16 +1,17 @@
 import { DAY_MS, MINUTE_MS } from '@salon/domain/duration';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { createTestApi, signInUser } from '../support/factories';
+import { signInUser } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
+import { createTestApi } from '../support/test-api';
 import { startTestServer } from '../support/test-server';
 
 const UNAUTHENTICATED = { code: 'unauthenticated' };
 
 const server = await startTestServer();
 
-function refreshSession({ refreshToken }) {
-  return createTestApi(server).request('POST /api/auth/refresh', { body: { refreshToken } });
+function refreshSession({ refreshToken, user }) {
+  return createTestApi(server).request('POST /api/auth/refresh', { body: { refreshToken, userId: user.id } });
 }
 
 function signOut({ refreshToken }) {
@@ -104,6 +105,14 @@ describe('refresh token', () => {
     server.clock.advanceTime(89 * DAY_MS);
 
     await expect(refreshSession(successor)).resolves.toMatchObject({ user: session.user });
+  });
+
+  test('of a deleted account is refused with account_deleted', async () => {
+    const { api, session } = await signInUser(server);
+
+    await api.request('DELETE /api/me', {});
+
+    await expect(refreshSession(session)).rejects.toMatchObject({ code: 'account_deleted', status: 401 });
   });
 });
 

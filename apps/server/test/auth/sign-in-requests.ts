@@ -1,5 +1,6 @@
-import { createUniqueEmail, readSignInCode } from '../support/factories';
+import { createUniqueEmail } from '../support/factories';
 import { sendRequest } from '../support/send-request';
+import { readSignInCode } from '../support/test-api';
 
 export function requestCode(server, email, remoteAddress?: string) {
   return sendRequest(server, 'POST /api/auth/codes', { body: { email }, remoteAddress });

@@ -52,6 +52,13 @@ test('stops at 50 online bookings a month on the free plan, also under concurren
   const business = await createTestBusiness(server);
 
   expect(await bookConcurrently(business, 55)).toEqual({ succeeded: 50, booking_unavailable: 5 });
+});
+
+test('reports online booking as paused after 50 bookings', async () => {
+  const business = await createTestBusiness(server);
+
+  await bookConcurrently(business, 50);
+
   expect((await getSubscription(business)).bookingPauseReason).toBe('monthly_limit');
   expect((await getPublicBusiness(business)).onlineBookingAvailable).toBe(false);
 });
@@ -112,7 +119,7 @@ test('pauses online booking after a failed renewal', async () => {
   await expect(createTestBooking(business)).rejects.toMatchObject({ code: 'booking_unavailable' });
 });
 
-test('tells the public only that online booking is unavailable', async () => {
+test('shows the public only that online booking is unavailable', async () => {
   const business = await createProBusiness();
   const initialBusiness = await getPublicBusiness(business);
 
@@ -161,15 +168,20 @@ test('refuses to book the sixth service after a downgrade', async () => {
   });
 });
 
-test('keeps a cancelled plan until the end of its period', async () => {
+test('keeps a cancelled plan during its period', async () => {
+  const business = await createProBusiness();
+
+  await changeSubscription(business, 'cancel-at-period-end');
+
+  expect(await getSubscription(business)).toMatchObject({ plan: 'pro', endsAtPeriodEnd: true });
+});
+
+test('returns a cancelled plan to free at the end of its period', async () => {
   const business = await createProBusiness();
   await changeSubscription(business, 'cancel-at-period-end');
-  expect(await getSubscription(business)).toMatchObject({ plan: 'pro', endsAtPeriodEnd: true });
 
   await setServerTime(server, '2027-07-01T08:00');
 
-  expect(await getSubscription(await signInUser(server, business.ownerEmail))).toMatchObject({
-    plan: 'free',
-    status: 'cancelled',
-  });
+  const owner = await signInUser(server, business.ownerEmail);
+  expect(await getSubscription(owner)).toMatchObject({ plan: 'free', status: 'cancelled' });
 });

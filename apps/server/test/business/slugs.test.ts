@@ -13,8 +13,8 @@ async function isSlugAvailable({ api }, slug) {
   return (await api.request('GET /api/slugs/:slug', { params: { slug } })).available;
 }
 
-function findRedirect(slug) {
-  return server.database.selectFrom('slugRedirects').select('businessId').where('slug', '=', slug).executeTakeFirst();
+function getRedirect({ guestApi }, slug) {
+  return guestApi.request('GET /api/public/slug-redirects/:slug', { params: { slug } });
 }
 
 test('uses the trimmed, lower-case slug as the subdomain', async () => {
@@ -57,14 +57,21 @@ test('frees the previous slug at once', async () => {
   expect(await isSlugAvailable(await signInUser(server), business.slug)).toBe(true);
 });
 
-test('records a redirect from the previous slug until another business claims it', async () => {
+test('redirects from the previous slug', async () => {
   const business = await createTestBusiness(server);
 
+  const { slug } = await changeSlug(business, createUniqueSlug());
+
+  expect(await getRedirect(business, business.slug)).toEqual({ slug });
+});
+
+test('ends the redirect when another business claims the previous slug', async () => {
+  const business = await createTestBusiness(server);
   await changeSlug(business, createUniqueSlug());
-  expect(await findRedirect(business.slug)).toEqual({ businessId: business.id });
 
   await createTestBusiness(server, { slug: business.slug });
-  expect(await findRedirect(business.slug)).toBeUndefined();
+
+  await expect(getRedirect(business, business.slug)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('lets a business return to its previous slug', async () => {

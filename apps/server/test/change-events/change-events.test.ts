@@ -3,18 +3,19 @@ import { CHANGE_EVENTS_PATH, UNAUTHENTICATED_CLOSE_CODE } from '@salon/api/chang
 import { MINUTE_MS } from '@salon/domain/duration';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
+import { runDueJobs } from '../../dev/run-due-jobs';
 import { publishChange } from '../../src/change-events/publish-change';
 import { runBusinessTransaction } from '../../src/context';
+import { createTestBooking, createTestBusiness, createTestService, signInUser } from '../support/factories';
 import {
-  createTestApi,
-  createTestBooking,
-  createTestBusiness,
-  createTestService,
-  DEFAULT_TEST_TIME,
-  setServerTime,
-  signInUser,
-} from '../support/factories';
+  changeSubscription,
+  connectPayouts,
+  setProviderBehavior,
+  submitHostedPage,
+  upgradeToPro,
+} from '../support/payment-factories';
 import { startServerProcess } from '../support/server-process';
+import { createTestApi } from '../support/test-api';
 import { startTestServer } from '../support/test-server';
 
 const TRY_AGAIN_CLOSE_CODE = 1013;
@@ -49,7 +50,6 @@ async function subscribeToChanges(business) {
 test('delivers a booking that another server process handled', async () => {
   const otherServer = await startServerProcess(server.databaseUrl);
   onTestFinished(otherServer.stop);
-  await setServerTime(otherServer, DEFAULT_TEST_TIME);
   const business = await createTestBusiness(server);
   const socket = await subscribeToChanges(business);
 
@@ -81,6 +81,43 @@ test('does not deliver a change that was rolled back', async () => {
 
   expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'services' });
 });
+
+async function disconnectPayoutsWithoutWebhook(business) {
+  await connectPayouts(business);
+  await setProviderBehavior(server, business, { isWithholdingEvents: true });
+  const { dashboardUrl } = await business.api.request('GET /api/payout-account', {});
+  await submitHostedPage(dashboardUrl, 'disconnect');
+}
+
+test.each([
+  { resource: 'subscription', arrange: upgradeToPro },
+  { resource: 'payout account', arrange: connectPayouts },
+  { resource: 'disconnected payout account', arrange: disconnectPayoutsWithoutWebhook },
+])('delivers nothing for a poll of an unchanged $resource', async ({ arrange }) => {
+  const business = await createTestBusiness(server);
+  await arrange(business);
+  await runDueJobs(server);
+  const socket = await subscribeToChanges(business);
+
+  await runDueJobs(server);
+  await business.api.request('PATCH /api/business', { body: { name: 'Nieuwe naam' } });
+
+  expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'business' });
+});
+
+test.each(['renew', 'fail-renewal', 'cancel-at-period-end', 'cancel'])(
+  'delivers the subscription change %s',
+  async (action) => {
+    const business = await createTestBusiness(server);
+    await upgradeToPro(business);
+    const socket = await subscribeToChanges(business);
+    server.clock.advanceTime(MINUTE_MS);
+
+    await changeSubscription(business, action);
+
+    expect(await socket.readMessage()).toEqual({ type: 'changed', resource: 'subscription' });
+  },
+);
 
 test.each(['not JSON', '{}', '{"accessToken":"invalid"}'])(
   'closes a socket whose first message is %s',

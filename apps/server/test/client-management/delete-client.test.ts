@@ -19,8 +19,8 @@ import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
 
-function deleteClient(business, clientId) {
-  return business.api.request('DELETE /api/clients/:id', { params: { id: clientId } });
+function deleteClient(business, clientId, query = {}) {
+  return business.api.request('DELETE /api/clients/:id', { params: { id: clientId }, query });
 }
 
 test("cancels only that client's upcoming appointments", async () => {
@@ -116,3 +116,14 @@ test("distinguishes the deleted client's appointment from a walk-in", async () =
   const appointments = await listAppointments(business, '2027-05-31');
   expect(appointments.map(({ isClientDeleted }) => isClientDeleted)).toEqual([true, false]);
 });
+
+test.each([{ maxCancellationCount: '0' }, { maxRefundCents: '499' }])(
+  'refuses a deletion that exceeds %o',
+  async (limits) => {
+    const business = await createDepositBusiness(server);
+    const { appointment } = await createPaidBooking(business);
+    const { clientId } = await getAppointment(business, appointment);
+
+    await expect(deleteClient(business, clientId, limits)).rejects.toMatchObject({ code: 'appointments_changed' });
+  },
+);

@@ -12,22 +12,38 @@ function mergeClients(business, client, duplicate) {
   });
 }
 
-test('adds up the counts and combines the notes', async () => {
+test('adds up the visits and the stamps', async () => {
   const business = await createTestBusiness(server);
-  const client = await createTestClient(business, { notes: 'Colour 6.1', stampCount: 2 });
-  const duplicate = await createTestClient(business, { notes: 'Allergic to PPD', stampCount: 3 });
+  const client = await createTestClient(business, { stampCount: 2 });
+  const duplicate = await createTestClient(business, { stampCount: 3 });
   await createCompletedAppointment(business, { clientId: client.id, start: '2027-04-06T10:00' });
   await createCompletedAppointment(business, { clientId: duplicate.id, start: '2027-05-04T10:00' });
 
   expect(await mergeClients(business, client, duplicate)).toMatchObject({
-    notes: 'Colour 6.1\n\nAllergic to PPD',
     stampCount: 5,
     visitCount: 2,
     lastVisitAt: '2027-05-04T10:00:00+02:00',
   });
 });
 
-test("moves the duplicate's history and deletes the duplicate", async () => {
+test('combines the notes', async () => {
+  const business = await createTestBusiness(server);
+  const client = await createTestClient(business, { notes: 'Colour 6.1' });
+  const duplicate = await createTestClient(business, { notes: 'Allergic to PPD' });
+
+  expect((await mergeClients(business, client, duplicate)).notes).toBe('Colour 6.1\n\nAllergic to PPD');
+});
+
+test('deletes the duplicate', async () => {
+  const business = await createTestBusiness(server);
+  const duplicate = await createTestClient(business);
+
+  await mergeClients(business, await createTestClient(business), duplicate);
+
+  await expect(getClient(business, duplicate.id)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test("moves the duplicate's history", async () => {
   const business = await createTestBusiness(server, { loyaltyEnabled: true, loyaltyVisitsNeeded: 5 });
   const client = await createTestClient(business);
   const duplicate = await createTestClient(business, { stampCount: 5 });
@@ -38,7 +54,6 @@ test("moves the duplicate's history and deletes the duplicate", async () => {
 
   const history = await business.api.request('GET /api/clients/:id/history', { params: { id: client.id } });
   expect(history).toMatchObject({ appointments: [{ id }], redemptions: [{ clientId: client.id }] });
-  await expect(getClient(business, duplicate.id)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('takes only the missing contact details from the duplicate', async () => {

@@ -33,13 +33,20 @@ test('creates a client with only a name, under the id that the phone chose', asy
   expect(await getClient(business, id)).toMatchObject({ name: 'Eva', phone: null, email: null, notes: '' });
 });
 
-test('refuses an id that the same or another business already uses', async () => {
+test('refuses an id that is in use', async () => {
   const business = await createTestBusiness(server);
-  const otherBusiness = await createTestBusiness(server);
+  const { id } = await createTestClient(business);
+
+  await expect(createTestClient(business, { id })).rejects.toMatchObject({ code: 'id_taken' });
+});
+
+test("does not overwrite another business's client with the same id", async () => {
+  const business = await createTestBusiness(server);
   const client = await createTestClient(business);
 
-  await expect(createTestClient(business, { id: client.id })).rejects.toMatchObject({ code: 'id_taken' });
-  await expect(createTestClient(otherBusiness, { id: client.id })).rejects.toMatchObject({ code: 'id_taken' });
+  const request = createTestClient(await createTestBusiness(server), { id: client.id });
+
+  await expect(request).rejects.toMatchObject({ code: 'id_taken' });
   expect(await getClient(business, client.id)).toEqual(client);
 });
 
@@ -50,16 +57,20 @@ test('clears a blank field and keeps the fields that an edit leaves out', async 
   expect(await updateClient(business, client, { phone: '' })).toEqual({ ...client, phone: null });
 });
 
-test('refuses online bookings only while a client is blocked', async () => {
+test('refuses the online booking of a blocked client', async () => {
   const business = await createTestBusiness(server);
-  const client = await createTestClient(business);
-  const contact = { phone: client.phone };
+  const { phone } = await updateClient(business, await createTestClient(business), { blocked: true });
 
-  await updateClient(business, client, { blocked: true });
-  await expect(createTestBooking(business, contact)).rejects.toMatchObject({ code: 'booking_unavailable' });
+  await expect(createTestBooking(business, { phone })).rejects.toMatchObject({ code: 'booking_unavailable' });
+});
+
+test('accepts the online booking of an unblocked client', async () => {
+  const business = await createTestBusiness(server);
+  const client = await updateClient(business, await createTestClient(business), { blocked: true });
 
   await updateClient(business, client, { blocked: false });
-  expect(await createTestBooking(business, contact)).toMatchObject({ appointment: { status: 'confirmed' } });
+
+  expect((await createTestBooking(business, { phone: client.phone })).appointment.status).toBe('confirmed');
 });
 
 test('lists each client with notes, last visit and counts', async () => {

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_TEST_TIME } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
 import { sendRequest } from '../support/send-request';
 import { startTestServer } from '../support/test-server';
@@ -15,7 +14,6 @@ function listIds(text) {
 }
 
 // Each route is checked against the records of all samples, which no test may change.
-server.clock.setTime(DEFAULT_TEST_TIME);
 const foreignRequests = Object.fromEntries(
   await Promise.all(listRouteKeys().map(async (routeKey) => [routeKey, await createSampleRequest(server, routeKey)])),
 );

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTestBusiness, listSlotTimes, setTestDateHours } from '../support/factories';
+import { createTestBusiness, createTestStaffMember, listSlotTimes, setTestDateHours } from '../support/factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -19,6 +19,16 @@ test('opens a date whose weekday is closed', async () => {
   await setTestDateHours(business, '2027-06-13', [{ start: '12:00', end: '13:00' }]);
 
   expect(await listSlotTimes(business, '2027-06-13')).toEqual(['12:00', '12:15', '12:30']);
+});
+
+test('offers a staff member with their own working hours on a late evening', async () => {
+  const business = await createTestBusiness(server);
+  const workingHours = [{ weekday: 2, start: '16:30', end: '17:00' }];
+  const { id: staffId } = await createTestStaffMember(business, { workingHours });
+
+  await setTestDateHours(business, '2027-06-08', [{ start: '09:00', end: '17:30' }]);
+
+  expect(await listSlotTimes(business, '2027-06-08', { staffId })).toEqual(['16:30', '16:45', '17:00']);
 });
 
 test('lists the latest hours of each date in the business, in date order', async () => {

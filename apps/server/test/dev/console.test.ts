@@ -1,6 +1,7 @@
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { expect, test } from 'vitest';
-import { createTestApi, createUniqueEmail } from '../support/factories';
+import { createUniqueEmail } from '../support/factories';
+import { createTestApi } from '../support/test-api';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();

@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { seedDemoData } from '../../dev/demo/seed-demo-data';
 import { deliverEmails } from '../notifications/sent-messages';
-import { createTestApi, DEFAULT_TEST_TIME, signInUser } from '../support/factories';
+import { signInUser } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
+import { createTestApi } from '../support/test-api';
 import { startTestServer } from '../support/test-server';
 
 const NEXT_THREE_WEEKS = { from: '2027-06-01', to: '2027-06-22' };
@@ -10,10 +11,7 @@ const OPEN_DAY_COUNT = 16;
 
 const server = await startTestServer();
 
-beforeAll(async () => {
-  server.clock.setTime(DEFAULT_TEST_TIME);
-  await seedDemoData(server);
-});
+beforeAll(() => seedDemoData(server));
 
 async function listDemoAppointments(dateRange) {
   const { api } = await signInUser(server, 'demo@example.com');

@@ -73,7 +73,7 @@ test('sends one confirmation for duplicated and outdated checkout events', async
   expect(await deliverEmailTitles(server, email)).toEqual(['Your appointment is confirmed']);
 });
 
-test('tells the client why a late payment is refunded', async () => {
+test('states why a late payment is refunded', async () => {
   const { business, checkoutUrl, email } = await createHold();
   await setServerTime(server, '2027-06-01T08:17');
   await createPaidBooking(business);
@@ -111,7 +111,7 @@ test('names the kept deposit and the refunded rest after a late cancellation', a
   );
 });
 
-test('tells the owner once about a failed refund, whatever the toggles', async () => {
+test('notifies the owner once of a failed refund, whatever the toggles', async () => {
   const business = await createDepositBusiness(server);
   await business.api.request('PATCH /api/me', { body: { notifyNewBookings: false, notifyBookingChanges: false } });
   const { appointment } = await createPaidBooking(business);

@@ -1,11 +1,12 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
-import { createTestBooking, createTestBusiness, listEmails, setServerTime, signInUser } from '../support/factories';
+import { createTestBooking, createTestBusiness, setServerTime, signInUser } from '../support/factories';
 import { registerDevice } from '../support/notification-factories';
 import { cancelBooking, moveBooking } from '../support/payment-factories';
 import { startServerProcess } from '../support/server-process';
+import { listEmails } from '../support/test-api';
 import { startTestServer } from '../support/test-server';
-import { deliverEmailTitles, deliverPushTitles } from './sent-messages';
+import { deliverEmails, deliverEmailTitles, deliverPushTitles } from './sent-messages';
 
 const REMINDER_TITLE = 'Herinnering aan je afspraak';
 
@@ -31,6 +32,15 @@ test('sends one reminder, 24 hours ahead', async () => {
   expect(await countReminderEmails(user, '2027-06-07T09:59')).toBe(0);
   expect(await countReminderEmails(user, '2027-06-07T10:00')).toBe(1);
   expect(await countReminderEmails(user, '2027-06-07T10:01')).toBe(1);
+});
+
+test('does not offer a move in a reminder that is sent after the cancellation deadline', async () => {
+  const { user } = await bookAsUser();
+  server.clock.setTime('2027-06-07T10:01');
+
+  const reminder = (await deliverEmails(server, user.email)).at(-1);
+
+  expect(reminder.text).toContain('Bekijk of annuleer:');
 });
 
 test('sends a reminder that became due during downtime', async () => {

@@ -1,10 +1,17 @@
 import { expect, test } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
 import { applyAction } from '../support/appointment-actions';
-import { createTestAppointment, createTestBooking, createTestTimeBlock } from '../support/factories';
+import {
+  createTestAppointment,
+  createTestBooking,
+  createTestClient,
+  createTestTimeBlock,
+  signInUser,
+} from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
 import {
   cancelBooking,
+  changeSubscription,
   createDepositBusiness,
   createPaidBooking,
   deliverWithheldEvents,
@@ -12,6 +19,7 @@ import {
   payCheckout,
   setProviderBehavior,
   submitHostedPage,
+  upgradeToPro,
 } from '../support/payment-factories';
 import { startTestServer } from '../support/test-server';
 import {
@@ -51,6 +59,32 @@ test('confirms a late payment whose start has entered the notice period', async 
   await payCheckout(booking.checkoutUrl);
 
   expect((await getBooking(business, booking)).appointment.status).toBe('confirmed');
+});
+
+test('confirms a late payment while online booking is paused', async () => {
+  const business = await createDepositBusiness(server);
+  await upgradeToPro(business);
+  const booking = await createExpiredHold(server, business);
+  await changeSubscription(business, 'fail-renewal');
+
+  await payCheckout(booking.checkoutUrl);
+
+  expect((await getBooking(business, booking)).appointment.status).toBe('confirmed');
+});
+
+test('refunds the late payment of a deleted account whose client record stays with the salon', async () => {
+  const business = await createDepositBusiness(server);
+  const { phone } = await createTestClient(business, { email: null });
+  const { api, email } = await signInUser(server);
+  const booking = await createExpiredHold(server, business, { phone, email });
+  await api.request('DELETE /api/me', {});
+
+  await payCheckout(booking.checkoutUrl);
+
+  expect(await getAppointmentAfterJobs(server, business, booking)).toMatchObject({
+    status: 'cancelled',
+    paymentStatus: 'refunded',
+  });
 });
 
 test.each([

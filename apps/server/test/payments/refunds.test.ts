@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
 import { ProviderError } from '../../src/providers/provider-error';
 import { applyAction, getAppointment } from '../support/appointment-actions';
@@ -188,15 +188,73 @@ test("shows a refund that was made in the provider's dashboard", async () => {
   });
 });
 
-test('refunds only the remainder after a partial dashboard refund', async () => {
+describe.each([
+  { webhook: 'delivered', isWithholdingEvents: false },
+  { webhook: 'lost', isWithholdingEvents: true },
+])('after dashboard refunds whose webhooks were $webhook', ({ isWithholdingEvents }) => {
+  /** The client has paid €25, of which €5 is the deposit. */
+  async function createPartlyRefundedBooking(dashboardAmounts) {
+    const business = await createDepositBusiness(server);
+    const booking = await createPastPaidBooking(server, business, { paymentOption: 'full' });
+    await setProviderBehavior(server, business, { isWithholdingEvents });
+    const checkoutId = await getCheckoutId(server, booking);
+    for (const cents of dashboardAmounts) await server.paymentProvider.createDashboardRefund(checkoutId, cents);
+    return { business, booking };
+  }
+
+  test('a cancellation by the salon refunds only the remainder', async () => {
+    const { business, booking } = await createPartlyRefundedBooking([200]);
+
+    await applyAction(business, 'cancel', booking.appointment);
+    await runDueJobs(server);
+
+    expect(await listProviderRefunds(server, booking)).toMatchObject([{ amountCents: 200 }, { amountCents: 2300 }]);
+  });
+
+  test.each([
+    { dashboardAmounts: [300], refundedCents: 2000, keptCents: 500 },
+    { dashboardAmounts: [2000], refundedCents: 2000, keptCents: 500 },
+    { dashboardAmounts: [1500, 800], refundedCents: 2300, keptCents: 200 },
+  ])('a no-show keeps $keptCents after refunds of $dashboardAmounts', async ({ dashboardAmounts, ...expected }) => {
+    const { business, booking } = await createPartlyRefundedBooking(dashboardAmounts);
+
+    await applyAction(business, 'no-show', booking.appointment);
+
+    expect(await getAppointmentAfterJobs(server, business, booking)).toMatchObject({
+      ...expected,
+      refundStatus: 'succeeded',
+    });
+  });
+});
+
+test('sends a refund once when a dashboard refund reduces it during its request', async () => {
+  const business = await createDepositBusiness(server);
+  const booking = await createPastPaidBooking(server, business, { paymentOption: 'full' });
+  vi.spyOn(server.paymentProvider, 'createRefund').mockImplementationOnce(async (refund) => {
+    await server.paymentProvider.createDashboardRefund(refund.paymentRef, 300);
+    return server.paymentProvider.createRefund(refund);
+  });
+
+  await applyAction(business, 'no-show', booking.appointment);
+
+  expect((await getAppointmentAfterJobs(server, business, booking)).refundedCents).toBe(2000);
+  expect(await listProviderRefunds(server, booking)).toMatchObject([{ amountCents: 300 }, { amountCents: 1700 }]);
+});
+
+test('records a refund that the provider accepts after rejecting a concurrent request for it', async () => {
   const business = await createDepositBusiness(server);
   const booking = await createPaidBooking(business);
-  await server.paymentProvider.createDashboardRefund(await getCheckoutId(server, booking), 200);
-
+  const createRefundSpy = vi.spyOn(server.paymentProvider, 'createRefund').mockResolvedValueOnce('rejected');
   await cancelBooking(business, booking);
   await runDueJobs(server);
+  const [rejectedRequest] = createRefundSpy.mock.lastCall;
 
-  expect(await listProviderRefunds(server, booking)).toMatchObject([{ amountCents: 200 }, { amountCents: 300 }]);
+  await server.paymentProvider.createRefund(rejectedRequest);
+
+  expect(await getAppointment(business, booking.appointment)).toMatchObject({
+    refundStatus: 'succeeded',
+    refundedCents: 500,
+  });
 });
 
 test('completes a pending refund after the business was deleted', async () => {

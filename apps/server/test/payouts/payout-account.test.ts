@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
-import { createTestBusiness } from '../support/factories';
+import { createTestBusiness, getPublicBusiness } from '../support/factories';
 import {
   connectPayouts,
   createDepositBusiness,
@@ -23,8 +23,8 @@ async function startOnboarding(business) {
   return (await business.api.request('POST /api/payout-account/connect', {})).url;
 }
 
-async function isServiceBookable({ guestApi, slug }) {
-  const { services } = await guestApi.request('GET /api/public/businesses/:slug', { params: { slug } });
+async function isServiceBookable(business) {
+  const { services } = await getPublicBusiness(business);
   return services[0].bookableOnline;
 }
 
@@ -86,7 +86,7 @@ test.each([
   expect((await getPayoutAccount(business)).status).toBe('ready');
 });
 
-test('ignores a slow response that a newer status has overtaken', async () => {
+test('ignores a stale response that arrives after a newer status', async () => {
   const business = await createTestBusiness(server);
   const onboardingUrl = await startOnboarding(business);
   vi.spyOn(server.paymentProvider, 'getPayoutAccountStatus').mockImplementationOnce(async () => {

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { createTestBooking, createTestBusiness, createTestService, listAppointments } from '../support/factories';
+import {
+  createTestBooking,
+  createTestBusiness,
+  createTestService,
+  getPublicBusiness,
+  listAppointments,
+} from '../support/factories';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -8,8 +14,8 @@ async function listServices({ api }) {
   return (await api.request('GET /api/services', {})).items;
 }
 
-async function listPublicServices({ guestApi, slug }) {
-  return (await guestApi.request('GET /api/public/businesses/:slug', { params: { slug } })).services;
+async function listPublicServices(business) {
+  return (await getPublicBusiness(business)).services;
 }
 
 function updateService({ api, service }, body) {

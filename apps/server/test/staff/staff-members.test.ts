@@ -7,6 +7,7 @@ import {
   createTestBooking,
   createTestBusiness,
   createTestStaffMember,
+  createTestTimeBlock,
   listAppointments,
   listSlotTimes,
 } from '../support/factories';
@@ -94,6 +95,37 @@ test('refuses new appointments with an archived staff member', async () => {
 
   await expect(createTestBooking(business, { staffId })).rejects.toMatchObject({ code: 'not_found' });
   await expect(createTestAppointment(business, { staffId })).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('offers a restored staff member again', async () => {
+  const business = await createTestBusiness(server);
+  const { id: staffId } = await createTestStaffMember(business, { workingHours: TUESDAY_MORNING });
+  await archiveStaffMember(business, staffId);
+
+  await updateStaffMember(business, staffId, { active: true });
+
+  expect(await listSlotTimes(business, '2027-06-08', { staffId })).toEqual(['09:00', '09:15', '09:30']);
+});
+
+test('refuses active: false in an edit', async () => {
+  const business = await createTestBusiness(server);
+  const [{ id }] = await listStaff(business);
+
+  await expect(updateStaffMember(business, id, { active: false })).rejects.toMatchObject({ code: 'validation_failed' });
+});
+
+test("leaves ended, business-wide and colleagues' time blocks out of the upcoming ones", async () => {
+  const business = await createTestBusiness(server);
+  const [colleague] = await listStaff(business);
+  const { id } = await createTestStaffMember(business);
+  await createTestTimeBlock(business, { staffId: id, start: '2027-05-03T09:00', end: '2027-05-03T10:00' });
+  await createTestTimeBlock(business, { staffId: null });
+  await createTestTimeBlock(business, { staffId: colleague.id });
+  const ongoing = await createTestTimeBlock(business, { staffId: id, start: '2027-05-31T00:00' });
+
+  const { items } = await business.api.request('GET /api/staff/:id/upcoming-time-blocks', { params: { id } });
+
+  expect(items).toEqual([ongoing]);
 });
 
 test('keeps an archived staff member and their appointments available to the calendar', async () => {

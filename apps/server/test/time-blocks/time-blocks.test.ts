@@ -24,12 +24,17 @@ test('blocks every slot from the start to the end of a block of several days', a
   expect(await listSlotTimes(business, '2027-06-10')).toEqual(['16:15', '16:30']);
 });
 
-test('shows a block on each day that it covers, and not on the day at whose midnight it ends', async () => {
+test('shows a block on a day between its start and its end', async () => {
   const business = await createTestBusiness(server);
-
   const timeBlock = await createTestTimeBlock(business, { start: '2027-06-08T00:00', end: '2027-06-11T00:00' });
 
   expect(await listTimeBlocks(business, '2027-06-09')).toEqual([timeBlock]);
+});
+
+test('does not show a block that ends at midnight on the next day', async () => {
+  const business = await createTestBusiness(server);
+  await createTestTimeBlock(business, { start: '2027-06-08T00:00', end: '2027-06-11T00:00' });
+
   expect(await listTimeBlocks(business, '2027-06-11')).toEqual([]);
 });
 
@@ -62,16 +67,21 @@ test('keeps the fields that an edit leaves out', async () => {
   expect(edited).toEqual({ ...timeBlock, reason: 'Lunch', end: '2027-06-08T14:00:00+02:00' });
 });
 
-test('refuses a new or edited block that does not end after its start', async () => {
+test('refuses a block that ends at its start', async () => {
+  const business = await createTestBusiness(server);
+
+  const request = createTestTimeBlock(business, { start: '2027-06-08T13:00', end: '2027-06-08T13:00' });
+
+  await expect(request).rejects.toMatchObject({ fields: { end: 'must be a range that ends after its start' } });
+});
+
+test('refuses an edit that puts the start after the stored end', async () => {
   const business = await createTestBusiness(server);
   const timeBlock = await createTestTimeBlock(business, { end: '2027-06-08T13:00' });
-  const emptyPeriod = { start: '2027-06-08T13:00', end: '2027-06-08T13:00' };
-  const expectedError = { fields: { end: 'must be a range that ends after its start' } };
 
-  await expect(createTestTimeBlock(business, emptyPeriod)).rejects.toMatchObject(expectedError);
-  await expect(updateTimeBlock(business, timeBlock, { start: '2027-06-08T14:00' })).rejects.toMatchObject(
-    expectedError,
-  );
+  const request = updateTimeBlock(business, timeBlock, { start: '2027-06-08T14:00' });
+
+  await expect(request).rejects.toMatchObject({ fields: { end: 'must be a range that ends after its start' } });
 });
 
 test('deletes a block by the id that the phone chose', async () => {

@@ -1,3 +1,5 @@
+import { getFormatters } from '@salon/domain/formatters';
+
 /** A page of a fake provider, as data. The same value renders the form and handles its submission. */
 export interface HostedPage {
   title: string;
@@ -19,8 +21,6 @@ export interface PageAction {
   run?: () => Promise<void>;
 }
 
-const euroFormat = new Intl.NumberFormat('en', { style: 'currency', currency: 'EUR' });
-
 export function formatCents(amountCents: number): string {
-  return euroFormat.format(amountCents / 100);
+  return getFormatters('en').formatPrice(amountCents);
 }

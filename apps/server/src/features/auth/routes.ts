@@ -11,7 +11,7 @@ export function registerAuthRoutes(router: Router, serverContext: ServerContext)
     sendSignInCode(serverContext, body, getCallerIp(request)),
   );
   router.addRoute('POST /api/auth/sessions', ({ body }) => createSession(serverContext, body));
-  router.addRoute('POST /api/auth/refresh', ({ body }) => refreshSession(serverContext, body.refreshToken));
+  router.addRoute('POST /api/auth/refresh', ({ body }) => refreshSession(serverContext, body));
 
   router.addWriteRoute('POST /api/auth/sign-out', {
     execute: (context, { body }) => deleteSession(context, body.refreshToken),

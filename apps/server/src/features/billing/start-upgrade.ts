@@ -4,7 +4,6 @@ import { runBusinessTransaction, type ServerContext } from '../../context';
 import type { BusinessRegistration } from '../../providers/business-registration';
 import { getProviderProfile } from '../business/get-provider-profile';
 import { getReturnPageUrl } from '../return-pages/return-pages';
-import { getSubscription } from './get-subscription';
 import { syncSubscription } from './sync-subscription';
 
 /** Returns a link to the provider's checkout for the Pro plan. */
@@ -15,10 +14,11 @@ export async function startUpgrade(
 ): Promise<HostedPage> {
   // The webhook of an earlier upgrade may not have arrived yet.
   await syncSubscription(context, { id: businessId });
-  const { plan } = await getSubscription(context, businessId);
-  if (plan === 'pro') throw new ApiError('already_subscribed', `Business ${businessId} already has the Pro plan`);
-
   const profile = await getProviderProfile(context.database, businessId);
+  if (profile.plan === 'pro') {
+    throw new ApiError('already_subscribed', `Business ${businessId} already has the Pro plan`);
+  }
+
   const url = await context.billingProvider.createUpgradeUrl({
     customerId: profile.billingCustomerId ?? (await createCustomer(context, { ...profile, idempotencyKey })),
     locale: profile.locale,

@@ -54,10 +54,11 @@ async function storeSubscription(
   const { transaction, business } = context;
   if (business.subscriptionReadNumber > readNumber) return;
 
+  const plan = status === 'cancelled' ? 'free' : 'pro';
   await transaction
     .updateTable('businesses')
     .set({
-      plan: status === 'cancelled' ? 'free' : 'pro',
+      plan,
       subscriptionStatus: status,
       subscriptionPeriodEnd: periodEnd,
       subscriptionEndsAtPeriodEnd: endsAtPeriodEnd,
@@ -65,6 +66,12 @@ async function storeSubscription(
     })
     .where('id', '=', business.id)
     .execute();
+
+  const hasChanged =
+    status !== business.subscriptionStatus ||
+    periodEnd?.getTime() !== business.subscriptionPeriodEnd?.getTime() ||
+    endsAtPeriodEnd !== business.subscriptionEndsAtPeriodEnd ||
+    plan !== business.plan;
   // The plan decides which services can be booked online.
-  await publishChange(context, { resource: 'subscription' }, { resource: 'services' });
+  if (hasChanged) await publishChange(context, { resource: 'subscription' }, { resource: 'services' });
 }

@@ -1,3 +1,7 @@
+import { ApiError } from '@salon/api/errors';
+import type { Appointment } from '@salon/api/routes/appointments';
+import type { DeletionLimits } from '@salon/api/routes/clients';
+import { calculateSalonRefundCents } from '@salon/domain/settlement';
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
@@ -8,11 +12,16 @@ import { getClientRow } from '../clients/get-client-row';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 
 /** Cancels the client's upcoming appointments, and anonymizes all of their appointments instead of deleting them. */
-export async function deleteClient(context: BusinessWriteContext, clientId: string): Promise<void> {
+export async function deleteClient(
+  context: BusinessWriteContext,
+  clientId: string,
+  limits: DeletionLimits,
+): Promise<void> {
   const { transaction, business, now } = context;
   const client = await getClientRow(context, clientId);
 
   const upcomingAppointments = await listUpcomingAppointments(transaction, business.id, { clientId, after: now });
+  assertWithinLimits(upcomingAppointments, limits, now);
   await cancelAppointments(context, upcomingAppointments, { reason: 'by_salon', actor: 'owner' });
 
   await erasePersonalData(context, (expression) => expression('clientId', '=', client.id));
@@ -25,4 +34,22 @@ export async function deleteClient(context: BusinessWriteContext, clientId: stri
     { resource: 'calendar' },
     { resource: 'payments' },
   );
+}
+
+/** A booking or a payment can arrive after the owner's confirmation, and a queued deletion can be days old. */
+function assertWithinLimits(appointments: Appointment[], limits: DeletionLimits, now: Date): void {
+  const { maxCancellationCount = Infinity, maxRefundCents = Infinity } = limits;
+  if (appointments.length > maxCancellationCount) {
+    throw new ApiError(
+      'appointments_changed',
+      `cancellationCount (${appointments.length}) exceeds maxCancellationCount (${maxCancellationCount})`,
+    );
+  }
+  const refundCents = calculateSalonRefundCents(appointments, now);
+  if (refundCents > maxRefundCents) {
+    throw new ApiError(
+      'appointments_changed',
+      `refundCents (${refundCents}) exceeds maxRefundCents (${maxRefundCents})`,
+    );
+  }
 }

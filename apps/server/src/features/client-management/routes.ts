@@ -19,7 +19,7 @@ export function registerClientManagementRoutes(router: Router, { database }: Ser
   });
 
   router.addWriteRoute('DELETE /api/clients/:id', {
-    execute: (context, { params }) => deleteClient(context, params.id),
+    execute: (context, { params, query }) => deleteClient(context, params.id, query),
   });
 
   router.addWriteRoute('POST /api/appointments/:id/copy-contact-details', {

@@ -18,6 +18,8 @@ import type { Message } from './notification';
 import type { Recipient } from './recipients';
 import { renderSalonEmail } from './render-salon-email';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface ClientEvent {
   type: 'confirmed' | 'moved' | 'cancelled' | 'business_deleted' | 'late_payment' | 'reminder';
   appointments: AppointmentGroup;
@@ -44,7 +46,7 @@ export function createClientMessage({ config, now }: WriteContext, recipient: Re
       { label: wording.texts.labels.attendee, value: attendeeName },
       ...(isCancelled ? [] : listPriceDetails(wording, appointment)),
     ]),
-    button: createButton(wording, event, getManagementUrl(config, managementToken)),
+    button: createButton(wording, event, getManagementUrl(config, managementToken), now),
     notes: isCancelled ? [] : [describeTerms(wording, appointment, now)],
   });
   const changesCalendar = type !== 'reminder' && type !== 'late_payment';
@@ -62,9 +64,16 @@ function createPushData({ type, appointments: [{ id: appointmentId, managementTo
     : { screen: 'booking', appointmentId, managementToken };
 }
 
-function createButton({ texts }: Wording, { type, appointments }: ClientEvent, url: string): EmailLink | undefined {
+function createButton(
+  { texts }: Wording,
+  { type, appointments: [appointment] }: ClientEvent,
+  url: string,
+  now: Date,
+): EmailLink | undefined {
   if (type === 'business_deleted') return undefined;
-  return { label: appointments[0].status === 'cancelled' ? texts.client.rebookButton : texts.client.manageButton, url };
+  const { rebookButton, cancelButton, manageButton } = texts.client;
+  if (appointment.status === 'cancelled') return { label: rebookButton, url };
+  return { label: isPastDeadline(appointment.cancellationDeadline, now) ? cancelButton : manageButton, url };
 }
 
 function listPriceDetails({ texts, formatPrice }: Wording, appointment: AppointmentSnapshot): EmailDetail[] {
@@ -85,20 +94,22 @@ function listPriceDetails({ texts, formatPrice }: Wording, appointment: Appointm
 function describeTerms(wording: Wording, appointment: AppointmentSnapshot, now: Date): string {
   const { cancellationDeadline, depositCents, retainedCents, business } = appointment;
   const texts = wording.texts.client;
-  const deadlineText = isPastDeadline(cancellationDeadline, now)
-    ? texts.describePassedDeadline(formatPhone(business.phone))
+  const isLate = isPastDeadline(cancellationDeadline, now);
+  const deadlineText = isLate
+    ? texts.describePassedDeadline(formatNonBreakingPhone(business.phone))
     : texts.describeDeadline(formatInstant(wording, cancellationDeadline));
 
   const paidDepositCents = Math.min(depositCents, retainedCents);
   if (paidDepositCents === 0) return deadlineText;
-  return `${deadlineText} ${texts.describeDepositTerms(wording.formatPrice(paidDepositCents))}`;
+  const describeDeposit = isLate ? texts.describeLateDepositTerms : texts.describeDepositTerms;
+  return `${deadlineText} ${describeDeposit(wording.formatPrice(paidDepositCents))}`;
 }
 
 function describeCancellation(wording: Wording, { type, appointments: [appointment] }: ClientEvent): string {
   const texts = wording.texts.client;
   if (type === 'late_payment') return texts.latePayment;
   if (type === 'business_deleted') {
-    return `${texts.businessDeleted} ${texts.describeRebookingByPhone(formatPhone(appointment.business.phone))}`;
+    return `${texts.businessDeleted} ${texts.describeRebookingByPhone(formatNonBreakingPhone(appointment.business.phone))}`;
   }
   return appointment.cancellationReason === 'by_client' ? texts.cancelledByClient : texts.cancelledBySalon;
 }
@@ -109,7 +120,11 @@ function describeSettlement({ texts, formatPrice }: Wording, appointment: Appoin
   if (retainedCents > 0) paragraphs.push(texts.client.describeKeptDeposit(formatPrice(retainedCents)));
   if (pendingRefundCents > 0) {
     const refundText = texts.client.describeRefund(formatPrice(pendingRefundCents));
-    paragraphs.push(`${refundText} ${texts.client.describeMissingRefund(formatPhone(business.phone))}`);
+    paragraphs.push(`${refundText} ${texts.client.describeMissingRefund(formatNonBreakingPhone(business.phone))}`);
   }
   return paragraphs;
+}
+
+function formatNonBreakingPhone(phone: string): string {
+  return formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
 }

@@ -2,6 +2,7 @@ import { REFUND_STATUSES, type RefundStatus } from '@salon/domain/payment-summar
 import type { ServerContext } from '../../context';
 import type { ProviderRefund } from '../../providers/payment-provider';
 import { notifyOwnerOfFailedRefund } from '../notifications/notify-owner';
+import { balanceRefunds } from './balance-refunds';
 import {
   getPaymentRow,
   publishPaymentChange,
@@ -21,10 +22,16 @@ export function recordProviderRefund(
     const { transaction } = context;
     const refunds = await listRefundRows(transaction, paymentId);
     const knownRefund = refunds.find(({ id, providerRef }) => id === refundId || providerRef === refundRef);
-    const refund = knownRefund ?? (await insertRefundRow(context, payment, { amountCents, requestedBy: 'owner' }));
+    const refund = knownRefund ?? (await insertRefundRow(context, paymentId, { amountCents, requestedBy: 'owner' }));
 
     if (!refund.providerRef) {
-      await transaction.updateTable('refunds').set({ providerRef: refundRef }).where('id', '=', refund.id).execute();
+      // The row is `failed` if the provider has rejected a concurrent request for it, such as one for a higher amount.
+      await transaction
+        .updateTable('refunds')
+        .set({ providerRef: refundRef, amountCents, status: 'pending' })
+        .where('id', '=', refund.id)
+        .execute();
+      await balanceRefunds(context, payment);
       await publishPaymentChange(context, payment);
     }
     await advanceRefundStatus(context, payment, { refundId: refund.id, status });
@@ -54,7 +61,7 @@ async function advanceRefundStatus(
     .set({ status })
     .where('id', '=', refundId)
     .where('status', 'in', earlierStatuses)
-    .returningAll()
+    .returning('id')
     .executeTakeFirst();
   if (!changedRefund) return;
 
@@ -65,6 +72,7 @@ async function advanceRefundStatus(
 async function reportFailedRefund(context: PaymentWriteContext, paymentId: string): Promise<void> {
   const { appointmentId, failedRefundCents } = await getPaymentRow(context.transaction, paymentId);
   // Nothing is owed if the refund was rejected as a duplicate of one from the provider's dashboard.
-  if (appointmentId && failedRefundCents > 0)
-    await notifyOwnerOfFailedRefund(context, appointmentId, failedRefundCents);
+  if (!appointmentId || failedRefundCents === 0) return;
+
+  await notifyOwnerOfFailedRefund(context, appointmentId, failedRefundCents);
 }

@@ -1,5 +1,5 @@
 import { enqueueJob } from '../../jobs/job';
-import { publishPaymentChange, type PaymentRow, type PaymentWriteContext } from './payment-row';
+import { publishPaymentChange, updatePaymentRow, type PaymentRow, type PaymentWriteContext } from './payment-row';
 import { insertRefundRow, type RefundRequest } from './refund-row';
 import { syncRefundsJob } from './sync-refunds';
 
@@ -9,7 +9,10 @@ export async function requestRefund(
   payment: PaymentRow,
   refund: RefundRequest,
 ): Promise<void> {
-  await insertRefundRow(context, payment, refund);
+  // The part that retries a failed refund was granted before.
+  const grantedRefundCents = payment.grantedRefundCents + refund.amountCents - payment.failedRefundCents;
+  await updatePaymentRow(context.transaction, payment.id, { grantedRefundCents, reconcileAt: context.now });
+  await insertRefundRow(context, payment.id, refund);
   await enqueueJob(context, syncRefundsJob, { paymentId: payment.id });
   await publishPaymentChange(context, payment);
 }

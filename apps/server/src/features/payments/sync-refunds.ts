@@ -3,7 +3,7 @@ import type { Job } from '../../jobs/job';
 import { getPaymentRow, runPaymentTransaction, updatePaymentRow, type PaymentRow } from './payment-row';
 import { calculateRefundReconcileTime } from './reconcile-time';
 import { recordProviderRefund, recordRejectedRefund } from './record-refund';
-import { listRefundRows } from './refund-row';
+import { isUnsentRefund, listRefundRows } from './refund-row';
 
 export const syncRefundsJob: Job<{ paymentId: string }> = {
   name: 'sync-refunds',
@@ -26,8 +26,7 @@ export async function syncRefunds(serverContext: ServerContext, payment: Payment
   }
 
   const refunds = await listRefundRows(database, payment.id);
-  const unsentRefunds = refunds.filter(({ status, providerRef }) => status === 'pending' && !providerRef);
-  for (const { id: refundId, amountCents } of unsentRefunds) {
+  for (const { id: refundId, amountCents } of refunds.filter(isUnsentRefund)) {
     const result = await paymentProvider.createRefund({ ...paymentKey, refundId, amountCents });
     if (result === 'rejected') await recordRejectedRefund(serverContext, payment.id, refundId);
     else await recordProviderRefund(serverContext, payment.id, result);

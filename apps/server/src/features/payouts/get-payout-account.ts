@@ -19,7 +19,7 @@ export async function getPayoutAccount(
   };
 }
 
-export function getPayoutStatus(business: BusinessRow): PayoutAccount['status'] {
+function getPayoutStatus(business: BusinessRow): PayoutAccount['status'] {
   if (!business.payoutAccountId) return 'not_connected';
   if (business.payoutReady) return 'ready';
   return business.payoutInReview ? 'in_review' : 'incomplete';

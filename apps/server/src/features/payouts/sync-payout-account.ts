@@ -6,7 +6,6 @@ import { enqueueBatches, type BatchJob } from '../../jobs/enqueue-batches';
 import type { ScheduledJob } from '../../jobs/job';
 import { processEach } from '../../jobs/process-each';
 import type { PayoutAccountStatus } from '../../providers/payment-provider';
-import { getPayoutStatus } from './get-payout-account';
 
 interface AccountRead {
   payoutAccountId: string;
@@ -83,17 +82,16 @@ function storeAccountStatus(
       .executeTakeFirst();
     if (!business || business.payoutReadNumber > readNumber) return;
 
+    const payoutReady = status === 'ready';
+    const payoutInReview = status === 'in_review';
     await context.transaction
       .updateTable('businesses')
-      .set({
-        payoutReady: status === 'ready',
-        payoutInReview: status === 'in_review',
-        payoutReadNumber: readNumber,
-      })
+      .set({ payoutReady, payoutInReview, payoutReadNumber: readNumber })
       .where('id', '=', business.id)
       .execute();
 
-    if (status !== getPayoutStatus(business)) await publishPayoutChange({ ...context, business });
+    const hasChanged = payoutReady !== business.payoutReady || payoutInReview !== business.payoutInReview;
+    if (hasChanged) await publishPayoutChange({ ...context, business });
   });
 }
 

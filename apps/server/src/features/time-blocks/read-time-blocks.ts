@@ -22,6 +22,23 @@ export async function listTimeBlocks(
   return rows.map(toTimeBlock);
 }
 
+/** Lists a staff member's own time blocks that end after `after`, earliest first. */
+export async function listUpcomingTimeBlocks(
+  database: Database,
+  businessId: string,
+  { staffId, after }: { staffId: string; after: Date },
+): Promise<TimeBlock[]> {
+  const rows = await database
+    .selectFrom('timeBlocks')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where('staffId', '=', staffId)
+    .where('endAt', '>', after)
+    .orderBy('startAt')
+    .execute();
+  return rows.map(toTimeBlock);
+}
+
 export async function getTimeBlock(database: Database, businessId: string, timeBlockId: string): Promise<TimeBlock> {
   const row = await database
     .selectFrom('timeBlocks')

@@ -1,14 +1,21 @@
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
+import { getStaffMember } from '../staff/read-staff-members';
 import { createTimeBlock } from './create-time-block';
 import { deleteTimeBlock } from './delete-time-block';
-import { getTimeBlock } from './read-time-blocks';
+import { getTimeBlock, listUpcomingTimeBlocks } from './read-time-blocks';
 import { updateTimeBlock } from './update-time-block';
 
-export function registerTimeBlockRoutes(router: Router, { database }: ServerContext): void {
+export function registerTimeBlockRoutes(router: Router, { database, clock }: ServerContext): void {
   router.addRoute('GET /api/time-blocks/:id', ({ caller, params }) =>
     getTimeBlock(database, caller.businessId, params.id),
   );
+
+  router.addRoute('GET /api/staff/:id/upcoming-time-blocks', async ({ caller, params }) => {
+    const staffMember = await getStaffMember(database, caller.businessId, params.id);
+    const query = { staffId: staffMember.id, after: clock.getCurrentTime() };
+    return { items: await listUpcomingTimeBlocks(database, caller.businessId, query) };
+  });
 
   router.addWriteRoute('POST /api/time-blocks', {
     execute: (context, { body }) => createTimeBlock(context, body),

@@ -44,14 +44,14 @@ async function checkGroup(serverContext: ServerContext, group: EntryGroup): Prom
     const query = { serviceIds, staffId: staffId ?? undefined, from: date, to: date };
     const { days } = await getAvailability(serverContext, slug, query);
     const firstStart = days[0]?.slots[0];
-    if (firstStart) await runTransaction(serverContext, (context) => announceSlot(context, group, firstStart));
+    if (firstStart) await runTransaction(serverContext, (context) => notifyGroup(context, group, firstStart));
   } catch (error) {
     // A booking would be refused too, as for an archived service or a paused plan, so the entries keep waiting.
     if (!(error instanceof ApiError)) throw error;
   }
 }
 
-async function announceSlot(writeContext: WriteContext, group: EntryGroup, firstStart: DateTimeString): Promise<void> {
+async function notifyGroup(writeContext: WriteContext, group: EntryGroup, firstStart: DateTimeString): Promise<void> {
   const context = await lockBookableBusiness(writeContext, group.slug);
   const { transaction, now } = context;
   await getBookableServices(context, group.serviceIds);

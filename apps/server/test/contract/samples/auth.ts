@@ -1,4 +1,5 @@
-import { createUniqueEmail, readSignInCode } from '../../support/factories';
+import { createUniqueEmail } from '../../support/factories';
+import { readSignInCode } from '../../support/test-api';
 import type { RouteSamples } from '../route-samples';
 
 export const samples: RouteSamples = {
@@ -8,6 +9,8 @@ export const samples: RouteSamples = {
     await guestApi.request('POST /api/auth/codes', { body: { email } });
     return { body: { email, code: await readSignInCode(server, email), locale: 'en' } };
   },
-  'POST /api/auth/refresh': ({ session }) => ({ body: { refreshToken: session.refreshToken } }),
+  'POST /api/auth/refresh': ({ session }) => ({
+    body: { refreshToken: session.refreshToken, userId: session.user.id },
+  }),
   'POST /api/auth/sign-out': ({ session }) => ({ body: { refreshToken: session.refreshToken } }),
 };

@@ -27,7 +27,10 @@ export const samples: RouteSamples = {
     ...(await createClientRequest(business)),
     body: { ...CLIENT_FIELDS, previousNotes: '', blocked: true },
   }),
-  'DELETE /api/clients/:id': createClientRequest,
+  'DELETE /api/clients/:id': async (business) => ({
+    ...(await createClientRequest(business)),
+    query: { maxCancellationCount: '1', maxRefundCents: '0' },
+  }),
   'GET /api/clients/:id/history': createClientRequest,
   'POST /api/clients/:id/redeem': async (business) => {
     await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: true } });

@@ -25,4 +25,5 @@ export const samples: RouteSamples = {
   }),
   'DELETE /api/staff/:id': createStaffRequest,
   'GET /api/staff/:id/upcoming-appointments': createStaffRequest,
+  'GET /api/staff/:id/upcoming-time-blocks': createStaffRequest,
 };

@@ -21,9 +21,10 @@ export const en = {
       cancelled: 'Your appointment has been cancelled',
       business_deleted: 'Your appointment has been cancelled',
       late_payment: 'Your payment is being refunded',
-      reminder: 'Reminder of your appointment',
+      reminder: 'Appointment reminder',
     },
     manageButton: 'View, move or cancel',
+    cancelButton: 'View or cancel',
     rebookButton: 'View or book again',
     noReplyNote: 'Replies to this e-mail do not reach the salon. If you have a question, please call.',
     cancelledBySalon: 'The salon has had to cancel this appointment.',
@@ -38,7 +39,9 @@ export const en = {
       `The cancellation deadline had passed, so the salon keeps your deposit of ${amount}.`,
     describeDeadline: (deadline: string): string => `You can move or cancel free of charge until ${deadline}.`,
     describePassedDeadline: (phone: string): string =>
-      `The cancellation deadline has passed. To move the appointment, call ${phone}.`,
+      `It is too late to move this appointment online. To move it, call ${phone}.`,
+    describeLateDepositTerms: (amount: string): string =>
+      `If you cancel now or do not show up, the salon keeps your deposit of ${amount}.`,
     describeDepositTerms: (amount: string): string =>
       `If you cancel late or do not show up, the salon keeps your deposit of ${amount}.`,
   },

@@ -26,20 +26,21 @@ export const nl: Texts = {
       reminder: 'Herinnering aan je afspraak',
     },
     manageButton: 'Bekijk, verzet of annuleer',
+    cancelButton: 'Bekijk of annuleer',
     rebookButton: 'Bekijk of boek opnieuw',
     noReplyNote: 'Antwoorden op deze e-mail komen niet bij de salon aan. Heb je een vraag? Bel dan even.',
     cancelledBySalon: 'De salon heeft deze afspraak helaas moeten annuleren.',
     cancelledByClient: 'Deze afspraak is op jouw verzoek geannuleerd.',
     businessDeleted: 'De salon is gestopt met dit boekingssysteem. Daarom zijn alle komende afspraken geannuleerd.',
-    latePayment: 'Je betaling kwam binnen toen je reservering al was vervallen. Deze afspraak is dus niet geboekt.',
+    latePayment: 'Je betaling kwam binnen toen je plek al was vrijgegeven. Deze afspraak is dus niet geboekt.',
     describeRefund: (amount) => `Je krijgt ${amount} terug op je rekening, meestal binnen een paar werkdagen.`,
     describeMissingRefund: (phone) => `Ontvang je het bedrag niet? Bel de salon op ${phone}.`,
     describeRebookingByPhone: (phone) => `Wil je een nieuwe afspraak maken? Bel ${phone}.`,
-    describeKeptDeposit: (amount) =>
-      `De annuleringstermijn was verstreken, dus de salon houdt je aanbetaling van ${amount}.`,
+    describeKeptDeposit: (amount) => `Gratis annuleren kon niet meer, dus de salon houdt je aanbetaling van ${amount}.`,
     describeDeadline: (deadline) => `Gratis verzetten of annuleren kan tot ${deadline}.`,
-    describePassedDeadline: (phone) =>
-      `De annuleringstermijn is verstreken. Wil je de afspraak verzetten? Bel ${phone}.`,
+    describePassedDeadline: (phone) => `Online verzetten kan niet meer. Bel daarvoor ${phone}.`,
+    describeLateDepositTerms: (amount) =>
+      `Annuleer je nu nog of kom je niet, dan houdt de salon je aanbetaling van ${amount}.`,
     describeDepositTerms: (amount) =>
       `Annuleer je te laat of kom je niet, dan houdt de salon je aanbetaling van ${amount}.`,
   },
@@ -53,7 +54,7 @@ export const nl: Texts = {
     describeFailedRefund: (amount) =>
       `De terugbetaling van ${amount} is mislukt. Open de afspraak in de app om het opnieuw te proberen.`,
     fallbackNote:
-      'Je krijgt deze e-mail omdat er geen melding op je telefoon kon aankomen. Kijk in de app bij Instellingen.',
+      'Je krijgt deze e-mail omdat we geen melding naar je telefoon konden sturen. Kijk in de app bij Instellingen.',
   },
   waitlist: {
     titles: { joined: 'Je staat op de wachtlijst', slot_opened: 'Er is een plek vrijgekomen' },
