@@ -5,14 +5,20 @@ import { createContext } from 'react';
 
 export const PageDataContext = createContext<PageData | null>(null);
 
-/** On the server the data is in the render request. `Document` copies it to an attribute for the browser. */
-export function readPageData(): PageData {
+export const PAGE_DATA_ELEMENT_ID = 'page-data';
+
+/** On the server the JSON is in the render request. `Document` copies it to a script element for the browser. */
+export function readPageDataJson(): string {
   const json =
     typeof window === 'undefined'
-      ? decodeURIComponent(requestHeaders().get(PAGE_DATA_HEADER) ?? '')
-      : document.body.dataset.page;
+      ? requestHeaders().get(PAGE_DATA_HEADER)
+      : document.getElementById(PAGE_DATA_ELEMENT_ID)?.textContent;
   if (!json) throw new Error(`The page was rendered without the ${PAGE_DATA_HEADER} header`);
-  return JSON.parse(json) as PageData;
+  return json;
+}
+
+export function readPageData(): PageData {
+  return JSON.parse(readPageDataJson()) as PageData;
 }
 
 export function usePageData(): PageData {

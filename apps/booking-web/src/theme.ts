@@ -9,10 +9,16 @@ export const GLOBAL_CSS = `
   :root { color-scheme: light dark; ${declareVariables(lightColors)} }
   @media (prefers-color-scheme: dark) { :root { ${declareVariables(darkColors)} } }
   body { background: var(--background); }
-  :focus-visible { outline: 2px solid var(--primary); outline-offset: -2px; box-shadow: inset 0 0 0 4px var(--surface); }
+  :focus-visible { outline: 2px solid var(--primary); box-shadow: inset 0 0 0 4px var(--surface); }
+  :where(:focus-visible) { outline-offset: -2px; }
   input:focus-visible { box-shadow: none; }
   main:focus-visible { outline: none; box-shadow: none; }
-  @media (hover: hover) { a:hover, button:enabled:hover { opacity: 0.85; } }
+  .sticky-footer {
+    position: sticky; bottom: 0; margin: 0 -16px -12px; padding: 12px 16px;
+    border-top: 1px solid var(--separator); background: var(--background);
+  }
+  html:has(.sticky-footer) { scroll-padding-bottom: 160px; }
+  @media (hover: hover) { a:hover, button:enabled:hover { opacity: 0.9; } }
 `;
 
 /**

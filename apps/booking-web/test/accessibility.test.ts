@@ -14,7 +14,16 @@ const screens = {
     await openPage(page, `${server.url}/delete-account`);
     await pressButton(page, 'Send code');
   },
-  'the appointment': async (page, business) => {
+  Move: async (page, business) => {
+    await openPage(page, `${(await createPaidBooking(business)).managementUrl}/move`);
+    await pressButton(page, '14:00');
+  },
+  'a hovered footer link': async (page, _business, server) => {
+    await openPage(page, server.url);
+    await page.getByRole('link', { name: 'Privacy' }).hover();
+  },
+  'the appointment': async (page, business) => openPage(page, (await createPaidBooking(business)).managementUrl),
+  'the cancel dialog': async (page, business) => {
     await openPage(page, (await createPaidBooking(business)).managementUrl);
     await pressButton(page, 'Cancel appointment');
   },
@@ -71,4 +80,15 @@ test('selects a payment option with Space', async ({ page, server }) => {
   await option.press('Space');
 
   await expect(option).toBeChecked();
+});
+
+test('returns the focus to the cancel button when Escape closes its dialog', async ({ page, server }) => {
+  await openPage(page, (await createPaidBooking(await createDepositBusiness(server))).managementUrl);
+  const cancelButton = page.getByRole('button', { name: 'Cancel appointment' });
+  await cancelButton.press('Enter');
+  await expect(cancelButton).not.toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(cancelButton).toBeFocused();
 });

@@ -4,9 +4,9 @@ import {
   createTestBusiness,
   createUniqueEmail,
   listAppointments,
-  readSignInCode,
   setServerTime,
 } from '@salon/server/test/factories';
+import { readSignInCode } from '@salon/server/test/test-api';
 import { followLink, getMainHeading, openPage, pressButton } from './support/client-actions';
 import { test } from './support/fixtures';
 

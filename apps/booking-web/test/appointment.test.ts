@@ -45,6 +45,25 @@ test('asks again when the deadline passes while the confirmation is open', async
   await expect(getMainHeading(page)).toHaveText("You're booked");
 });
 
+test('shows the whole cancel confirmation without scrolling on a small screen', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openPage(page, (await createPaidBooking(await createDepositBusiness(server))).managementUrl);
+
+  await pressButton(page, 'Cancel appointment');
+
+  await expect(page.getByRole('button', { name: 'No, keep it' })).toBeInViewport({ ratio: 1 });
+});
+
+test('does not present a past appointment as upcoming', async ({ page, server }) => {
+  const booking = await createTestBooking(await createTestBusiness(server), { start: '2027-06-01T10:00' });
+  await setServerTime(server, '2027-06-01T12:00');
+
+  await openPage(page, booking.managementUrl);
+
+  await expect(getMainHeading(page)).toHaveText('Your appointment');
+  await expect(page.getByRole('link', { name: 'Add to calendar' })).toBeHidden();
+});
+
 test('moves an appointment', async ({ page, server }) => {
   const business = await createTestBusiness(server);
   await openPage(page, (await createTestBooking(business)).managementUrl);
@@ -58,21 +77,29 @@ test('moves an appointment', async ({ page, server }) => {
   expect(await listAppointments(business, '2027-06-10')).toMatchObject([{ start: '2027-06-10T14:30:00+02:00' }]);
 });
 
+test('shows the move button without scrolling after a time is picked', async ({ page, server }) => {
+  await openPage(page, `${(await createTestBooking(await createTestBusiness(server))).managementUrl}/move`);
+
+  await pressButton(page, '09:00');
+
+  await expect(page.getByRole('button', { name: 'Move to Tue 8 Jun 09:00' })).toBeInViewport({ ratio: 1 });
+});
+
+test('states that the deposit is at stake before a move to within the cutoff', async ({ page, server }) => {
+  await openPage(page, `${(await createPaidBooking(await createDepositBusiness(server))).managementUrl}/move`);
+
+  await pressButton(page, 'Previous week');
+  await pressButton(page, '14:00');
+
+  await expect(page.getByText(/Free cancellation ended on Mon 31 May 14:00.*keeps the €5.00 deposit/)).toBeVisible();
+});
+
 test('offers the phone number instead of a move after the deadline', async ({ page, server }) => {
   const booking = await createTestBooking(await createTestBusiness(server), { start: '2027-06-01T10:00' });
 
   await openPage(page, `${booking.managementUrl}/move`);
 
   await expect(page.getByRole('main')).toContainText(/can't be moved online.*Call 030 123 4567/);
-});
-
-test("rebooks the same service on the salon's subdomain", async ({ page, server }) => {
-  const business = await createTestBusiness(server);
-  await openPage(page, (await createTestBooking(business)).managementUrl);
-
-  await followLink(page, 'Book again');
-
-  await expect(page).toHaveURL(`${business.bookingPageUrl}/time?serviceIds=${business.service.id}`);
 });
 
 test('downloads the calendar file', async ({ page, server }) => {

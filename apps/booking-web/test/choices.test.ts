@@ -34,6 +34,22 @@ test('lists a service under its category, with its description and "from" price'
   await expect(page.getByRole('link', { name: 'Balayage from €25.00 Includes toner' })).toBeVisible();
 });
 
+test('shows the KvK number', async ({ page, server }) => {
+  const business = await createTestBusiness(server, { kvkNumber: '12345678' });
+
+  await openPage(page, business.bookingPageUrl);
+
+  await expect(page.getByText('KvK number 12345678')).toBeVisible();
+});
+
+test('links to the contact e-mail address', async ({ page, server }) => {
+  const business = await createTestBusiness(server, { contactEmail: 'info@example.com' });
+
+  await openPage(page, business.bookingPageUrl);
+
+  await expect(page.getByRole('link', { name: 'info@example.com' })).toHaveAttribute('href', 'mailto:info@example.com');
+});
+
 test("shows today's date-specific hours", async ({ page, server }) => {
   const business = await createTestBusiness(server);
   await setTestDateHours(business, '2027-06-01', [{ start: '12:00', end: '15:00' }]);

@@ -26,6 +26,14 @@ for (const [description, getUrl] of Object.entries(missingPages)) {
   });
 }
 
+test("leads from an unknown path on a subdomain to the salon's page", async ({ page, server }) => {
+  await openPage(page, `${(await createTestBusiness(server)).bookingPageUrl}/unknown`);
+
+  await followLink(page, 'Go to the home page');
+
+  await expect(getMainHeading(page)).toHaveText('Knip Studio');
+});
+
 test('redirects a former slug with 302, keeping the path and query', async ({ page, server }) => {
   const business = await createTestBusiness(server);
   const { bookingPageUrl } = await business.api.request('PATCH /api/business', { body: { slug: createUniqueSlug() } });
@@ -39,7 +47,7 @@ test('redirects a former slug with 302, keeping the path and query', async ({ pa
 });
 
 test("keeps markup in a salon's text as text", async ({ page, server }) => {
-  const name = `"></title></script><script>throw 1</script> $& 100%`;
+  const name = `"></title></script><script>throw 1</script> <!-- $& 100% föhn € 💇`;
   const business = await createTestBusiness(server, { name, description: name });
 
   await openPage(page, business.bookingPageUrl);

@@ -51,6 +51,16 @@ test('acceptance check 8: an abandoned payment frees the slot after 15 minutes',
   expect(await listSlotTimes(business)).toContain('10:00');
 });
 
+test('offers the same day again after a failed payment', async ({ page, server }) => {
+  await fillConfirmForm(page, await createDepositBusiness(server));
+  await pressButton(page, 'Book and pay');
+  await pressButton(page, 'Fail the payment');
+
+  await followLink(page, 'Book again');
+
+  await expect(page.getByRole('link', { name: 'Tuesday 8 June, selected' })).toBeVisible();
+});
+
 test('resumes the payment after the browser goes back from the checkout', async ({ page, server }) => {
   await fillConfirmForm(page, await createDepositBusiness(server));
   await pressButton(page, 'Book and pay');

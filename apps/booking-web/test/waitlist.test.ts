@@ -65,6 +65,17 @@ test('leaves the waitlist through its link', async ({ page, server }) => {
   expect(await listEntries(business)).toEqual([]);
 });
 
+test('leads back to the free times after leaving the waitlist', async ({ page, server }) => {
+  const { business } = await createFullDay(server);
+  await openPage(page, (await joinWaitlist(business)).waitlistUrl);
+  await pressButton(page, 'Leave the waitlist');
+  await expect(getMainHeading(page)).toHaveText("You're no longer on the waitlist");
+
+  await followLink(page, 'View free times');
+
+  await expect(getMainHeading(page)).toHaveText('Pick a time');
+});
+
 test("shows the freed slot at the entry's booking link", async ({ page, server }) => {
   const { business, booking } = await createFullDay(server);
   const entry = await joinWaitlist(business);

@@ -2,7 +2,15 @@ import type { ApiClient } from '@salon/api/client';
 import type { ContactDetails } from '@salon/api/schemas/contact';
 import type { PaymentOption } from '@salon/domain/payment-option';
 import { useRequiredContext } from '@salon/ui/use-required-context';
-import { createContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  createContext,
+  useMemo,
+  useState,
+  type ComponentType,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 
 export interface ScreenContainerProps {
   title: string;
@@ -12,6 +20,8 @@ export interface ScreenContainerProps {
   backLink?: { label: string; href: string };
   /** The primary action, which the keyboard must not cover. */
   footer?: ReactNode;
+  /** Keeps the footer in view while the content scrolls, as the phone app always does. */
+  isFooterSticky?: boolean;
   children: ReactNode;
 }
 
@@ -43,9 +53,17 @@ export interface BookingDraft extends ContactDetails {
   paymentOption: PaymentOption;
 }
 
+/** An earlier appointment whose contact details the server copies to the next booking at that business. */
+interface PreviousBooking {
+  slug: string;
+  managementToken: string;
+}
+
 interface BookingContextValue extends BookingPlatform {
   draft: Partial<BookingDraft>;
-  setDraft: (draft: Partial<BookingDraft>) => void;
+  setDraft: Dispatch<SetStateAction<Partial<BookingDraft>>>;
+  previousBooking: PreviousBooking | null;
+  setPreviousBooking: (previousBooking: PreviousBooking | null) => void;
 }
 
 const BookingContext = createContext<BookingContextValue | null>(null);
@@ -53,7 +71,11 @@ const BookingContext = createContext<BookingContextValue | null>(null);
 /** Mount it once, above the routes of all booking screens. `hrefs.ts` lists those routes. */
 export function BookingProvider({ platform, children }: { platform: BookingPlatform; children: ReactNode }): ReactNode {
   const [draft, setDraft] = useState<Partial<BookingDraft>>({});
-  const value = useMemo(() => ({ ...platform, draft, setDraft }), [platform, draft]);
+  const [previousBooking, setPreviousBooking] = useState<PreviousBooking | null>(null);
+  const value = useMemo(
+    () => ({ ...platform, draft, setDraft, previousBooking, setPreviousBooking }),
+    [platform, draft, previousBooking],
+  );
   return <BookingContext value={value}>{children}</BookingContext>;
 }
 

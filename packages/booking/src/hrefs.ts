@@ -1,7 +1,7 @@
 // The routes that the phone app and the booking page both provide.
 import type { Booking } from '@salon/api/routes/bookings';
 import type { LocalDate } from '@salon/domain/local-date';
-import type { DateTimeString } from '@salon/domain/wall-clock';
+import { getDatePart, type DateTimeString } from '@salon/domain/wall-clock';
 
 /** The choices so far. They are in the URL, so every step can be linked to and reloaded. */
 export type StepParams = {
@@ -12,6 +12,8 @@ export type StepParams = {
   start?: DateTimeString;
   /** The start time that someone else booked first. */
   takenStart?: DateTimeString;
+  /** The management token of an earlier appointment. Pick Time removes it from the URL. */
+  rebookingToken?: string;
 };
 
 export function getStepHref(
@@ -41,10 +43,22 @@ export function getWaitlistHref(token: string): string {
   return `/waitlist/${token}`;
 }
 
-/** Opens Pick Time for the same services and, in a salon with a team, the same staff member. */
-export function getRebookHref(businessHref: string, { services, staffId, staffName }: Booking['appointment']): string {
-  const serviceIds = services.map(({ serviceId }) => serviceId).join(',');
-  return getStepHref(businessHref, 'time', { serviceIds, staffId: staffName ? staffId : undefined });
+/** Opens Pick Time for the same services, staff member and attendee, and after a failed payment for the same day. */
+export function getRebookHref(
+  businessHref: string,
+  { appointment, managementToken }: Booking,
+  { isSignedIn }: { isSignedIn: boolean },
+): string {
+  const { services, staffId, staffName, start, cancellationReason } = appointment;
+  const hasPaymentFailed = cancellationReason === 'hold_expired' || cancellationReason === 'checkout_failed';
+  // A signed-in client's contact details come from the profile.
+  const needsPreviousBooking = appointment.attendeeName !== null || (appointment.hasContactDetails && !isSignedIn);
+  return getStepHref(businessHref, 'time', {
+    serviceIds: services.map(({ serviceId }) => serviceId).join(','),
+    staffId: staffName ? staffId : undefined,
+    date: hasPaymentFailed ? getDatePart(start) : undefined,
+    rebookingToken: needsPreviousBooking ? managementToken : undefined,
+  });
 }
 
 /** Opens Pick Time for what a waitlist entry asks for. */

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { useBookingContext } from '@salon/booking/booking-provider';
 import { ResultHeader } from '@salon/booking/components/result-header';
 import { createLinkProps } from '@salon/booking/link-props';
 import { Button } from '@salon/ui/components/button';
+import { usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -11,6 +13,9 @@ import { PageContainer } from '../shell/page-container';
 export function ErrorPage(): ReactNode {
   const { t } = useLingui();
   const { statusCode, homeUrl } = usePageData();
+  const { openUrl } = useBookingContext();
+  // On a subdomain, the home page is the salon's own.
+  const homeHref = usePathname() === '/' ? homeUrl : '/';
   const header =
     statusCode === 503
       ? { icon: CloudOff, title: t`Temporarily unavailable`, message: t`Reload this page in a moment.` }
@@ -19,7 +24,7 @@ export function ErrorPage(): ReactNode {
   return (
     <PageContainer title={header.title} hasOwnHeading>
       <ResultHeader tone="neutral" {...header} />
-      <Button variant="secondary" label={t`Go to the home page`} {...createLinkProps(homeUrl)} />
+      <Button variant="secondary" label={t`Go to the home page`} {...createLinkProps(homeHref, openUrl)} />
     </PageContainer>
   );
 }

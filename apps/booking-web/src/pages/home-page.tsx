@@ -46,6 +46,9 @@ export function HomePage(): ReactNode {
           subtitle={t`Calendar, clients and payments in one app.`}
         />
       </ListCard>
+      <Notice
+        message={t`Have a salon? Install ${PRODUCT_NAME} from the App Store or Google Play, and sign in with your e-mail address.`}
+      />
       <Notice message={t`Want to book an appointment? Open the link that your salon shares, or scan its QR code.`} />
     </PageContainer>
   );
@@ -68,7 +71,7 @@ function Banner(): ReactNode {
       <Text color="onPrimary">{t`Your own booking page, without commission. Start for free.`}</Text>
       <Row gap="sm" style={[styles.address, { backgroundColor: colors.surface }]}>
         <Icon icon={Globe} color="primary" />
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" numberOfLines={1}>
           <Text variant="detail" isStrong>{t`your-salon`}</Text>.{host}
         </Text>
       </Row>

@@ -1,16 +1,15 @@
 import { darkColors, lightColors } from '@salon/ui/theme/colors';
 import { useServerDocumentContext } from 'expo-router/html';
 import type { ReactNode } from 'react';
-import { readPageData } from '../page-data';
+import { PAGE_DATA_ELEMENT_ID, readPageData, readPageDataJson } from '../page-data';
 import { GLOBAL_CSS, STREAMED_CONTENT_CSS } from '../theme';
 
 /** The HTML around the app. It renders only on the server. */
 export function Document({ children }: { children: ReactNode }): ReactNode {
   const { headNodes, bodyNodes } = useServerDocumentContext();
-  const pageData = readPageData();
 
   return (
-    <html lang={pageData.locale}>
+    <html lang={readPageData().locale}>
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -24,8 +23,11 @@ export function Document({ children }: { children: ReactNode }): ReactNode {
         <style>{GLOBAL_CSS}</style>
         <style>{STREAMED_CONTENT_CSS}</style>
       </head>
-      <body data-page={JSON.stringify(pageData)}>
+      <body>
         {children}
+        <script id={PAGE_DATA_ELEMENT_ID} type="application/json">
+          {readPageDataJson()}
+        </script>
         {bodyNodes}
       </body>
     </html>

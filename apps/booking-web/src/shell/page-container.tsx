@@ -14,7 +14,8 @@ import { usePageData } from '../page-data';
 import { LanguageLink } from './language-link';
 
 /** A centred column in the document's own scroll area, where the browser keeps the focused field visible. */
-export function PageContainer({ title, hasOwnHeading, backLink, footer, children }: ScreenContainerProps): ReactNode {
+export function PageContainer(props: ScreenContainerProps): ReactNode {
+  const { title, hasOwnHeading, backLink, footer, isFooterSticky, children } = props;
   const { t } = useLingui();
   const { business, booking, homeUrl } = usePageData();
   const siteName = (business ?? booking?.business)?.name ?? PRODUCT_NAME;
@@ -32,7 +33,11 @@ export function PageContainer({ title, hasOwnHeading, backLink, footer, children
           </Column>
         )}
         {children}
-        {footer ? <Column gap="md">{footer}</Column> : null}
+        {footer ? (
+          <div className={isFooterSticky ? 'sticky-footer' : undefined}>
+            <Column gap="md">{footer}</Column>
+          </div>
+        ) : null}
       </Column>
       <Row role="contentinfo" canWrap style={styles.pageFooter}>
         <Touchable style={styles.privacyLink} {...createLinkProps(`${homeUrl}/privacy`)}>

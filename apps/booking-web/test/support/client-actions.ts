@@ -59,3 +59,11 @@ export async function fillConfirmForm(page: Page, business) {
   await followLink(page, '10:00');
   await fillContactDetails(page);
 }
+
+/** Follows "Book again" from the management link to Pick Time. */
+export async function startRebooking(page: Page, { managementUrl }) {
+  await openPage(page, managementUrl);
+  await followLink(page, 'Book again');
+  await page.waitForURL(/\/time\?/);
+  await waitForHydration(page);
+}

@@ -27,10 +27,11 @@ export function AppointmentActions({
 }: AppointmentActionsProps): ReactNode {
   const { t } = useLingui();
   const { formatPrice, formatDateTime } = useFormatters();
-  const { isPhoneApp, getBusinessHref, openUrl, openCheckout } = useBookingContext();
+  const { isPhoneApp, contactDetails, getBusinessHref, openUrl, openCheckout } = useBookingContext();
   const { appointment, business, managementToken, checkoutUrl, calendarFileUrl } = booking;
   const appUrl = isPhoneApp ? null : booking.appUrl;
   const isHold = appointment.status === 'pending_payment';
+  const isUpcoming = appointment.status === 'confirmed' && appointment.canCancel;
   const deadline = formatDateTime(appointment.cancellationDeadline);
 
   function resumePayment(url: string): void {
@@ -48,7 +49,7 @@ export function AppointmentActions({
           {...createLinkProps(checkoutUrl, resumePayment)}
         />
       ) : null}
-      {appointment.status === 'confirmed' && (
+      {isUpcoming && (
         <Button
           variant={appUrl ? 'secondary' : 'primary'}
           icon={CalendarPlus}
@@ -66,10 +67,12 @@ export function AppointmentActions({
       )}
       {!isHold && (
         <Button
-          variant="secondary"
+          variant={isUpcoming || appUrl ? 'secondary' : 'primary'}
           icon={RotateCcw}
           label={t`Book again`}
-          {...createLinkProps(getRebookHref(getBusinessHref(business), appointment))}
+          {...createLinkProps(
+            getRebookHref(getBusinessHref(business), booking, { isSignedIn: Boolean(contactDetails.email) }),
+          )}
         />
       )}
       {/* The key closes an open confirmation when a payment arrives, since cancelling then has another effect. */}
@@ -77,7 +80,7 @@ export function AppointmentActions({
       {appointment.canMove && (
         <Text variant="caption" color="textMuted" isCentered>{t`Move or cancel for free until ${deadline}.`}</Text>
       )}
-      {!isHold && appointment.canCancel && !appointment.canMove && (
+      {isUpcoming && !appointment.canMove && (
         <Text variant="caption" color="textMuted" isCentered>
           {t`This appointment can't be moved online. Please call the salon.`}
         </Text>

@@ -1,66 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@salon/api/routes/bookings';
-import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import { Button } from '@salon/ui/components/button';
-import { Card } from '@salon/ui/components/card';
-import { Text } from '@salon/ui/components/text';
-import { useFormatters } from '@salon/ui/i18n/use-formatters';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useBookingContext } from '../booking-provider';
-import { BookingErrorNotice } from '../components/notices';
-import { invalidateBookings, storeBooking } from '../queries';
+import { CancelConfirmation } from './cancel-confirmation';
 
-/** Cancels an appointment or releases a hold, after stating what happens to the money. */
-export function CancelAction({ booking: { appointment, business, managementToken } }: { booking: Booking }): ReactNode {
+export function CancelAction({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
-  const { formatPrice } = useFormatters();
-  const { api } = useBookingContext();
-  const queryClient = useQueryClient();
   const [isConfirming, setIsConfirming] = useState(false);
-  const cancelBooking = useMutation({
-    // The server refuses if the amounts differ from those shown, as happens when the deadline has just passed.
-    mutationFn: (body: ExpectedSettlement) =>
-      api.request('POST /api/public/bookings/:managementToken/cancel', { params: { managementToken }, body }),
-    onSuccess: (booking) => storeBooking(queryClient, booking),
-    onError: () => invalidateBookings(queryClient),
-  });
-
-  if (!appointment.cancellationEffect) return null;
-  const { refundCents, keptCents } = appointment.cancellationEffect;
-  const isHold = appointment.status === 'pending_payment';
+  const { canCancel, status } = booking.appointment;
+  if (!canCancel) return null;
 
   return (
     <>
       <Button
         variant="plain"
-        label={isHold ? t`Release this time` : t`Cancel appointment`}
-        aria-expanded={isConfirming}
-        onPress={() => setIsConfirming(!isConfirming)}
+        label={status === 'pending_payment' ? t`Release this time` : t`Cancel appointment`}
+        onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <Card gap="md">
-          {keptCents > 0 && (
-            <Text>{t`Free cancellation has ended. The salon keeps your ${{ deposit: formatPrice(keptCents) }} deposit.`}</Text>
-          )}
-          {refundCents > 0 && <Text>{t`You get ${{ amount: formatPrice(refundCents) }} back.`}</Text>}
-          {keptCents + refundCents === 0 && (
-            <Text>
-              {isHold
-                ? t`Someone else can then book this time. If you did pay, you get your money back.`
-                : t`Cancelling costs nothing.`}
-            </Text>
-          )}
-          <BookingErrorNotice error={cancelBooking.error} business={business} />
-          <Button
-            variant="destructive"
-            label={isHold ? t`Yes, release it` : t`Yes, cancel it`}
-            isLoading={cancelBooking.isPending}
-            onPress={() => cancelBooking.mutate({ expectedRefundCents: refundCents, expectedKeptCents: keptCents })}
-          />
-          <Button variant="secondary" label={t`No, keep it`} onPress={() => setIsConfirming(false)} />
-        </Card>
-      )}
+      {isConfirming && <CancelConfirmation booking={booking} onDismiss={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -34,6 +34,8 @@ export function describeStatus(
           : null,
       };
     case 'confirmed':
+      // It has started, and the owner has not recorded the outcome.
+      if (!appointment.canCancel) return { title: msg`Your appointment`, message: null };
       return { title: msg`You're booked`, message: msg`See you at ${salonName}.` };
     case 'completed':
       return { title: msg`Thanks for your visit`, message: null };

@@ -13,6 +13,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useBookingContext, type ScreenContainerProps } from '../booking-provider';
+import { CancellationTerms } from '../components/cancellation-terms';
 import { PhoneLink } from '../components/contact-links';
 import { BookingErrorNotice } from '../components/notices';
 import { QueryScreen } from '../components/query-screen';
@@ -86,11 +87,18 @@ function MoveForm({ booking: { appointment, business, managementToken }, contain
     <>
       <BookingErrorNotice error={moveBooking.error} business={business} />
       {newStart ? (
-        <Button
-          label={t`Move to ${{ time: formatDateTime(newStart) }}`}
-          isLoading={moveBooking.isPending}
-          onPress={() => moveBooking.mutate(newStart)}
-        />
+        <>
+          <CancellationTerms
+            start={newStart}
+            cancelCutoffHours={appointment.cancelCutoffHours}
+            depositCents={Math.min(appointment.depositCents, appointment.paidCents)}
+          />
+          <Button
+            label={t`Move to ${{ time: formatDateTime(newStart) }}`}
+            isLoading={moveBooking.isPending}
+            onPress={() => moveBooking.mutate(newStart)}
+          />
+        </>
       ) : (
         <Button label={t`Pick a new time`} disabled />
       )}
@@ -98,7 +106,7 @@ function MoveForm({ booking: { appointment, business, managementToken }, contain
   );
 
   return (
-    <ScreenContainer {...containerProps} footer={footer}>
+    <ScreenContainer {...containerProps} footer={footer} isFooterSticky>
       <Notice icon={CalendarClock} message={t`Currently booked for ${{ time: formatDateTime(appointment.start) }}`} />
       <QueryContent query={availabilityQuery}>
         {(availability) => (

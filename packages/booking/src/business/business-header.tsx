@@ -7,6 +7,7 @@ import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
 import { useColors } from '@salon/ui/theme/colors';
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, spacing } from '@salon/ui/theme/metrics';
+import { selectNameVariant } from '@salon/ui/theme/select-name-variant';
 import Clock from 'lucide-react-native/icons/clock';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ export function BusinessHeader({ business }: { business: PublicBusiness }): Reac
     <Column style={[styles.header, { backgroundColor: colors.primaryTint }]}>
       <Column gap="sm" style={[styles.banner, { backgroundColor: colors.primary }]}>
         <Icon icon={Scissors} color="onPrimary" size={24} />
-        <Text variant="title" color="onPrimary" headingLevel={1}>
+        <Text variant={selectNameVariant(business.name)} color="onPrimary" headingLevel={1}>
           {business.name}
         </Text>
         {business.description ? (

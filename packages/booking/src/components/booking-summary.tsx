@@ -25,9 +25,8 @@ export function BookingSummary({ start, services, staffName, attendeeName, child
   const { t } = useLingui();
   const { formatLongDate, formatDuration } = useFormatters();
   const describeTotalPrice = useDescribeTotalPrice();
-  const details = [
-    getTimePart(start),
-    formatDuration(calculateDurationMinutes(services)),
+  const detailLines = [
+    [getTimePart(start), formatDuration(calculateDurationMinutes(services))].filter(Boolean).join(' · '),
     staffName && t`with ${staffName}`,
     attendeeName && t`for ${attendeeName}`,
   ];
@@ -39,7 +38,7 @@ export function BookingSummary({ start, services, staffName, attendeeName, child
         <Column isFlexible>
           <Text isStrong>{capitalizeText(formatLongDate(getDatePart(start)))}</Text>
           <Text color="textMuted" isNumeric>
-            {details.filter(Boolean).join(' · ')}
+            {detailLines.filter(Boolean).join('\n')}
           </Text>
         </Column>
       </Row>

@@ -7,18 +7,19 @@ import { Column } from '@salon/ui/components/layout';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useBookingContext } from '../booking-provider';
+import { CancellationTerms } from '../components/cancellation-terms';
 import { BookingErrorNotice } from '../components/notices';
 import { ContactFields } from '../forms/contact-fields';
 import type { FormProps } from '../forms/form-step';
 import { AttendeeField } from './attendee-field';
-import { CancellationTerms } from './cancellation-terms';
 import { PaymentChoice } from './payment-choice';
+import { PreviousContactDetails } from './previous-contact-details';
 import { useConfirmForm } from './use-confirm-form';
 import { useCreateBooking } from './use-create-booking';
 
 export function ConfirmForm({ selection, start, containerProps, summary }: FormProps): ReactNode {
   const { t } = useLingui();
-  const { ScreenContainer } = useBookingContext();
+  const { ScreenContainer, previousBooking } = useBookingContext();
   const { business, services } = selection;
   const price = {
     priceCents: sumBy(services, (service) => service.priceCents),
@@ -26,9 +27,11 @@ export function ConfirmForm({ selection, start, containerProps, summary }: FormP
     isFromPrice: services.some((service) => service.isFromPrice),
   };
   const paymentOptions = listPaymentOptions(price, business.payoutReady);
+  const rebookingToken = previousBooking?.slug === business.slug ? previousBooking.managementToken : null;
+  const isRebooking = rebookingToken !== null;
 
-  const createBooking = useCreateBooking(selection, start);
-  const form = useConfirmForm({ paymentOptions, isBooked: createBooking.isSuccess });
+  const createBooking = useCreateBooking(selection, start, rebookingToken);
+  const form = useConfirmForm({ paymentOptions, isRebooking, isBooked: createBooking.isSuccess });
   const paymentOption = useWatch({ control: form.control, name: 'paymentOption' });
   const isPaymentDue = calculateCheckoutCents(price, paymentOption) > 0;
 
@@ -56,7 +59,7 @@ export function ConfirmForm({ selection, start, containerProps, summary }: FormP
       {summary}
       <FormProvider {...form}>
         <Column gap="sm">
-          <ContactFields />
+          {isRebooking ? <PreviousContactDetails /> : <ContactFields />}
           <AttendeeField />
         </Column>
       </FormProvider>

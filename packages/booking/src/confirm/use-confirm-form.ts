@@ -11,17 +11,26 @@ const confirmFormSchema = contactDetailsSchema.merge({
   paymentOption: type.enumerated(...PAYMENT_OPTIONS),
 });
 
+/** A rebooking does not show or send the contact fields. */
+const rebookingFormSchema = confirmFormSchema.merge({ name: 'string', phone: 'string', email: 'string' });
+
 interface ConfirmFormOptions {
   paymentOptions: PaymentOption[];
+  isRebooking: boolean;
   isBooked: boolean;
 }
 
 /** Creates the form from the draft, and saves the draft when the screen closes. */
-export function useConfirmForm({ paymentOptions, isBooked }: ConfirmFormOptions): UseFormReturn<BookingDraft, unknown> {
+export function useConfirmForm({
+  paymentOptions,
+  isRebooking,
+  isBooked,
+}: ConfirmFormOptions): UseFormReturn<BookingDraft, unknown> {
   const { contactDetails, draft, setDraft } = useBookingContext();
   const { name = '', phone = '', email = '', attendeeName = null } = { ...contactDetails, ...draft };
   const paymentOption = paymentOptions.find((option) => option === draft.paymentOption) ?? 'deposit';
-  const form = useSchemaForm(confirmFormSchema, { name, phone, email, attendeeName, paymentOption });
+  const schema = isRebooking ? rebookingFormSchema : confirmFormSchema;
+  const form = useSchemaForm(schema, { name, phone, email, attendeeName, paymentOption });
 
   const saveDraft = useEffectEvent(() => {
     const values = form.getValues();

@@ -14,6 +14,7 @@ import { toRequestFields, toStepParams, type Selection } from '../selection';
 export function useCreateBooking(
   selection: Selection,
   start: DateTimeString,
+  rebookingToken: string | null,
 ): UseMutationResult<Booking, Error, BookingDraft> {
   const { api, isPhoneApp, createIdempotencyKey, getBusinessHref, openCheckout, leaveForm, onBooked } =
     useBookingContext();
@@ -23,13 +24,24 @@ export function useCreateBooking(
   const [idempotencyKey] = useState(createIdempotencyKey);
   const { business } = selection;
 
-  const mutation = useMutation({
-    mutationFn: (values: BookingDraft) =>
-      api.request('POST /api/public/businesses/:slug/bookings', {
-        params: { slug: business.slug },
-        body: { ...values, ...toRequestFields(selection), start, locale, bookedInApp: isPhoneApp },
+  function sendBooking({ name, phone, email, ...values }: BookingDraft): Promise<Booking> {
+    const choices = { ...values, ...toRequestFields(selection), start, locale, bookedInApp: isPhoneApp };
+    if (rebookingToken) {
+      return api.request('POST /api/public/bookings/:managementToken/rebook', {
+        params: { managementToken: rebookingToken },
+        body: choices,
         idempotencyKey,
-      }),
+      });
+    }
+    return api.request('POST /api/public/businesses/:slug/bookings', {
+      params: { slug: business.slug },
+      body: { ...choices, name, phone, email },
+      idempotencyKey,
+    });
+  }
+
+  const mutation = useMutation({
+    mutationFn: sendBooking,
     onSuccess: (booking) => storeBooking(queryClient, booking),
     onError(error) {
       if (!hasErrorCode(error, 'slot_taken')) return;

@@ -17,8 +17,10 @@ import { TimePicker } from '../time-picker/time-picker';
 import { EmptyDay } from './empty-day';
 import { SelectedServices } from './selected-services';
 import { StaffChoice } from './staff-choice';
+import { useRebookingParam } from './use-rebooking-param';
 
 export function PickTimeScreen({ slug }: { slug: string }): ReactNode {
+  useRebookingParam(slug);
   return (
     <SelectionLoader slug={slug}>
       {(selection, params) => <PickTime selection={selection} params={params} />}

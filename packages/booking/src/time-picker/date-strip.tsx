@@ -8,7 +8,7 @@ import { Text } from '@salon/ui/components/text';
 import { Touchable, type TouchableProps } from '@salon/ui/components/touchable';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
 import { useColors } from '@salon/ui/theme/colors';
-import { BORDER_RADIUS, MIN_TOUCH_SIZE, spacing } from '@salon/ui/theme/metrics';
+import { BORDER_RADIUS, MIN_TOUCH_SIZE, spacing, typography } from '@salon/ui/theme/metrics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -54,7 +54,7 @@ export function DateStrip({ bookableDates, availableDates, selectedDate, getDate
 
   return (
     <Column gap="sm">
-      <Row>
+      <Row style={styles.header}>
         <Column isFlexible>
           <Text variant="heading" headingLevel={2} aria-live="polite">
             {capitalizeText(formatLongDate(selectedDate))}
@@ -108,9 +108,11 @@ function Day({ date, isAvailable, isSelected, ...props }: DayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A long date wraps on a narrow screen, which must not shift the days.
+  header: { minHeight: 2 * typography.heading.lineHeight },
   // At 320 points wide, the days extend into both screen margins.
   days: { justifyContent: 'center', marginHorizontal: -2 },
-  day: { flex: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
+  day: { flex: 1, minWidth: MIN_TOUCH_SIZE, padding: 2, borderRadius: BORDER_RADIUS + 2, outlineOffset: 0 },
   dayTile: { paddingVertical: spacing.sm, borderWidth: 1, borderRadius: BORDER_RADIUS },
   dot: { width: 4, height: 4, marginTop: spacing.xs, borderRadius: 2 },
 });

@@ -7,7 +7,7 @@ import { Section } from '@salon/ui/components/section';
 import type { TouchableProps } from '@salon/ui/components/touchable';
 import { spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 const DAY_PARTS = [
   { title: msg`Morning`, start: '00:00', end: '12:00' },
@@ -30,9 +30,7 @@ export function SlotGroups({ slots, getSlotProps }: SlotGroupsProps): ReactNode 
       <Section key={start} title={t(title)}>
         <Row canWrap style={styles.grid}>
           {groupSlots.map((slot) => (
-            <View key={slot} style={styles.cell}>
-              <Chip label={getTimePart(slot)} {...getSlotProps(slot)} />
-            </View>
+            <Chip key={slot} label={getTimePart(slot)} style={styles.slot} {...getSlotProps(slot)} />
           ))}
         </Row>
       </Section>
@@ -41,6 +39,7 @@ export function SlotGroups({ slots, getSlotProps }: SlotGroupsProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -spacing.xs },
-  cell: { minWidth: '25%', padding: spacing.xs },
+  grid: { marginHorizontal: '-1%', rowGap: spacing.sm },
+  // Four columns, or fewer with large text. The sum is just under 25%, so that rounding cannot wrap the fourth.
+  slot: { minWidth: '22.95%', marginHorizontal: '1%' },
 });

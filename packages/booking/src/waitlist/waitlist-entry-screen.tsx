@@ -12,7 +12,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useBookingContext } from '../booking-provider';
 import { QueryScreen } from '../components/query-screen';
 import { ResultHeader } from '../components/result-header';
@@ -25,6 +25,7 @@ export function WaitlistEntryScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const { api, ScreenContainer } = useBookingContext();
   const query = useQuery(getWaitlistEntryQueryOptions(api, token));
+  const [leftEntry, setLeftEntry] = useState<PublicWaitlistEntry | null>(null);
   const endedTitle = t`You're no longer on the waitlist`;
 
   return (
@@ -32,7 +33,7 @@ export function WaitlistEntryScreen(): ReactNode {
       {(entry) => (
         <ScreenContainer title={t`Waitlist`} hasOwnHeading>
           {entry ? (
-            <ActiveEntry entry={entry} />
+            <ActiveEntry entry={entry} onLeft={() => setLeftEntry(entry)} />
           ) : (
             <ResultHeader
               icon={BellOff}
@@ -41,23 +42,26 @@ export function WaitlistEntryScreen(): ReactNode {
               message={t`You won't get any more messages about this day.`}
             />
           )}
+          {!entry && leftEntry && <PickTimeLink entry={leftEntry} />}
         </ScreenContainer>
       )}
     </QueryScreen>
   );
 }
 
-function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
+function ActiveEntry({ entry, onLeft }: { entry: PublicWaitlistEntry; onLeft: () => void }): ReactNode {
   const { t } = useLingui();
   const { formatLongDate } = useFormatters();
-  const { api, getBusinessHref } = useBookingContext();
+  const { api } = useBookingContext();
   const queryClient = useQueryClient();
   const { token, business, date, staffName } = entry;
-  const pickTimeHref = getWaitlistPickTimeHref(getBusinessHref(business), entry);
   const details = [business.name, joinServiceNames(entry.serviceNames), staffName && t`with ${staffName}`];
   const leaveWaitlist = useMutation({
     mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),
-    onSuccess: () => queryClient.setQueryData(getWaitlistEntryQueryOptions(api, token).queryKey, null),
+    onSuccess() {
+      queryClient.setQueryData(getWaitlistEntryQueryOptions(api, token).queryKey, null);
+      onLeft();
+    },
   });
 
   return (
@@ -78,7 +82,7 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
       </Card>
       <Column gap="sm">
         <ErrorNotice error={leaveWaitlist.error} />
-        <Button label={t`View free times`} {...createLinkProps(pickTimeHref)} />
+        <PickTimeLink entry={entry} />
         <Button
           variant="secondary"
           label={t`Leave the waitlist`}
@@ -88,4 +92,11 @@ function ActiveEntry({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
       </Column>
     </>
   );
+}
+
+function PickTimeLink({ entry }: { entry: PublicWaitlistEntry }): ReactNode {
+  const { t } = useLingui();
+  const { getBusinessHref } = useBookingContext();
+  const href = getWaitlistPickTimeHref(getBusinessHref(entry.business), entry);
+  return <Button label={t`View free times`} {...createLinkProps(href)} />;
 }

@@ -40,7 +40,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', children }:
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
   iconCircle: { padding: 20, borderRadius: 36 },
   textColumn: { width: '100%', maxWidth: 320 },
 });
