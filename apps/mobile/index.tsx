@@ -11,6 +11,7 @@ import { Linking, Share } from 'react-native';
 import { nativeConnectivity } from './src/adapters/native-connectivity';
 import { listNativeContacts } from './src/adapters/native-contacts';
 import { showNativeDialog } from './src/adapters/native-dialog';
+import { fetchWholeResponse } from './src/adapters/native-fetch';
 import { deleteNativeSharedFiles, pickNativeFile, shareNativeFile } from './src/adapters/native-files';
 import { nativeHaptics } from './src/adapters/native-haptics';
 import { openNativeHostedPage } from './src/adapters/native-hosted-page';
@@ -25,7 +26,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the origin of t
 
 const dependencies: AppDependencies = {
   apiUrl,
-  fetch,
+  fetch: fetchWholeResponse,
   WebSocket,
   secureStorage,
   storage: SqliteStorage,

@@ -19,19 +19,22 @@ const packagesToTransform = [
 ];
 
 function createProject(platform, testMatch) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  // Without `engine`, Babel would also compile the classes and async functions that Hermes runs natively.
+  const transformer = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${packagesToTransform.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
     // renderRouter fakes timers for the first render. Passing a fake handle to the real clearImmediate hangs Node.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'setTimeout', 'clearTimeout'] },
+    // Reading a global is slow in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }

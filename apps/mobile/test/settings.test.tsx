@@ -12,6 +12,15 @@ async function openClientSettings() {
   return { ...account, device };
 }
 
+test('leads to the calendar when a link opened Settings', async () => {
+  const { session } = await createTestBusiness(server);
+  await renderApp({ session, url: '/settings' });
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(screen).toHavePathname('/calendar'));
+});
+
 test('saves the name and phone number', async () => {
   await openClientSettings();
   await pressButton(/Name and phone/);

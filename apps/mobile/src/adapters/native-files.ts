@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from '@salon/domain/import-limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
@@ -17,9 +18,12 @@ export async function pickNativeFile(): Promise<PickedFile | null> {
   if (!asset) return null;
 
   const cachedCopy = new File(asset.uri);
+  const byteCount = cachedCopy.size;
+  // The copy holds personal data, and an import refuses a file of this size without calling `readBytes`.
+  if (byteCount > MAX_FILE_BYTES) cachedCopy.delete();
   return {
     name: asset.name,
-    byteCount: cachedCopy.size,
+    byteCount,
     readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
   };
 }

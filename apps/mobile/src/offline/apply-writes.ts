@@ -1,7 +1,7 @@
 // These pure functions return the same reference for any list or record that no write affects.
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { Calendar, TimeBlock } from '@salon/api/routes/calendar';
-import type { Client, ClientHistory, NewClient } from '@salon/api/routes/clients';
+import type { Client, ClientHistory } from '@salon/api/routes/clients';
 import type { DateRange } from '@salon/api/schemas/time';
 import type { QueuedWrite, RecordPatches } from './queued-write';
 import { findRecord, overlapsDateRange, replaceRecord, reuseIfUnchanged } from './record-lists';
@@ -28,16 +28,16 @@ export function applyWritesToCalendar(calendar: Calendar, range: DateRange, writ
 }
 
 export function applyWritesToClients(clients: Client[], writes: QueuedWrite[]): Client[] {
-  const newClients = writes.flatMap(({ request, createdAt }) =>
-    request.routeKey === 'POST /api/clients' && request.body.id && !findRecord(clients, request.body.id)
-      ? [createClient(request.body.id, request.body, createdAt)]
-      : [],
-  );
+  const newClients = writes
+    .flatMap(({ patches }) => patches.newClient ?? [])
+    .filter(({ id }) => !findRecord(clients, id));
   const patchedIds = new Set(writes.flatMap(({ patches }) => Object.keys(patches.clients ?? {})));
+  const deletedIds = new Set(writes.map(({ patches }) => patches.deletedClientId));
   return reuseIfUnchanged(
     clients,
     clients
       .concat(newClients)
+      .filter(({ id }) => !deletedIds.has(id))
       .map((client) => (patchedIds.has(client.id) ? writes.reduce(patchClient, client) : client)),
   );
 }
@@ -76,20 +76,4 @@ function applyTimeBlockWrite(timeBlocks: TimeBlock[], { patches }: QueuedWrite):
     (records, [id, timeBlock]) => replaceRecord(records, id, timeBlock),
     timeBlocks,
   );
-}
-
-function createClient(id: string, { name, phone, email, notes }: NewClient, createdAt: string): Client {
-  return {
-    id,
-    name,
-    phone: phone ?? null,
-    email: email ?? null,
-    notes: notes ?? '',
-    blocked: false,
-    visitCount: 0,
-    stampCount: 0,
-    noShowCount: 0,
-    lastVisitAt: null,
-    createdAt,
-  };
 }

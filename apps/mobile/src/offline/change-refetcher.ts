@@ -24,6 +24,8 @@ export class ChangeRefetcher {
 
   addEvent(event: ChangeEvent): void {
     this.nextBatch.push(event);
+    // The subscription's usage counts the month's online bookings that are not cancelled.
+    if (event.resource === 'calendar') this.nextBatch.push({ resource: 'subscription' });
     this.scheduleBatch();
   }
 

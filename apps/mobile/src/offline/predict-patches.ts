@@ -1,8 +1,13 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { TimeBlock } from '@salon/api/routes/calendar';
-import type { Client, EmailSource } from '@salon/api/routes/clients';
+import type { Client, EmailSource, NewClient } from '@salon/api/routes/clients';
 import { parseDateTime, toDateTimeString } from '@salon/domain/amsterdam-time';
-import { isActionAllowed, type AppointmentAction, type CancellationReason } from '@salon/domain/appointment-status';
+import {
+  isActionAllowed,
+  isUpcoming,
+  type AppointmentAction,
+  type CancellationReason,
+} from '@salon/domain/appointment-status';
 import {
   getCountsAfterAdjustment,
   getCountsAfterCompletion,
@@ -11,8 +16,21 @@ import {
   type LoyaltySettings,
 } from '@salon/domain/loyalty';
 import { calculateRetainedCents } from '@salon/domain/payment-summary';
+import type { DateTimeString } from '@salon/domain/wall-clock';
 import type { RecordPatches, WriteRequest } from './queued-write';
 import { findRecord } from './record-lists';
+
+const ERASED_CLIENT_FIELDS: Partial<Appointment> = {
+  clientId: null,
+  clientName: null,
+  isClientDeleted: true,
+  contactName: null,
+  contactPhone: null,
+  contactEmail: null,
+  attendeeName: null,
+  hasEmailConflict: false,
+  notes: '',
+};
 
 /** What the owner sees when making a write: the cached records with the earlier writes applied. */
 export interface VisibleData {
@@ -22,11 +40,16 @@ export interface VisibleData {
   loyaltySettings: LoyaltySettings;
 }
 
+interface PredictionData extends VisibleData {
+  businessId: string;
+  now: DateTimeString;
+}
+
 /** Predicts what the server will do with `request`. The server's response replaces the prediction. */
-export function predictPatches(request: WriteRequest, data: VisibleData): RecordPatches {
+export function predictPatches(request: WriteRequest, data: PredictionData): RecordPatches {
   switch (request.routeKey) {
     case 'PATCH /api/appointments/:id':
-      return { appointments: { [request.params.id]: { notes: request.body.notes } } };
+      return { appointments: { [request.params.id]: { notes: request.body.notes, updatedAt: data.now } } };
     case 'POST /api/appointments/complete':
       return predictCompletions(request.body.appointmentIds, data);
     case 'POST /api/appointments/:id/complete':
@@ -44,12 +67,14 @@ export function predictPatches(request: WriteRequest, data: VisibleData): Record
     case 'POST /api/appointments/:id/resolve-email-conflict':
       return predictResolvedEmailConflict(request.params.id, request.body.emailSource, data);
     case 'POST /api/clients':
-      return {};
+      return predictNewClient(request.body, data);
     case 'PATCH /api/clients/:id': {
       const changes = { ...request.body };
       delete changes.previousNotes;
       return { clients: { [request.params.id]: changes } };
     }
+    case 'DELETE /api/clients/:id':
+      return predictClientDeletion(request.params.id, data);
     case 'POST /api/clients/:id/redeem':
       return patchClient(request.params.id, data, (client) => getCountsAfterRedemption(client, data.loyaltySettings));
     case 'POST /api/clients/:id/adjust-stamps':
@@ -58,7 +83,7 @@ export function predictPatches(request: WriteRequest, data: VisibleData): Record
       );
     case 'POST /api/time-blocks': {
       const { id, start, end, staffId = null, reason = null } = request.body;
-      return id ? predictTimeBlock({ id, start, end, staffId, reason }) : {};
+      return id ? predictTimeBlock({ id, businessId: data.businessId, start, end, staffId, reason }) : {};
     }
     case 'PATCH /api/time-blocks/:id': {
       const timeBlock = findRecord(data.timeBlocks, request.params.id);
@@ -69,11 +94,12 @@ export function predictPatches(request: WriteRequest, data: VisibleData): Record
   }
 }
 
-function predictCompletions(appointmentIds: string[], data: VisibleData): RecordPatches {
+function predictCompletions(appointmentIds: string[], data: PredictionData): RecordPatches {
   const appointments: RecordPatches['appointments'] = {};
   const clients: RecordPatches['clients'] = {};
   for (const { id, clientId, start } of listEligibleAppointments('complete', appointmentIds, data)) {
-    appointments[id] = { status: 'completed', stampGranted: clientId !== null && data.loyaltySettings.loyaltyEnabled };
+    const stampGranted = clientId !== null && data.loyaltySettings.loyaltyEnabled;
+    appointments[id] = { status: 'completed', stampGranted, updatedAt: data.now };
 
     const visibleClient = findRecord(data.clients, clientId);
     if (!visibleClient) continue;
@@ -85,26 +111,34 @@ function predictCompletions(appointmentIds: string[], data: VisibleData): Record
   return { appointments, clients };
 }
 
-function predictUndoneCompletion(id: string, data: VisibleData): RecordPatches {
+function predictUndoneCompletion(id: string, data: PredictionData): RecordPatches {
   const appointment = findRecord(data.appointments, id);
   if (appointment?.status !== 'completed') return {};
   return {
-    appointments: { [id]: { status: 'confirmed', stampGranted: false } },
+    appointments: { [id]: { status: 'confirmed', stampGranted: false, updatedAt: data.now } },
     ...patchClient(appointment.clientId, data, (client) => getCountsAfterUndo(client, appointment)),
   };
 }
 
-function predictNoShow(id: string, data: VisibleData): RecordPatches {
+function predictNoShow(id: string, data: PredictionData): RecordPatches {
   const [appointment] = listEligibleAppointments('no_show', [id], data);
   if (!appointment) return {};
   return {
-    appointments: { [id]: { status: 'no_show', ...predictSettlement(appointment) } },
+    appointments: { [id]: { status: 'no_show', updatedAt: data.now, ...predictSettlement(appointment) } },
     ...patchClient(appointment.clientId, data, ({ noShowCount }) => ({ noShowCount: noShowCount + 1 })),
   };
 }
 
-function predictCancellations(ids: string[], reason: CancellationReason | undefined, data: VisibleData): RecordPatches {
-  const patch: Partial<Appointment> = { status: 'cancelled', cancellationReason: reason ?? 'by_salon' };
+function predictCancellations(
+  ids: string[],
+  reason: CancellationReason | undefined,
+  data: PredictionData,
+): RecordPatches {
+  const patch: Partial<Appointment> = {
+    status: 'cancelled',
+    cancellationReason: reason ?? 'by_salon',
+    updatedAt: data.now,
+  };
   const appointments: RecordPatches['appointments'] = {};
   for (const appointment of listEligibleAppointments('cancel', ids, data)) {
     appointments[appointment.id] = { ...patch, ...predictSettlement(appointment) };
@@ -141,6 +175,38 @@ function predictResolvedEmailConflict(id: string, emailSource: EmailSource, data
       email: emailSource === 'booking' ? appointment.contactEmail : email,
     })),
   };
+}
+
+function predictNewClient({ id, name, phone, email, notes }: NewClient, data: PredictionData): RecordPatches {
+  if (!id) return {};
+  return {
+    newClient: {
+      id,
+      businessId: data.businessId,
+      name,
+      phone: phone ?? null,
+      email: email ?? null,
+      notes: notes ?? '',
+      blocked: false,
+      visitCount: 0,
+      stampCount: 0,
+      noShowCount: 0,
+      lastVisitAt: null,
+      createdAt: data.now,
+    },
+  };
+}
+
+function predictClientDeletion(deletedClientId: string, data: PredictionData): RecordPatches {
+  const clientAppointments = data.appointments.filter(({ clientId }) => clientId === deletedClientId);
+  const upcomingIds = clientAppointments
+    .filter((appointment) => isUpcoming(appointment, new Date(data.now)))
+    .map(({ id }) => id);
+  const { appointments = {} } = predictCancellations(upcomingIds, 'by_salon', data);
+  for (const { id } of clientAppointments) {
+    appointments[id] = { ...appointments[id], ...ERASED_CLIENT_FIELDS, updatedAt: data.now };
+  }
+  return { appointments, deletedClientId };
 }
 
 function predictTimeBlock(timeBlock: TimeBlock): RecordPatches {

@@ -21,6 +21,7 @@ type QueuedRouteKey =
   | 'POST /api/appointments/:id/resolve-email-conflict'
   | 'POST /api/clients'
   | 'PATCH /api/clients/:id'
+  | 'DELETE /api/clients/:id'
   | 'POST /api/clients/:id/redeem'
   | 'POST /api/clients/:id/adjust-stamps'
   | 'POST /api/time-blocks'
@@ -33,6 +34,8 @@ export type WriteRequest = { [Key in QueuedRouteKey]: { routeKey: Key } & RouteR
 export interface RecordPatches {
   appointments?: Record<string, Partial<Appointment>>;
   clients?: Record<string, Partial<Client>>;
+  newClient?: Client;
+  deletedClientId?: string;
   /** Whole records, because a time block can move to a week that does not have it yet. `null` deletes one. */
   timeBlocks?: Record<string, TimeBlock | null>;
 }

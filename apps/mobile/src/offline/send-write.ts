@@ -11,13 +11,15 @@ import { storeAppointment, storeClient, storeTimeBlock } from './store-records';
 /** Sends a write and caches every record that it changed, so that nothing flickers when it leaves the queue. */
 export async function sendWrite(api: ApiClient, queryClient: QueryClient, write: QueuedWrite): Promise<void> {
   const storedIds = await sendAndStoreResponse(api, queryClient, write);
-  const listRemainingIds = (patches = {}): string[] => Object.keys(patches).filter((id) => !storedIds.includes(id));
+  const { clients = {}, appointments = {} } = write.patches;
+  const staleClientIds = Object.keys(clients).filter((id) => !storedIds.includes(id));
+  const staleAppointments = listCachedAppointments(queryClient).filter(
+    ({ id }) => id in appointments && !storedIds.includes(id),
+  );
 
   await Promise.all([
-    ...listRemainingIds(write.patches.clients).map(async (id) =>
-      storeClient(queryClient, id, await fetchClient(api, id)),
-    ),
-    ...listRemainingIds(write.patches.appointments).map(async (id) => {
+    ...staleClientIds.map(async (id) => storeClient(queryClient, id, await fetchClient(api, id))),
+    ...staleAppointments.map(async ({ id }) => {
       const appointment = await fetchAppointment(api, id);
       if (appointment) storeAppointment(queryClient, appointment);
     }),
@@ -40,13 +42,22 @@ async function sendAndStoreResponse(api: ApiClient, queryClient: QueryClient, wr
   switch (request.routeKey) {
     case 'POST /api/clients':
     case 'PATCH /api/clients/:id':
-    case 'POST /api/clients/:id/redeem':
     case 'POST /api/clients/:id/adjust-stamps': {
+      const client = await api.request(request.routeKey, request);
+      storeClient(queryClient, client.id, client);
+      return [client.id];
+    }
+    case 'POST /api/clients/:id/redeem': {
       const client = await api.request(request.routeKey, request);
       storeClient(queryClient, client.id, client);
       await queryClient.invalidateQueries({ queryKey: [...CLIENT_HISTORY_KEY, client.id] });
       return [client.id];
     }
+    case 'DELETE /api/clients/:id':
+      // A record that another device has deleted needs no decision from the owner.
+      await api.request(request.routeKey, request).catch(convertNotFoundToNull);
+      storeClient(queryClient, request.params.id, null);
+      return [request.params.id];
     case 'POST /api/time-blocks':
     case 'PATCH /api/time-blocks/:id': {
       const timeBlock = await api.request(request.routeKey, request);
@@ -54,7 +65,6 @@ async function sendAndStoreResponse(api: ApiClient, queryClient: QueryClient, wr
       return [timeBlock.id];
     }
     case 'DELETE /api/time-blocks/:id':
-      // A time block that another device has deleted needs no decision from the owner.
       await api.request(request.routeKey, request).catch(convertNotFoundToNull);
       storeTimeBlock(queryClient, request.params.id, null);
       return [request.params.id];

@@ -2,7 +2,7 @@ import { useRequiredContext } from '@salon/ui/use-required-context';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useDependencies } from '../dependencies';
-import { useApi } from '../session/session-context';
+import { useSession } from '../session/session-context';
 import { subscribeToResume } from '../subscribe-to-resume';
 import { predictPatches } from './predict-patches';
 import type { QueuedWrite } from './queued-write';
@@ -15,7 +15,7 @@ const WriteQueueContext = createContext<WriteQueue | null>(null);
 
 export function WriteQueueProvider({ userId, children }: { userId: string; children: ReactNode }): ReactNode {
   const { storage, getCurrentTime } = useDependencies();
-  const api = useApi();
+  const { api, sessionStore } = useSession();
   const queryClient = useQueryClient();
   const [writeQueue] = useState(
     () =>
@@ -23,7 +23,12 @@ export function WriteQueueProvider({ userId, children }: { userId: string; child
         storage,
         storageKey: getWriteQueueKey(userId),
         getCurrentTime,
-        predictPatches: (request, earlierWrites) => predictPatches(request, getVisibleData(queryClient, earlierWrites)),
+        predictPatches: (request, earlierWrites, now) => {
+          // Read per write, because Onboarding creates the business after the queue has started.
+          const businessId = sessionStore.getSession()?.user.businessId;
+          if (!businessId) throw new Error(`User ${userId} has no business for ${request.routeKey}`);
+          return predictPatches(request, { ...getVisibleData(queryClient, earlierWrites), businessId, now });
+        },
         sendWrite: (write) => sendWrite(api, queryClient, write),
       }),
   );
@@ -37,6 +42,15 @@ export function WriteQueueProvider({ userId, children }: { userId: string; child
       writeQueue.stop();
     };
   }, [writeQueue]);
+
+  // A sign-out by the server keeps the writes for the next sign-in, which a deleted account does not have.
+  useEffect(
+    () =>
+      sessionStore.subscribe(() => {
+        if (sessionStore.isAccountDeleted(userId)) void writeQueue.removeAllWrites();
+      }),
+    [sessionStore, userId, writeQueue],
+  );
 
   // A form that rendered earlier would start from values without the stored edits.
   return isStarted && <WriteQueueContext value={writeQueue}>{children}</WriteQueueContext>;

@@ -1,6 +1,7 @@
 import { ApiError, NetworkError } from '@salon/api/errors';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import type { DateTimeString } from '@salon/domain/wall-clock';
 import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../dependencies';
 import {
@@ -20,7 +21,7 @@ interface WriteQueueOptions {
   storage: KeyValueStorage;
   storageKey: string;
   getCurrentTime: () => Date;
-  predictPatches: (request: WriteRequest, earlierWrites: QueuedWrite[]) => RecordPatches;
+  predictPatches: (request: WriteRequest, earlierWrites: QueuedWrite[], now: DateTimeString) => RecordPatches;
   sendWrite: (write: QueuedWrite) => Promise<void>;
 }
 
@@ -68,7 +69,7 @@ export class WriteQueue {
     const createdAt = toDateTimeString(this.options.getCurrentTime());
     await this.updateWrites((writes) => {
       const earlierWrites = writes.filter((write) => write.idempotencyKey !== idempotencyKey);
-      const patches = this.options.predictPatches(request, earlierWrites.filter(isPending));
+      const patches = this.options.predictPatches(request, earlierWrites.filter(isPending), createdAt);
       return [
         ...earlierWrites,
         { version: WRITE_VERSION, idempotencyKey, createdAt, request, patches, rejection: null },

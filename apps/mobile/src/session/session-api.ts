@@ -38,9 +38,12 @@ export class SessionApi implements ApiClient {
     const { refreshToken } = this.getOwnSession();
     const isSessionUnchanged = (): boolean => this.sessionStore.getSession()?.refreshToken === refreshToken;
     try {
-      const session = await this.anonymousApi.request('POST /api/auth/refresh', { body: { refreshToken } });
+      const session = await this.anonymousApi.request('POST /api/auth/refresh', {
+        body: { refreshToken, userId: this.userId },
+      });
       if (isSessionUnchanged()) await this.sessionStore.saveSession(session);
     } catch (error) {
+      if (hasErrorCode(error, 'account_deleted') && isSessionUnchanged()) await this.sessionStore.clearDeletedAccount();
       if (hasErrorCode(error, 'unauthenticated') && isSessionUnchanged()) await this.sessionStore.clearSession();
       throw error;
     }

@@ -9,6 +9,7 @@ const PENDING_REVOCATION_KEY = 'pending-revocation';
 /** Holds the current session in memory and in secure storage. */
 export class SessionStore {
   private session: Session | null = null;
+  private deletedUserId: string | null = null;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly secureStorage: KeyValueStorage) {}
@@ -22,6 +23,10 @@ export class SessionStore {
 
   isSignedIn(userId: string): boolean {
     return this.session?.user.id === userId;
+  }
+
+  isAccountDeleted(userId: string | undefined): boolean {
+    return this.deletedUserId === userId;
   }
 
   async restoreSession(): Promise<void> {
@@ -42,6 +47,12 @@ export class SessionStore {
   async clearSession(): Promise<void> {
     this.publishSession(null);
     await this.secureStorage.removeItem(STORAGE_KEY);
+  }
+
+  async clearDeletedAccount(): Promise<void> {
+    if (!this.session) return;
+    this.deletedUserId = this.session.user.id;
+    await this.clearSession();
   }
 
   /** Signs out at once, also offline. The refresh token is kept only for `revokeEndedSession`. */

@@ -4,7 +4,7 @@ import { useDependencies } from '../dependencies';
 import { PushHandler } from '../features/push/push-handler';
 import { useSession } from '../session/session-context';
 import { ErrorScreen } from './error-screen';
-import { getStackOptions } from './stack-options';
+import { getClosableCardOptions, getStackOptions } from './stack-options';
 
 const headerlessOptions = { headerShown: false };
 
@@ -20,14 +20,14 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="index" options={headerlessOptions} />
         <Stack.Protected guard={!user}>
           <Stack.Screen name="sign-in" options={headerlessOptions} />
-          <Stack.Screen name="sign-in-code" />
+          <Stack.Screen name="sign-in-code" options={getClosableCardOptions} />
         </Stack.Protected>
         <Stack.Protected guard={user?.role === null}>
           <Stack.Screen name="choose-role" />
         </Stack.Protected>
         <Stack.Protected guard={user?.role === 'owner'}>
           <Stack.Screen name="onboarding" />
-          <Stack.Screen name="settings" />
+          <Stack.Screen name="settings" options={getClosableCardOptions} />
         </Stack.Protected>
         <Stack.Protected guard={user?.role === 'owner' && user.businessId !== null}>
           <Stack.Screen name="(owner)" options={headerlessOptions} />

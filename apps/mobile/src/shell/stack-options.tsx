@@ -43,8 +43,8 @@ export function getStackOptions({ route, navigation }: ScreenProps): NativeStack
   return isModal(route) || isAboveModal ? modalOptions : cardOptions;
 }
 
-/** The first screen of a nested stack has no native back button, so it gets a close button. */
-export function getNestedStackOptions({ route, navigation }: ScreenProps): NativeStackNavigationOptions {
+/** The first screen of a stack, as in a nested one or after a link, gets a close button in place of a back button. */
+export function getClosableCardOptions({ route, navigation }: ScreenProps): NativeStackNavigationOptions {
   const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
   return isFirstScreen ? { ...cardOptions, headerLeft: () => <CloseButton /> } : cardOptions;
 }

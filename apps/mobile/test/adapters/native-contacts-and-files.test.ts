@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from '@salon/domain/import-limits';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -44,6 +45,16 @@ test('deletes the cached copy of a picked file after reading it', async () => {
   const bytes = await (await pickNativeFile()).readBytes();
 
   expect([...bytes]).toEqual([1, 2]);
+  expect(cachedCopy.exists).toBe(false);
+});
+
+test('deletes the cached copy of a picked file that is too large to import', async () => {
+  const cachedCopy = new File(Paths.cache, 'klanten.csv');
+  cachedCopy.write(new Uint8Array(MAX_FILE_BYTES + 1));
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'klanten.csv', uri: cachedCopy.uri }] });
+
+  await pickNativeFile();
+
   expect(cachedCopy.exists).toBe(false);
 });
 

@@ -1,4 +1,4 @@
-import { readSignInCode } from '@salon/server/test/factories';
+import { readSignInCode } from '@salon/server/test/test-api';
 import { screen } from '@testing-library/react-native';
 import { server } from './server';
 import { fillField, pressButton } from './user-actions';

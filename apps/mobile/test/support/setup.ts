@@ -1,3 +1,4 @@
+import { setTimeout as setNodeTimeout } from 'node:timers';
 import { DEFAULT_TEST_TIME } from '@salon/server/test/factories';
 import { configure } from '@testing-library/react-native';
 import { setCurrentTime } from './server';
@@ -31,6 +32,12 @@ jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
 
 // React captures a stack trace for each element in development, and Jest raises the limit from 10 frames to 100.
 Error.stackTraceLimit = 10;
+
+// React reads this clock several times per component, and the preset's `jest.fn(Date.now)` would record every call.
+performance.now = Date.now;
+
+// The cache's 1 s throttle and a request's retry delay can outlast a test, and Jest gives a worker 500 ms to exit.
+globalThis.setTimeout = (...parameters) => setNodeTimeout(...parameters).unref();
 
 configure({ asyncUtilTimeout: 15_000 });
 

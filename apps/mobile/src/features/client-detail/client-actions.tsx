@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { SwitchRow } from '../../components/switch-row';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
+import { useClientHistory } from '../clients/client-queries';
 import { useDeleteClient } from './use-delete-client';
 
 export function ClientActions({ client }: { client: Client }): ReactNode {
@@ -16,6 +17,9 @@ export function ClientActions({ client }: { client: Client }): ReactNode {
   const enqueueWrite = useEnqueueWrite();
   const deleteClient = useDeleteClient(client);
   const { id } = client;
+  // The confirmation of a deletion counts the cached appointments, and only the history has all of them.
+  const { data: history, error, isPaused } = useClientHistory(id);
+  const isLoadingHistory = history === undefined && !error && !isPaused;
 
   function setBlocked(blocked: boolean): void {
     runAction(() => enqueueWrite({ routeKey: 'PATCH /api/clients/:id', params: { id }, body: { blocked } }));
@@ -35,7 +39,7 @@ export function ClientActions({ client }: { client: Client }): ReactNode {
       <Button
         variant="destructive"
         label={t`Delete client`}
-        disabled={isRunning}
+        disabled={isRunning || isLoadingHistory}
         onPress={() => runAction(deleteClient)}
       />
     </>

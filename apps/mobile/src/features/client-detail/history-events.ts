@@ -1,6 +1,6 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { ClientHistory } from '@salon/api/routes/clients';
-import { isActionAllowed } from '@salon/domain/appointment-status';
+import { isUpcoming } from '@salon/domain/appointment-status';
 import type { DateTimeString } from '@salon/domain/wall-clock';
 
 export interface HistoryEvent {
@@ -22,8 +22,4 @@ export function listPastEvents({ appointments, redemptions }: ClientHistory, now
     ...pastAppointments.map((appointment) => ({ id: appointment.id, time: appointment.start, appointment })),
     ...redemptions.map(({ id, redeemedAt }) => ({ id, time: redeemedAt, appointment: null })),
   ].sort((first, second) => Date.parse(second.time) - Date.parse(first.time));
-}
-
-function isUpcoming({ status, start }: Appointment, now: Date): boolean {
-  return isActionAllowed('cancel', status) && new Date(start) > now;
 }

@@ -1,19 +1,21 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Client, ClientHistory } from '@salon/api/routes/clients';
-import { calculateCancellationSettlement } from '@salon/domain/settlement';
-import { sumBy } from '@salon/domain/sum-by';
+import type { Client } from '@salon/api/routes/clients';
+import { isUpcoming } from '@salon/domain/appointment-status';
+import { calculateSalonRefundCents } from '@salon/domain/settlement';
 import { useFormatters } from '@salon/ui/i18n/use-formatters';
+import { useQueryClient } from '@tanstack/react-query';
 import { closeScreen } from '../../components/close-screen';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
 import { useDependencies } from '../../dependencies';
+import { getVisibleData } from '../../offline/read-cache';
+import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
 import { useStoreClient } from '../clients/client-queries';
-import { listUpcomingAppointments } from './history-events';
 
-/** Returns a function that asks, deletes and closes the screen. It needs a connection, because it can start refunds. */
+/** Returns a function that asks, deletes and closes the screen. The deletion is queued unless it starts a refund. */
 export function useDeleteClient({ id, name }: Client): () => Promise<void> {
   const { t } = useLingui();
   const api = useApi();
@@ -21,16 +23,12 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
   const { formatPrice } = useFormatters();
   const { showSuccess } = useToasts();
   const askConfirmation = useConfirmation();
+  const queryClient = useQueryClient();
+  const enqueueWrite = useEnqueueWrite();
   const writeQueue = useWriteQueue();
   const storeClient = useStoreClient();
 
-  function describeEffects(history: ClientHistory, now: Date): string {
-    const appointments = listUpcomingAppointments(history, now);
-    const appointmentCount = appointments.length;
-    const settlements = appointments.map((appointment) =>
-      calculateCancellationSettlement(appointment, 'by_salon', now),
-    );
-    const refundCents = sumBy(settlements, (settlement) => settlement.refundCents);
+  function describeEffects(appointmentCount: number, refundCents: number): string {
     const refund = formatPrice(refundCents);
 
     const cancellationText = t({
@@ -46,20 +44,34 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
     return effects.join(' ');
   }
 
-  return async () => {
+  async function deleteClient(appointmentCount: number, refundCents: number): Promise<void> {
+    const routeKey = 'DELETE /api/clients/:id';
+    // The cache can lack an appointment or a payment, so the server checks what the owner has confirmed.
+    const query = { maxCancellationCount: String(appointmentCount), maxRefundCents: String(refundCents) };
+    if (refundCents === 0) return enqueueWrite({ routeKey, params: { id }, query });
+
     await writeQueue.waitUntilDrained();
-    const history = await api.request('GET /api/clients/:id/history', { params: { id } });
+    await api.request(routeKey, { params: { id }, query });
+    storeClient(id, null);
+  }
+
+  return async () => {
+    const now = getCurrentTime();
+    const { appointments } = getVisibleData(queryClient, writeQueue.getState().pendingWrites);
+    const upcomingAppointments = appointments.filter(
+      (appointment) => appointment.clientId === id && isUpcoming(appointment, now),
+    );
+    const refundCents = calculateSalonRefundCents(upcomingAppointments, now);
     const isConfirmed = await askConfirmation({
       title: t`Delete ${name}?`,
-      message: describeEffects(history, getCurrentTime()),
+      message: describeEffects(upcomingAppointments.length, refundCents),
       confirmLabel: t`Delete`,
       isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    await api.request('DELETE /api/clients/:id', { params: { id } });
+    await deleteClient(upcomingAppointments.length, refundCents);
     closeScreen();
-    storeClient(id, null);
     showSuccess(t`${name} has been deleted`);
   };
 }

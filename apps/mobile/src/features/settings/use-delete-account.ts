@@ -2,16 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
-import { useWriteQueue } from '../../offline/write-queue-context';
 import { useSession } from '../../session/session-context';
 
 /** Asks for confirmation, deletes the account, and removes its data from the phone. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { t } = useLingui();
-  const { api, sessionStore } = useSession();
+  const { api, user, sessionStore } = useSession();
   const { showSuccess } = useToasts();
   const askConfirmation = useConfirmation();
-  const writeQueue = useWriteQueue();
 
   async function deleteAccount(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -22,10 +20,14 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     });
     if (!isConfirmed) return;
 
-    await api.request('DELETE /api/me', {});
-    await writeQueue.removeAllWrites();
-    // `QueryProvider` removes the cache when the session ends.
-    await sessionStore.clearSession();
+    try {
+      await api.request('DELETE /api/me', {});
+    } catch (error) {
+      // If the response is lost, the retry fails because the deletion has succeeded.
+      if (!sessionStore.isAccountDeleted(user?.id)) throw error;
+    }
+    // On this change, `QueryProvider` removes the cache and `WriteQueueProvider` the unsent writes.
+    await sessionStore.clearDeletedAccount();
     showSuccess(t`Your account has been deleted`);
   }
 

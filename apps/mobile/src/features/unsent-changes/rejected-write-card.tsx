@@ -67,6 +67,9 @@ function RetryOrDiscard({ write: { idempotencyKey, request, rejection } }: { wri
       {rejection.code === 'refund_changed' && 'params' in request && (
         <Button label={t`Open appointment`} onPress={() => router.replace(`/appointments/${request.params.id}`)} />
       )}
+      {rejection.code === 'appointments_changed' && 'params' in request && (
+        <Button label={t`Open client`} onPress={() => router.replace(`/clients/${request.params.id}`)} />
+      )}
       <Row gap="sm" canWrap>
         <Button variant="secondary" label={t`Try again`} style={styles.button} onPress={() => runAction(retryWrite)} />
         <Button

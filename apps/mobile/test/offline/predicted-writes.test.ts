@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, NetworkError } from '@salon/api/errors';
+import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import { applyAction, createPastAppointment } from '@salon/server/test/appointment-actions';
 import {
   createTestAppointment,
@@ -10,125 +10,22 @@ import {
   createTestTimeBlock,
 } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
-import { waitFor } from '@testing-library/react-native';
-import { applyWritesToCalendar, applyWritesToClients } from '../src/offline/apply-writes';
-import { predictPatches } from '../src/offline/predict-patches';
-import { prepareRequest } from '../src/offline/prepare-request';
-import { CLIENT_LIST_KEY } from '../src/offline/query-keys';
-import { getVisibleData } from '../src/offline/read-cache';
-import { sendWrite } from '../src/offline/send-write';
-import { storeClient } from '../src/offline/store-records';
-import { WriteQueue } from '../src/offline/write-queue';
-import storedQueue from './fixtures/write-queue-v1.json';
-import { createQueryClient, fetchCache } from './support/query-cache';
-import { getCurrentTime, server, setCurrentTime } from './support/server';
-import { createTestDevice } from './support/test-device';
+import { applyWritesToCalendar, applyWritesToClients } from '../../src/offline/apply-writes';
+import { predictPatches } from '../../src/offline/predict-patches';
+import { prepareRequest } from '../../src/offline/prepare-request';
+import { CLIENT_LIST_KEY } from '../../src/offline/query-keys';
+import { getVisibleData } from '../../src/offline/read-cache';
+import { sendWrite } from '../../src/offline/send-write';
+import { storeClient } from '../../src/offline/store-records';
+import { createQueryClient, fetchCache } from '../support/query-cache';
+import { getCurrentTime, server, setCurrentTime } from '../support/server';
 
-function createWrite(queryClient, request) {
-  return {
-    idempotencyKey: randomUUID(),
-    createdAt: '2027-06-01T08:00:00+02:00',
-    request,
-    patches: predictPatches(request, getVisibleData(queryClient, [])),
-  };
+function createWrite(queryClient, businessId, unpreparedRequest) {
+  const request = prepareRequest(unpreparedRequest, randomUUID);
+  const now = toDateTimeString(getCurrentTime());
+  const patches = predictPatches(request, { ...getVisibleData(queryClient, []), businessId, now });
+  return { idempotencyKey: randomUUID(), createdAt: now, request, patches };
 }
-
-/** Only the server sets these fields, and no screen shows them. */
-function omitServerFields(data) {
-  return JSON.parse(
-    JSON.stringify(data, (key, value) => (['businessId', 'updatedAt'].includes(key) ? undefined : value)),
-  );
-}
-
-describe('WriteQueue', () => {
-  const { request } = storedQueue[0];
-  const startedQueues = [];
-
-  async function startQueue(sendWriteMock) {
-    const { storage } = createTestDevice().dependencies;
-    const queue = new WriteQueue({
-      storage,
-      storageKey: 'queue',
-      getCurrentTime,
-      predictPatches: (newRequest, writes) => predictPatches(newRequest, getVisibleData(createQueryClient(), writes)),
-      sendWrite: sendWriteMock,
-    });
-    startedQueues.push(queue);
-    await queue.start();
-    return { queue, storage };
-  }
-
-  function listSentKeys(sendWriteMock) {
-    return sendWriteMock.mock.calls.map(([write]) => write.idempotencyKey);
-  }
-
-  afterEach(() => startedQueues.splice(0).forEach((queue) => queue.stop()));
-
-  test('stores writes in the format of the version 1 fixture', async () => {
-    const { queue, storage } = await startQueue(jest.fn().mockRejectedValue(new NetworkError()));
-    const pendingWrites = storedQueue.filter(({ rejection }) => rejection === null);
-
-    for (const write of pendingWrites) await queue.enqueueWrite(write.request, write.idempotencyKey);
-
-    expect(JSON.parse(await storage.getItem('queue'))).toEqual(pendingWrites);
-  });
-
-  test('sends concurrently enqueued writes once each, oldest first', async () => {
-    const sendWriteMock = jest.fn().mockResolvedValue(undefined);
-    const { queue } = await startQueue(sendWriteMock);
-
-    await Promise.all(['first', 'second', 'third'].map((key) => queue.enqueueWrite(request, key)));
-    await queue.waitUntilDrained();
-
-    expect(listSentKeys(sendWriteMock)).toEqual(['first', 'second', 'third']);
-  });
-
-  test.each([
-    new NetworkError('no response'),
-    new ApiError('unauthenticated', 'status 401'),
-    new ApiError('rate_limited', 'status 429'),
-    new ApiError('internal_error', 'status 500'),
-  ])('keeps a write pending after %s', async (error) => {
-    const { queue } = await startQueue(jest.fn().mockRejectedValue(error));
-    await queue.enqueueWrite(request, 'first');
-
-    await expect(queue.waitUntilDrained()).rejects.toThrow(NetworkError);
-
-    expect(queue.getState()).toMatchObject({ pendingWrites: [{ idempotencyKey: 'first' }], isRetrying: true });
-  });
-
-  test('retries on a timer', async () => {
-    const sendWriteMock = jest.fn().mockRejectedValueOnce(new NetworkError()).mockResolvedValue(undefined);
-    const { queue } = await startQueue(sendWriteMock);
-
-    await queue.enqueueWrite(request, 'first');
-
-    await waitFor(() => expect(listSentKeys(sendWriteMock)).toEqual(['first', 'first']));
-  });
-
-  test('continues after a rejected write', async () => {
-    const sendWriteMock = jest.fn().mockRejectedValueOnce(new ApiError('not_found', '')).mockResolvedValue(undefined);
-    const { queue } = await startQueue(sendWriteMock);
-
-    await Promise.all(['first', 'second'].map((key) => queue.enqueueWrite(request, key)));
-    await queue.waitUntilDrained();
-
-    expect(listSentKeys(sendWriteMock)).toEqual(['first', 'second']);
-    expect(queue.getState().rejectedWrites).toMatchObject([
-      { idempotencyKey: 'first', rejection: { code: 'not_found' } },
-    ]);
-  });
-
-  test('does not overwrite stored writes that it failed to read', async () => {
-    const { queue, storage } = await startQueue(jest.fn().mockRejectedValue(new NetworkError()));
-    await queue.enqueueWrite(request, 'first');
-    jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('SQLITE_BUSY'));
-
-    await expect(queue.enqueueWrite(request, 'second')).rejects.toThrow('SQLITE_BUSY');
-
-    expect(JSON.parse(storage.entries.get('queue'))).toMatchObject([{ idempotencyKey: 'first' }]);
-  });
-});
 
 describe('a queued write', () => {
   async function createRecords() {
@@ -164,6 +61,7 @@ describe('a queued write', () => {
     ['POST /api/appointments/:id/resolve-email-conflict', 'booking', () => ({ emailSource: 'booking' })],
     ['POST /api/clients', null, () => ({ name: 'Fleur Bakker' })],
     ['PATCH /api/clients/:id', 'client', () => ({ name: 'Sanne Jansen', notes: 'Colour 7.3', previousNotes: '' })],
+    ['DELETE /api/clients/:id', 'client', null],
     ['POST /api/clients/:id/redeem', 'client', () => ({})],
     ['POST /api/clients/:id/adjust-stamps', 'client', () => ({ stampDelta: 2 })],
     ['POST /api/time-blocks', null, () => ({ start: '2027-06-09T12:00', end: '2027-06-09T13:00' })],
@@ -171,9 +69,10 @@ describe('a queued write', () => {
     ['DELETE /api/time-blocks/:id', 'timeBlock', null],
   ])('to %s shows the result that the server gives, at every stage', async (routeKey, recordName, createBody) => {
     const { business, ...records } = await createRecords();
+    await setCurrentTime('2027-06-01T08:05');
     const cache = await fetchCache(business);
     const request = { routeKey, params: { id: records[recordName]?.id }, body: createBody?.(records) };
-    const write = createWrite(cache, prepareRequest(request, randomUUID));
+    const write = createWrite(cache, business.id, request);
 
     const dataBeforeSending = getVisibleData(cache, [write]);
     await sendWrite(business.api, cache, write);
@@ -182,8 +81,8 @@ describe('a queued write', () => {
     const dataAfterLeavingQueue = getVisibleData(cache, []);
 
     const serverData = getVisibleData(refetchedCache, []);
-    expect(omitServerFields(dataBeforeSending)).toEqual(omitServerFields(serverData));
-    expect(omitServerFields(dataAfterEarlyRefetch)).toEqual(omitServerFields(serverData));
+    expect(dataBeforeSending).toEqual(serverData);
+    expect(dataAfterEarlyRefetch).toEqual(serverData);
     expect(dataAfterLeavingQueue).toEqual(serverData);
   });
 
@@ -193,9 +92,9 @@ describe('a queued write', () => {
       const business = await createDepositBusiness(server);
       const { appointment } = await createPaidBooking(business);
       const cache = createQueryClient();
-      const request = prepareRequest({ routeKey, params: { id: appointment.id }, body: {} }, randomUUID);
+      const write = createWrite(cache, business.id, { routeKey, params: { id: appointment.id }, body: {} });
 
-      await expect(sendWrite(business.api, cache, createWrite(cache, request))).rejects.toMatchObject({
+      await expect(sendWrite(business.api, cache, write)).rejects.toMatchObject({
         code: 'refund_changed',
       });
     },
@@ -206,7 +105,7 @@ describe('a queued write', () => {
     const { id } = await applyAction(business, 'no-show', await createPastAppointment(business));
     const cache = createQueryClient();
     const routeKey = 'POST /api/appointments/:id/reopen';
-    const write = createWrite(cache, prepareRequest({ routeKey, params: { id }, body: {} }, randomUUID));
+    const write = createWrite(cache, business.id, { routeKey, params: { id }, body: {} });
 
     await expect(sendWrite(business.api, cache, write)).rejects.toMatchObject({ code: 'invalid_transition' });
   });
@@ -220,18 +119,17 @@ describe('a queued write', () => {
     const { appointment } = await createPaidBooking(business, { start: '2027-06-08T10:00' });
     await setCurrentTime('2027-06-08T10:05');
     const cache = await fetchCache(business);
-    const write = createWrite(cache, prepareRequest({ routeKey, params: { id: appointment.id }, body }, randomUUID));
+    const write = createWrite(cache, business.id, { routeKey, params: { id: appointment.id }, body });
     const dataBeforeSending = getVisibleData(cache, [write]);
 
     await sendWrite(business.api, cache, write);
 
     const serverData = getVisibleData(await fetchCache(business), []);
-    expect(omitServerFields(dataBeforeSending)).toEqual(omitServerFields(serverData));
+    expect(dataBeforeSending).toEqual(serverData);
   });
 
   describe('that renames a client', () => {
-    const request = { routeKey: 'PATCH /api/clients/:id', params: { id: 'edited' }, body: { name: 'Fleur' } };
-    const writes = [createWrite(createQueryClient(), request)];
+    const writes = [{ patches: { clients: { edited: { name: 'Fleur' } } } }];
 
     test('keeps the reference of a week without that client', () => {
       const week = { appointments: [{ id: 'appointment', clientId: 'other' }], timeBlocks: [] };

@@ -6,16 +6,16 @@ import {
 } from '@salon/server/test/factories';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { waitFor } from '@testing-library/react-native';
-import { getClientListQueryOptions } from '../src/features/clients/client-queries';
-import { ChangeRefetcher } from '../src/offline/change-refetcher';
-import { createPersistOptions } from '../src/offline/persist-options';
-import { CLIENT_HISTORY_KEY, CLIENT_LIST_KEY, WEEK_KEY } from '../src/offline/query-keys';
-import { getVisibleData } from '../src/offline/read-cache';
-import { getClientCacheKey, getQueryCacheKey } from '../src/offline/storage-keys';
-import { storeClient } from '../src/offline/store-records';
-import { CACHED_MONDAYS, createQueryClient, fetchCache } from './support/query-cache';
-import { getCurrentTime, server } from './support/server';
-import { createTestDevice } from './support/test-device';
+import { getClientListQueryOptions } from '../../src/features/clients/client-queries';
+import { ChangeRefetcher } from '../../src/offline/change-refetcher';
+import { createPersistOptions } from '../../src/offline/persist-options';
+import { CLIENT_HISTORY_KEY, CLIENT_LIST_KEY, WEEK_KEY } from '../../src/offline/query-keys';
+import { getVisibleData } from '../../src/offline/read-cache';
+import { getClientCacheKey, getQueryCacheKey } from '../../src/offline/storage-keys';
+import { storeClient } from '../../src/offline/store-records';
+import { CACHED_MONDAYS, createQueryClient, fetchCache } from '../support/query-cache';
+import { getCurrentTime, server } from '../support/server';
+import { createTestDevice } from '../support/test-device';
 
 describe('refetching the client list', () => {
   async function refetchClients(cache, api) {

@@ -1,0 +1,54 @@
+import { createTestAppointment, createTestBusiness, createTestClient, getClient } from '@salon/server/test/factories';
+import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
+import { screen } from '@testing-library/react-native';
+import { waitForEmptyQueue, waitForStoredCache } from '../support/offline';
+import { renderApp } from '../support/render-app';
+import { server } from '../support/server';
+import { answerDialog, pressButton, setOnline } from '../support/user-actions';
+import { openClientOffline } from './offline-actions';
+
+async function deleteClient(device) {
+  await pressButton('Delete client');
+  await answerDialog(device, 'Delete');
+}
+
+test('queues the deletion of a client whose appointment is unpaid', async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  await createTestAppointment(business, { clientId });
+  const { device } = await renderApp({ session: business.session, url: `/clients/${clientId}` });
+  await waitForStoredCache(device, business.session);
+  await setOnline(device, false);
+
+  await deleteClient(device);
+  await screen.findByText('Offline · 1 unsent change');
+  await setOnline(device, true);
+  await waitForEmptyQueue(device, business.session);
+
+  await expect(getClient(business, clientId)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('leads back to a client whose appointment was booked after the queued deletion', async () => {
+  const { business, client, device } = await openClientOffline({ name: 'Fleur Bakker' });
+  await deleteClient(device);
+  await createTestAppointment(business, { clientId: client.id });
+
+  await setOnline(device, true);
+  await pressButton('1 change not saved');
+  await pressButton('Open client');
+
+  expect(await screen.findByRole('heading', { name: 'Fleur Bakker' })).toBeOnTheScreen();
+});
+
+test('needs a connection for a deletion that starts a refund', async () => {
+  const business = await createDepositBusiness(server);
+  const client = await createTestClient(business);
+  await createPaidBooking(business, { email: client.email });
+  const { device } = await renderApp({ session: business.session, url: `/clients/${client.id}` });
+  await waitForStoredCache(device, business.session);
+  await setOnline(device, false);
+
+  await deleteClient(device);
+
+  expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+});

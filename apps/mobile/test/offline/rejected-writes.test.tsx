@@ -1,0 +1,91 @@
+import { getClient } from '@salon/server/test/factories';
+import { screen } from '@testing-library/react-native';
+import { editClientNotes, readStoredWrites, waitForEmptyQueue } from '../support/offline';
+import { answerDialog, pressButton, setOnline } from '../support/user-actions';
+import { navigateTo, openClientOffline } from './offline-actions';
+
+describe('a rejected write', () => {
+  async function openRejectedNoteEdit() {
+    const app = await openClientOffline();
+    await editClientNotes('Colour 7.3');
+    await app.business.api.request('DELETE /api/clients/:id', { params: { id: app.client.id } });
+    await setOnline(app.device, true);
+    await pressButton('1 change not saved');
+    return app;
+  }
+
+  async function openNotesConflict() {
+    const app = await openClientOffline({ notes: 'Colour 6.1' });
+    await editClientNotes('Colour 7.3');
+    await app.business.api.request('PATCH /api/clients/:id', {
+      params: { id: app.client.id },
+      body: { notes: 'No ammonia' },
+    });
+    await setOnline(app.device, true);
+    await pressButton('1 change not saved');
+    await screen.findByText('No ammonia');
+    return app;
+  }
+
+  test('shows its content and the reason', async () => {
+    await openRejectedNoteEdit();
+
+    expect(await screen.findByText('This no longer exists.')).toBeOnTheScreen();
+    expect(screen.getByText('Colour 7.3')).toBeOnTheScreen();
+  });
+
+  test('is discarded after confirmation', async () => {
+    const { device, session } = await openRejectedNoteEdit();
+
+    await pressButton('Discard');
+    await answerDialog(device, 'Discard');
+
+    expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+    expect(readStoredWrites(device, session)).toEqual([]);
+  });
+
+  test('can be retried once its cause is gone', async () => {
+    const { business, client, session, device } = await openClientOffline({ stampCount: 30 });
+    await pressButton('Redeem reward');
+    await answerDialog(device, 'Redeem');
+    await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: false } });
+    await setOnline(device, true);
+    await screen.findByText('1 change not saved');
+    await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: true } });
+
+    await pressButton('1 change not saved');
+    await pressButton('Try again');
+    await waitForEmptyQueue(device, session);
+
+    expect((await getClient(business, client.id)).stampCount).toBe(30 - business.loyaltyVisitsNeeded);
+  });
+
+  test('prevents a merge of clients', async () => {
+    const { client } = await openNotesConflict();
+
+    await navigateTo(`/clients/${client.id}/merge`);
+
+    expect(await screen.findByText('Retry or discard your unsent changes first')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Choose the duplicate/)).not.toBeOnTheScreen();
+  });
+
+  test('shows both versions of conflicting notes', async () => {
+    await openNotesConflict();
+
+    expect(screen.getByText('Colour 7.3')).toBeOnTheScreen();
+    expect(screen.getByText('No ammonia')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Keep both', 'No ammonia\n\nColour 7.3'],
+    ['Keep your version', 'Colour 7.3'],
+    ['Keep the other version', 'No ammonia'],
+  ])('with conflicting notes is resolved by "%s"', async (choice, expectedNotes) => {
+    const { business, client, session, device } = await openNotesConflict();
+
+    await pressButton(choice);
+    await waitForEmptyQueue(device, session);
+
+    expect((await getClient(business, client.id)).notes).toBe(expectedNotes);
+  });
+});
