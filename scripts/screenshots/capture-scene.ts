@@ -1,7 +1,8 @@
 import type { Browser } from '@playwright/test';
+import { createTestApi } from '@salon/server/test/test-api';
 import type { Scene } from './scene';
 import type { ServerUrls } from './servers';
-import { createSceneApi, signIn } from './sign-in';
+import { signIn } from './sign-in';
 import type { Variant } from './variant';
 
 // The first navigation waits for Metro to build the bundle.
@@ -31,7 +32,7 @@ export async function captureScene(
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
 
   try {
-    const context = { page, api: createSceneApi(serverUrl, session?.accessToken), serverUrl, locale };
+    const context = { page, api: createTestApi({ url: serverUrl }, session?.accessToken), serverUrl, locale };
     const url = typeof scene.url === 'string' ? scene.url : await scene.url(context);
     await page.goto(url, { waitUntil: 'networkidle', timeout: NAVIGATION_TIMEOUT_MS });
     await page.getByText(/\S/).filter({ visible: true }).first().waitFor();
@@ -44,7 +45,7 @@ export async function captureScene(
   } finally {
     // After a failure, the screenshot shows where the scene stopped.
     const path = `screenshots/${variant.name}/${scene.name}.png`;
-    await page.screenshot({ path });
+    await page.screenshot({ path, fullPage: scene.isFullPage });
     await page.close();
     console.log(path);
   }

@@ -19,6 +19,12 @@ export async function createSalon(
   });
 }
 
+/** The app asks for this `name` before it adds a second staff member. */
+export async function renameFirstStaffMember({ api }: SceneContext, name: string): Promise<void> {
+  const { items } = await api.request('GET /api/staff', {});
+  await api.request('PATCH /api/staff/:id', { params: { id: String(items[0]?.id) }, body: { name } });
+}
+
 /** Presses a button on one of the fake provider's hosted pages. */
 export async function submitHostedPage({ page }: SceneContext, url: string, action: string): Promise<void> {
   await page.request.post(url, { form: { action }, failOnStatusCode: true });

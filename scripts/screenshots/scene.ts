@@ -16,6 +16,8 @@ export interface Scene {
   account?: string;
   /** A path in the preview of the phone app, or an absolute URL. */
   url: string | ((context: SceneContext) => Promise<string> | string);
+  /** Captures the whole document instead of the viewport. */
+  isFullPage?: boolean;
   /** Runs after the page has loaded. */
   interact?: (context: SceneContext) => Promise<unknown>;
 }

@@ -152,6 +152,20 @@ describe('layOutColumn', () => {
 
     expect(blocks.map(({ frame }) => frame)).toEqual(expected);
   });
+
+  test('keeps a day off at full width below a lunch break', () => {
+    const timeBlocks = [
+      { staffId: null, start: `${DATE}T09:00:00+02:00`, end: `${DATE}T18:00:00+02:00` },
+      { staffId: null, start: `${DATE}T12:00:00+02:00`, end: `${DATE}T13:00:00+02:00` },
+    ];
+
+    const { blocks } = layOutColumn(selectColumn({ appointments: [], timeBlocks }, DATE), COLUMN_WIDTH);
+
+    expect(blocks.map(({ frame }) => frame)).toEqual([
+      createFrame(9, 18),
+      createFrame(12, 13, { left: 50, width: 50 }),
+    ]);
+  });
 });
 
 describe('columns', () => {
@@ -265,6 +279,10 @@ describe('getTodayScrollMinute', () => {
 
   test('returns the current time during the business day', () => {
     expect(getTodayScrollMinute(schedule, DATE, 14 * 60)).toBe(14 * 60);
+  });
+
+  test('keeps the end of the day in view just before closing time', () => {
+    expect(getTodayScrollMinute(schedule, DATE, 17.5 * 60)).toBe(15.5 * 60);
   });
 
   test.each([3, 22])('returns the opening time at %i:00', (hour) => {

@@ -5,10 +5,10 @@ import {
   createUniqueEmail,
   listSlotTimes,
 } from '@salon/server/test/factories';
-import { cancelBooking, createDepositBusiness, payCheckout } from '@salon/server/test/payment-factories';
+import { cancelBooking, createDepositBusiness, getBooking, payCheckout } from '@salon/server/test/payment-factories';
 import { screen, waitFor } from '@testing-library/react-native';
 import { followLink, getPickTimeUrl, signInClient } from './support/client-actions';
-import { readStoredCache } from './support/offline';
+import { createObservedDevice, readStoredCache } from './support/offline';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';
 import { createTestDevice } from './support/test-device';
@@ -61,6 +61,32 @@ describe('My Appointments', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('14:00–14:30')).toBeOnTheScreen();
+  });
+
+  test('cancels a later appointment from its row', async () => {
+    const { session, email } = await signInClient();
+    await createTestBooking(await createTestBusiness(server), { email, start: '2027-06-08T10:00' });
+    const barber = await createTestBusiness(server, { service: { name: 'Beard trim' } });
+    const booking = await createTestBooking(barber, { email, start: '2027-06-09T10:00' });
+    await renderApp({ session });
+
+    await pressButton('Cancel Beard trim');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect((await getBooking(barber, booking)).appointment.status).toBe('cancelled');
+  });
+
+  test('does not offer to keep an appointment whose cancellation is in progress', async () => {
+    const { session, email } = await signInClient();
+    await createTestBooking(await createTestBusiness(server), { email });
+    const { device } = await renderApp({ session, device: createObservedDevice() });
+    await pressButton("Cancel Men's cut");
+    device.dependencies.fetch.mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByRole('button', { name: 'No, keep it', disabled: true })).toBeOnTheScreen();
   });
 
   test('offers times for the service of a cancelled appointment', async () => {

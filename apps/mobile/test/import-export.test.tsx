@@ -111,6 +111,14 @@ describe('calendar import', () => {
     expect(await screen.findByRole('button', { name: 'Add up to 2 items' })).toBeEnabled();
   });
 
+  test('names the malformed line of a file', async () => {
+    const file = createTextFile('BEGIN:VCALENDAR', 'BEGIN:VEVENT', 'graag kort', 'END:VEVENT', 'END:VCALENDAR');
+
+    await chooseFile(await createTestBusiness(server), '/import/calendar', file);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Line 3 of this file can't be read/);
+  });
+
   test('lists a conflict in the preview', async () => {
     const business = await createTestBusiness(server);
     await createTestAppointment(business, { start: '2027-06-08T10:00' });

@@ -9,7 +9,7 @@ import {
 } from '@salon/server/test/factories';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
-import { server } from './support/server';
+import { server, setCurrentTime } from './support/server';
 import { answerDialog, fillField, pressButton, pressControl, setOnline, toggleSwitch } from './support/user-actions';
 
 function openNewAppointment(business, params = {}) {
@@ -27,6 +27,17 @@ async function saveAppointment() {
   await pressButton('Save');
   await screen.findByText(/^Booked for/);
 }
+
+test('warns about a start inside the notice period', async () => {
+  await setCurrentTime('2027-06-08T09:55');
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  const { device } = await openNewAppointment(business, { clientId, serviceIds: business.service.id });
+
+  await pressButton('Save');
+
+  expect((await answerDialog(device, 'Cancel')).message).toBe('This is sooner than clients can book online.');
+});
 
 test('books a known client with one tap each for the client, the service and Save', async () => {
   const business = await createTestBusiness(server);
@@ -150,4 +161,15 @@ test('starts at the current time when the link has an invalid start', async () =
   await openWalkInForm(await createTestBusiness(server), { start: '2027-02-30T10:00' });
 
   expect(await screen.findByRole('button', { name: 'Date, Tue 1 Jun' })).toBeOnTheScreen();
+});
+
+test("asks before closing the new-client step would discard the appointment's notes", async () => {
+  const { device } = await openWalkInForm(await createTestBusiness(server));
+  await fillField('Notes', 'Brings a photo');
+  await pressButton(/Walk-in/);
+  await pressButton('New client');
+
+  await pressButton('Close');
+
+  expect(await answerDialog(device, 'Keep editing')).toMatchObject({ title: 'Discard your changes?' });
 });

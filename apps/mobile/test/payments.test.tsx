@@ -150,6 +150,18 @@ describe('subscription', () => {
     expect(await screen.findByRole('button', { name: message })).toBeOnTheScreen();
   });
 
+  test('updates the banner when a client books', async () => {
+    const business = await createTestBusiness(server);
+    const dates = listDates('2027-06-02', addDays('2027-06-01', 40));
+    await Promise.all(dates.map((date) => createTestBooking(business, { start: `${date}T10:00` })));
+    await renderApp({ session: business.session, url: '/salon' });
+    await screen.findByRole('button', { name: /^40 of/ });
+
+    await createTestBooking(business, { start: '2027-06-08T14:00' });
+
+    expect(await screen.findByRole('button', { name: /^41 of/ })).toBeOnTheScreen();
+  });
+
   test('offers the upgrade instead of the form for a sixth service', async () => {
     const business = await createTestBusiness(server);
     await Promise.all(['Wash', 'Shave', 'Colour', 'Perm'].map((name) => createTestService(business, { name })));

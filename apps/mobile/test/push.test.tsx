@@ -15,12 +15,22 @@ function startAppFromPush(session, data) {
   return renderApp({ session, device });
 }
 
-test('asks for permission after the first booking, and registers the token', async () => {
+async function openConfirm() {
   const { session } = await signInClient();
   const device = createObservedDevice();
   await renderApp({ session, device, url: getPickTimeUrl(await createTestBusiness(server)) });
   await followLink('10:00');
+  return device;
+}
+
+test('does not ask for permission before the first booking', async () => {
+  const device = await openConfirm();
+
   expect(device.dependencies.push.requestPermission).not.toHaveBeenCalled();
+});
+
+test('asks for permission after the first booking, and registers the token', async () => {
+  const device = await openConfirm();
 
   await pressButton('Book with obligation to pay');
 

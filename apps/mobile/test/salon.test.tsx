@@ -25,7 +25,7 @@ describe('Onboarding', () => {
 
   async function completeOnboarding() {
     await fillField('Salon name', createUniqueSlug());
-    await fillField('Street and town', 'Oudegracht 12, Utrecht');
+    await fillField('Street, number and town', 'Oudegracht 12, Utrecht');
     await fillField('Phone number', '030 123 4567');
     await pressButton('Save');
   }
@@ -135,6 +135,14 @@ describe('Booking Page', () => {
       filename: `${business.slug}-qr.png`,
       content: 'cG5n',
     });
+  });
+
+  test('says that the link of an unpublished page does not work yet', async () => {
+    const { session } = await createTestBusiness(server, { published: false });
+
+    await renderApp({ session, url: '/booking-page' });
+
+    expect(await screen.findByText('This link works once your page is published.')).toBeOnTheScreen();
   });
 
   test('copies the link', async () => {

@@ -57,16 +57,25 @@ describe('opening hours', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('These times overlap');
   });
 
-  test('names the appointment that closing earlier affects, and does not cancel it', async () => {
+  async function closeBeforeAppointment() {
     const { business, device } = await openHoursForm();
     await createTestBooking(business, { start: '2027-06-08T16:00', name: 'Sanne de Vries' });
     await pickValue('Tuesday until, 17:00', '15:00');
-
     await pressButton('Save');
     const dialog = await answerDialog(device, 'Save anyway');
-
     await waitFor(() => expect(screen).toHavePathname('/salon'));
+    return { business, dialog };
+  }
+
+  test('names the appointment that closing earlier affects', async () => {
+    const { dialog } = await closeBeforeAppointment();
+
     expect(dialog.message).toContain('Tue 8 Jun 16:00 · Sanne de Vries');
+  });
+
+  test('does not cancel the appointment that closing earlier affects', async () => {
+    const { business } = await closeBeforeAppointment();
+
     expect(await listAppointments(business)).toMatchObject([{ status: 'confirmed' }]);
   });
 

@@ -1,4 +1,5 @@
-import { createTestBusiness, createUniqueEmail, readSignInCode, signInUser } from '@salon/server/test/factories';
+import { createTestBusiness, createUniqueEmail, signInUser } from '@salon/server/test/factories';
+import { readSignInCode } from '@salon/server/test/test-api';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server, setCurrentTime } from './support/server';

@@ -1,3 +1,4 @@
+import { listDates } from '@salon/domain/local-date';
 import {
   createTestBooking,
   createTestBusiness,
@@ -8,6 +9,7 @@ import {
 } from '@salon/server/test/factories';
 import { screen } from '@testing-library/react-native';
 import { createTeam } from './support/create-team';
+import { createObservedDevice } from './support/offline';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
 import { answerDialog, fillField, pressButton, pressControl, toggleSwitch } from './support/user-actions';
@@ -31,6 +33,16 @@ test('names the first staff member when the second is added', async () => {
 
   await screen.findByRole('button', { name: /Noor/ });
   expect(await listStaff(business)).toMatchObject([{ name: 'Fleur' }, { name: 'Noor' }]);
+});
+
+test("does not suggest the salon's former name for the first staff member", async () => {
+  const business = await createTestBusiness(server, { name: 'Knip Studio' });
+  await business.api.request('PATCH /api/business', { body: { name: 'Studio Fleur' } });
+  await renderApp({ session: business.session, url: '/team' });
+
+  await pressButton('Add a colleague');
+
+  expect(await screen.findByLabelText('Your own name')).toHaveDisplayValue('');
 });
 
 test('saves the colour, services and working hours of a staff member', async () => {
@@ -82,6 +94,32 @@ test('lists leave with its last day', async () => {
   await openStaffMember(business, noor);
 
   expect(await screen.findByText('Mon 2 Aug – Fri 13 Aug')).toBeOnTheScreen();
+});
+
+test('lists leave without requesting more than a week of the calendar at once', async () => {
+  const { business, noor } = await createTeam();
+  await createTestTimeBlock(business, { staffId: noor.id, start: '2028-03-06T00:00', end: '2028-03-07T00:00' });
+  const device = createObservedDevice();
+
+  await renderApp({ session: business.session, url: `/team/${noor.id}`, device });
+  await screen.findByText('Mon 6 Mar');
+
+  const dayCounts = device.dependencies.fetch.mock.calls
+    .map(([url]) => new URL(url))
+    .filter(({ pathname }) => pathname === '/api/calendar')
+    .map(({ searchParams }) => listDates(searchParams.get('from'), searchParams.get('to')).length);
+  expect(dayCounts.filter((dayCount) => dayCount > 7)).toEqual([]);
+});
+
+test('restores an archived staff member', async () => {
+  const { business, noor } = await createTeam();
+  await business.api.request('DELETE /api/staff/:id', { params: { id: noor.id } });
+  await openStaffMember(business, noor);
+
+  await pressButton('Restore team member');
+
+  await screen.findByRole('button', { name: 'Archive team member' });
+  expect((await listStaff(business))[1]).toEqual(noor);
 });
 
 test('reassigns an upcoming appointment after archiving', async () => {

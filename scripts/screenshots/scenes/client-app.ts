@@ -13,6 +13,17 @@ function pickService(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'client-app-appointments', account, url: '/my-appointments' },
   {
+    name: 'client-app-cancel',
+    account,
+    url: '/my-appointments',
+    async interact({ page }) {
+      await page
+        .getByRole('button', { name: /^Cancel | annuleren$/ })
+        .last()
+        .click();
+    },
+  },
+  {
     name: 'client-app-past-appointments',
     account,
     url: '/my-appointments',

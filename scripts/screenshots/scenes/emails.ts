@@ -1,13 +1,19 @@
 import { expect } from '@playwright/test';
-import { toLocalDate } from '@salon/domain/amsterdam-time';
-import { addDays } from '@salon/domain/local-date';
-import { connectPayoutAccount, createSalon, submitHostedPage } from '../salon-setup';
+import {
+  cancelAfterDeadline,
+  cancelAsSalon,
+  CLIENT,
+  createSalonWithBooking,
+  failRefund,
+  joinWaitlist,
+  makeReminderDue,
+  moveBooking,
+  openSlot,
+  payAfterRelease,
+} from '../email-triggers';
 import type { Scene, SceneContext } from '../scene';
 
 const OWNER = 'emails@example.com';
-const SLUG = 'kapsalon-mila';
-const CLIENT = { name: 'Sanne de Wit', email: 'sanne.de.wit@example.com', phone: '06 1234 5678' };
-const date = addDays(toLocalDate(new Date()), 3);
 
 /** Returns the HTML part of the newest matching e-mail in the dev console, as a data URL. */
 async function getEmailUrl({ page, serverUrl }: SceneContext, recipient: string, subject: RegExp): Promise<string> {
@@ -18,34 +24,6 @@ async function getEmailUrl({ page, serverUrl }: SceneContext, recipient: string,
     expect(await frame.count()).toBe(1);
   }).toPass({ timeout: 20_000 });
   return `data:text/html,${encodeURIComponent(String(await frame.getAttribute('srcdoc')))}`;
-}
-
-async function createPaidBooking(context: SceneContext): Promise<void> {
-  const { api, locale } = context;
-  await createSalon(context, { name: 'Kapsalon Mila', slug: SLUG, published: true });
-  await connectPayoutAccount(context);
-  const service = await api.request('POST /api/services', {
-    body: { name: 'Knippen en föhnen', durationMin: 45, priceCents: 4500, depositType: 'percent', depositValue: 20 },
-  });
-  const booking = await api.request('POST /api/public/businesses/:slug/bookings', {
-    params: { slug: SLUG },
-    body: { ...CLIENT, locale, serviceIds: [service.id], start: `${date}T10:00` },
-  });
-  await submitHostedPage(context, String(booking.checkoutUrl), 'pay');
-}
-
-async function cancelAppointment({ api }: SceneContext): Promise<void> {
-  const { appointments } = await api.request('GET /api/calendar', { query: { from: date, to: date } });
-  await api.request('POST /api/appointments/:id/cancel', { params: { id: String(appointments[0]?.id) }, body: {} });
-}
-
-async function joinWaitlist({ api, locale }: SceneContext): Promise<void> {
-  const { items: services } = await api.request('GET /api/services', {});
-  await api.request('POST /api/time-blocks', { body: { start: `${date}T09:00`, end: `${date}T18:00` } });
-  await api.request('POST /api/public/businesses/:slug/waitlist', {
-    params: { slug: SLUG },
-    body: { ...CLIENT, locale, date, serviceIds: services.map(({ id }) => id) },
-  });
 }
 
 interface EmailScene {
@@ -62,21 +40,46 @@ const EMAIL_SCENES: EmailScene[] = [
     name: 'email-confirmation',
     recipient: CLIENT.email,
     subject: /confirmed|bevestigd/,
-    triggerEmail: createPaidBooking,
+    triggerEmail: createSalonWithBooking,
   },
-  { name: 'email-owner', recipient: OWNER, subject: /New booking|Nieuwe boeking/ },
+  { name: 'email-owner-booking', recipient: OWNER, subject: /New booking|Nieuwe boeking/ },
+  { name: 'email-moved', recipient: CLIENT.email, subject: /moved|verzet/, triggerEmail: moveBooking },
+  { name: 'email-owner-moved', recipient: OWNER, subject: /moved|verzet/ },
+  { name: 'email-reminder', recipient: CLIENT.email, subject: /reminder|Herinnering/, triggerEmail: makeReminderDue },
   {
-    name: 'email-cancellation',
+    name: 'email-cancelled-by-client',
     recipient: CLIENT.email,
-    subject: /cancelled|geannuleerd/,
-    triggerEmail: cancelAppointment,
+    subject: /(cancelled|geannuleerd).*14:00/,
+    triggerEmail: cancelAfterDeadline,
   },
+  { name: 'email-owner-cancelled', recipient: OWNER, subject: /cancelled|geannuleerd/ },
+  {
+    name: 'email-cancelled-by-salon',
+    recipient: CLIENT.email,
+    subject: /(cancelled|geannuleerd).*13:00/,
+    triggerEmail: cancelAsSalon,
+  },
+  {
+    name: 'email-late-payment',
+    recipient: CLIENT.email,
+    subject: /being refunded|betaling terug/,
+    triggerEmail: payAfterRelease,
+  },
+  { name: 'email-owner-refund-failed', recipient: OWNER, subject: /failed|mislukt/, triggerEmail: failRefund },
   { name: 'email-waitlist', recipient: CLIENT.email, subject: /waitlist|wachtlijst/, triggerEmail: joinWaitlist },
+  { name: 'email-slot-opened', recipient: CLIENT.email, subject: /available|vrijgekomen/, triggerEmail: openSlot },
+  {
+    name: 'email-salon-deleted',
+    recipient: CLIENT.email,
+    subject: /(cancelled|geannuleerd).*10:00/,
+    triggerEmail: ({ api }) => api.request('DELETE /api/me', {}),
+  },
 ];
 
 export const scenes: Scene[] = EMAIL_SCENES.map(({ name, recipient, subject, triggerEmail }) => ({
   name,
   account: OWNER,
+  isFullPage: true,
   async url(context) {
     await triggerEmail?.(context);
     return getEmailUrl(context, recipient, subject);

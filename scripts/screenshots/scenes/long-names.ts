@@ -1,7 +1,7 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { addDays } from '@salon/domain/local-date';
-import { connectPayoutAccount, createSalon, submitHostedPage } from '../salon-setup';
+import { connectPayoutAccount, createSalon, renameFirstStaffMember, submitHostedPage } from '../salon-setup';
 import type { Scene, SceneContext } from '../scene';
 
 const OWNER = 'long-names@example.com';
@@ -28,6 +28,7 @@ async function createSalonWithBooking(context: SceneContext): Promise<string> {
     loyaltyReward: 'Een gratis verzorgingsbehandeling met haarmasker en hoofdhuidmassage naar keuze',
   });
   await connectPayoutAccount(context);
+  await renameFirstStaffMember(context, 'Maximiliaan van der Meulen');
   const { id: staffId } = await api.request('POST /api/staff', { body: { name: 'Anne-Marie Oldenbarneveldt' } });
   await api.request('POST /api/staff', { body: { name: 'Mohammed Abdelrahman' } });
 
@@ -83,6 +84,7 @@ const ownerScenes: Scene[] = [
     name: `long-${path}`,
     url: `/${path}`,
   })),
+  { name: 'long-services-order', url: '/services/order' },
   { name: 'long-calendar', url: `/calendar?date=${date}` },
   { name: 'long-appointment', url: getAppointmentUrl },
   { name: 'long-move', url: async (context) => `${await getAppointmentUrl(context)}/move` },

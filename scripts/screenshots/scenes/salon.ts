@@ -1,5 +1,6 @@
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { addDays } from '@salon/domain/local-date';
+import { renameFirstStaffMember } from '../salon-setup';
 import { DEMO_OWNER, type Scene, type SceneContext } from '../scene';
 
 const NEW_OWNER = 'new-owner@example.com';
@@ -37,7 +38,9 @@ async function createNewBusiness({ api, page }: SceneContext): Promise<void> {
   await page.getByText('Knippen').waitFor();
 }
 
-async function createStaffMember({ api }: SceneContext): Promise<string> {
+async function createStaffMember(context: SceneContext): Promise<string> {
+  const { api } = context;
+  await renameFirstStaffMember(context, 'Fleur');
   const { id } = await api.request('POST /api/staff', { body: { name: 'Noor' } });
   await api.request('POST /api/time-blocks', {
     body: { staffId: id, start: `${getFutureDate(14)}T00:00`, end: `${getFutureDate(21)}T00:00`, reason: 'Vakantie' },

@@ -1,5 +1,5 @@
+import { readSignInCode } from '@salon/server/test/test-api';
 import { DEMO_OWNER, type Scene, type SceneContext } from '../scene';
-import { readSignInCode } from '../sign-in';
 
 function getDeletionUrl({ serverUrl }: SceneContext): string {
   return `${serverUrl}/delete-account`;
@@ -9,7 +9,7 @@ async function enterCode({ page, serverUrl }: SceneContext): Promise<void> {
   await page.getByLabel('E-mail').fill(DEMO_OWNER);
   await page.keyboard.press('Enter');
   await page.getByLabel('Code').waitFor();
-  await page.getByLabel('Code').fill(await readSignInCode(serverUrl, DEMO_OWNER));
+  await page.getByLabel('Code').fill(await readSignInCode({ url: serverUrl }, DEMO_OWNER));
 }
 
 export const scenes: Scene[] = [

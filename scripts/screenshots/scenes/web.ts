@@ -46,6 +46,24 @@ export const scenes: Scene[] = [
     async interact({ page }) {
       await bookAppointment(page, 'Pay now');
       await page.getByRole('link', { name: /Move appointment|Afspraak verzetten/ }).click();
+      await page.getByRole('button', { name: /Next week|Volgende week/ }).click();
+      await page
+        .getByRole('button', { name: /^\d\d:\d\d$/, disabled: false })
+        .first()
+        .click();
+    },
+  },
+  {
+    name: 'web-rebook',
+    url: getDemoUrl,
+    async interact({ page }) {
+      await bookAppointment(page, 'Pay now');
+      await page.getByRole('link', { name: /Book again|Opnieuw boeken/ }).click();
+      await page.waitForURL(/time\?serviceIds=[\w-]+$/);
+      await page
+        .getByRole('link', { name: /^\d\d:\d\d$/ })
+        .first()
+        .click();
     },
   },
 ];

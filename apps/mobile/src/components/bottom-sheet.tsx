@@ -23,7 +23,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <View style={[styles.container, { backgroundColor: colors.backdrop }]}>
+      <View onAccessibilityEscape={onClose} style={[styles.container, { backgroundColor: colors.backdrop }]}>
         <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>

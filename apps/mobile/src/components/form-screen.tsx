@@ -24,6 +24,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
   isSubmitDisabled?: boolean;
+  /** Whether another step of the same route has input that closing the screen would lose. */
+  hasOtherChanges?: boolean;
   onSubmit: (values: Output) => Promise<unknown>;
   destructiveAction?: DestructiveAction;
   /** Navigates away after an action has succeeded. By default the screen closes. */
@@ -38,6 +40,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
     form,
     submitLabel,
     isSubmitDisabled,
+    hasOtherChanges = false,
     onSubmit,
     destructiveAction,
     onFinished = closeScreen,
@@ -49,7 +52,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const isFinished = action.isSuccess && action.data !== KEEP_FORM_OPEN;
 
   // Navigation waits for the render in which the guard is off.
-  useDiscardGuard(isDirty && !isFinished);
+  useDiscardGuard((isDirty || hasOtherChanges) && !isFinished);
   const leaveScreen = useEffectEvent(onFinished);
   useEffect(() => {
     if (isFinished) leaveScreen();

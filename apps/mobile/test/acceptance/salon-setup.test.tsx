@@ -24,7 +24,7 @@ test('acceptance check 1: a new owner completes Onboarding and sees the empty Se
 
   await fillField('Salon name', 'Knip & Co');
   await fillField('Web address', 'knip-studio');
-  await fillField('Street and town', 'Oudegracht 12, Utrecht');
+  await fillField('Street, number and town', 'Oudegracht 12, Utrecht');
   await fillField('Phone number', '030 123 4567');
   await toggleSwitch('Monday');
   await pickValue('Monday until, 18:00', '12:00');

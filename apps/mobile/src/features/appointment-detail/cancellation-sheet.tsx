@@ -47,7 +47,7 @@ export function CancellationSheet({ appointment, onClose }: CancellationSheetPro
   ] as const;
 
   return (
-    <BottomSheet title={t`Who cancels?`} onClose={onClose}>
+    <BottomSheet title={t`Who is cancelling?`} onClose={onClose}>
       <RadioList options={reasonOptions} value={reason} onChange={setReason} />
       {appointment.series && (
         <ChoiceGroup label={t`Which appointments`} options={scopeOptions} value={scope} onChange={setScope} />

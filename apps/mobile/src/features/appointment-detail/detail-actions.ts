@@ -3,7 +3,8 @@ import { isActionAllowed, type AppointmentAction } from '@salon/domain/appointme
 
 export type DetailAction = AppointmentAction | 'book_again';
 
-const SECONDARY_ACTION_ORDER: AppointmentAction[] = ['complete', 'move', 'no_show', 'reopen', 'cancel'];
+// `complete` is secondary only before the start, when it is the least likely action.
+const SECONDARY_ACTION_ORDER: AppointmentAction[] = ['move', 'no_show', 'reopen', 'cancel', 'complete'];
 
 /** Returns the step that usually follows the appointment's status. */
 export function getPrimaryAction(appointment: Appointment, now: Date): DetailAction {

@@ -57,7 +57,7 @@ function MoveForm({ appointment, staff }: { appointment: Appointment; staff: Sta
   return (
     <FormScreen title={t`Move appointment`} form={form} onSubmit={submitMove}>
       <ListCard>
-        <ListRow icon={CalendarClock} title={describeClient(appointment)} subtitle={t`Now on ${dateTime}`} />
+        <ListRow icon={CalendarClock} title={describeClient(appointment)} subtitle={t`Currently ${dateTime}`} />
       </ListCard>
       <StaffField staffId={staffId.value} serviceIds={serviceIds} onChange={staffId.onChange} />
       <SlotFields

@@ -44,11 +44,13 @@ export function DueAmount({ appointment }: { appointment: Appointment }): ReactN
   const { t } = useLingui();
   const describeTotalPrice = useDescribeTotalPrice();
   const { status, services, dueCents } = appointment;
-  if (status !== 'confirmed' && status !== 'completed') return null;
+  const isSettled = status === 'completed' && dueCents > 0;
+  if (status !== 'confirmed' && !isSettled) return null;
 
   const isFromPrice = services.some((service) => service.isFromPrice);
   const amount = describeTotalPrice([{ priceCents: dueCents, isFromPrice }]);
-  return <AmountLine label={t`Due at the salon`} amount={amount} isEmphasized />;
+  const label = isSettled ? t`Settled at the salon` : t`Due at the salon`;
+  return <AmountLine label={label} amount={amount} isEmphasized />;
 }
 
 function HoldNotice({ time }: { time: string }): ReactNode {

@@ -47,7 +47,7 @@ function BookingPageContent({ business, services, staff }: SalonData): ReactNode
       {warnings.map((warning) => (
         <ServiceWarningNotice key={warning.message.id} warning={warning} />
       ))}
-      <LinkCard url={business.bookingPageUrl} />
+      <LinkCard url={business.bookingPageUrl} isPublished={business.published} />
       <QrCodeCard business={business} />
     </Column>
   );

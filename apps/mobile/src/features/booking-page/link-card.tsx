@@ -3,6 +3,7 @@ import { Button } from '@salon/ui/components/button';
 import { Card } from '@salon/ui/components/card';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
+import { spacing } from '@salon/ui/theme/metrics';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { useToasts } from '../../components/use-toasts';
 import { useDependencies } from '../../dependencies';
 import { formatPageAddress } from '../business/format-page-address';
 
-export function LinkCard({ url }: { url: string }): ReactNode {
+export function LinkCard({ url, isPublished }: { url: string; isPublished: boolean }): ReactNode {
   const { t } = useLingui();
   const { copyText, shareText } = useDependencies();
   const { showSuccess, showError } = useToasts();
@@ -22,7 +23,11 @@ export function LinkCard({ url }: { url: string }): ReactNode {
         <Text isStrong selectable>
           {formatPageAddress(url)}
         </Text>
-        <Text variant="detail" color="textMuted">{t`Put this link on Instagram, Google and WhatsApp.`}</Text>
+        <Text variant="detail" color="textMuted">
+          {isPublished
+            ? t`Put this link on Instagram, Google and WhatsApp.`
+            : t`This link works once your page is published.`}
+        </Text>
       </Column>
       <Row gap="sm" canWrap>
         <Button
@@ -38,4 +43,4 @@ export function LinkCard({ url }: { url: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });

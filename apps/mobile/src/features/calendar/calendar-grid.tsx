@@ -2,7 +2,7 @@ import type { LocalDate } from '@salon/domain/local-date';
 import { getDatePart, type DateTimeString } from '@salon/domain/wall-clock';
 import { Separator } from '@salon/ui/components/card';
 import { Column } from '@salon/ui/components/layout';
-import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { GridGestures } from './gestures/grid-gestures';
 import { PagerPages, ScrollingRow } from './gestures/pager-pages';
 import { usePager } from './gestures/use-pager';
@@ -52,9 +52,12 @@ export function CalendarGrid({ ref, date, now, options, onDateChange }: Calendar
     scrollToNow: () => verticalScroll.scrollToMinute(todayScrollMinute, { animated: true }),
   }));
 
+  const containedTodayRef = useRef(containsToday);
   // A calendar that was opened in the evening would otherwise show only closed hours on every other day.
   const revealOpeningHours = useEffectEvent(() => {
-    if (containsToday || isWithinBusinessDay(business, verticalScroll.getCenterMinute())) return;
+    const hasLeftToday = containedTodayRef.current && !containsToday;
+    containedTodayRef.current = containsToday;
+    if (!hasLeftToday || isWithinBusinessDay(business, verticalScroll.getCenterMinute())) return;
     verticalScroll.scrollToMinute(openingMinute, { animated: true });
   });
   useEffect(() => revealOpeningHours(), [containsToday]);

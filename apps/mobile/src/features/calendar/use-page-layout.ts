@@ -5,7 +5,7 @@ import { useCalendarWeek } from '../schedule/calendar-queries';
 import { getPageStart } from './layout/calendar-pages';
 import { layOutPage, type GridOptions, type PageLayout } from './layout/page-layout';
 
-const EMPTY_CALENDAR: Calendar = { appointments: [], timeBlocks: [] };
+export const EMPTY_CALENDAR: Calendar = { appointments: [], timeBlocks: [] };
 
 /** The layout has empty columns until `query` has data. */
 export function usePageLayout(

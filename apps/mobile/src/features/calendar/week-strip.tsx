@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { getIsoWeekNumber, getWeekday, type LocalDate } from '@salon/domain/local-date';
-import { getOpeningHoursOnDate, type OpeningSchedule } from '@salon/domain/opening-hours';
+import { getOpeningHoursOnDate } from '@salon/domain/opening-hours';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { Column, Row } from '@salon/ui/components/layout';
 import { Touchable } from '@salon/ui/components/touchable';
@@ -16,8 +16,9 @@ import { usePager } from './gestures/use-pager';
 import { GridText } from './grid/grid-text';
 import { getPageIndex, getPageStart, listPageDates, moveDateToPage } from './layout/calendar-pages';
 import { isHoldingSlot } from './layout/column-layout';
-import { TIME_AXIS_WIDTH } from './layout/grid-geometry';
-import type { GridOptions } from './layout/page-layout';
+import { canFitWeek, TIME_AXIS_WIDTH } from './layout/grid-geometry';
+import { listWeekColumns, type GridOptions } from './layout/page-layout';
+import { EMPTY_CALENDAR } from './use-page-layout';
 
 const DAY_CIRCLE_SIZE = 34;
 
@@ -32,45 +33,57 @@ interface WeekStripProps {
 interface DayProps {
   selectedDate: LocalDate | null;
   today: LocalDate;
-  schedule: OpeningSchedule;
+  options: GridOptions;
   onPress: (date: LocalDate) => void;
 }
 
 /** The days of the week. In the week view they are the column headers. */
 export function WeekStrip({ date, today, options, onDateChange, onDayPress }: WeekStripProps): ReactNode {
-  const { t } = useLingui();
-  const weekNumber = getIsoWeekNumber(date);
+  // In the day view, the days need not align with the grid, so a narrow phone gives them the week number's width.
+  const hasWeekNumber = options.view === 'week' || canFitWeek(options.pageWidth);
   const pager = usePager({
     pageIndex: getPageIndex('week', date),
-    pageWidth: options.pageWidth,
+    pageWidth: options.pageWidth + (hasWeekNumber ? 0 : TIME_AXIS_WIDTH),
     onPageChange: (pageIndex) => onDateChange(moveDateToPage('week', date, pageIndex)),
   });
   const selectedDate = options.view === 'day' ? date : null;
-  const dayProps = { selectedDate, today, schedule: options.business, onPress: onDayPress };
+  const dayProps = { selectedDate, today, options, onPress: onDayPress };
 
   return (
     <GestureDetector gesture={pager.swipeGesture}>
       <View collapsable={false} style={styles.strip}>
-        <Column accessible aria-label={t`Week ${weekNumber}`} align="center" style={styles.weekNumber}>
-          <GridText color="textMuted" isSmall>{t`wk`}</GridText>
-          <View style={styles.circle}>
-            <GridText color="textMuted" isStrong isNumeric>
-              {weekNumber}
-            </GridText>
-          </View>
-        </Column>
+        {hasWeekNumber && <WeekNumber date={date} />}
         <PagerPages pager={pager} renderPage={(pageIndex) => <WeekDays pageIndex={pageIndex} {...dayProps} />} />
       </View>
     </GestureDetector>
   );
 }
 
+function WeekNumber({ date }: { date: LocalDate }): ReactNode {
+  const { t } = useLingui();
+  const weekNumber = getIsoWeekNumber(date);
+  return (
+    <Column accessible aria-label={t`Week ${weekNumber}`} align="center" style={styles.weekNumber}>
+      <GridText color="textMuted" isSmall>{t`wk`}</GridText>
+      <View style={styles.circle}>
+        <GridText color="textMuted" isStrong isNumeric>
+          {weekNumber}
+        </GridText>
+      </View>
+    </Column>
+  );
+}
+
 function WeekDays({ pageIndex, ...dayProps }: DayProps & { pageIndex: number }): ReactNode {
-  const { data: calendar } = useCalendarWeek(getPageStart('week', pageIndex));
-  const bookedDates = new Set(calendar?.appointments.filter(isHoldingSlot).map(({ start }) => getDatePart(start)));
+  const { data: calendar = EMPTY_CALENDAR } = useCalendarWeek(getPageStart('week', pageIndex));
+  const bookedDates = new Set(calendar.appointments.filter(isHoldingSlot).map(({ start }) => getDatePart(start)));
+  const dates =
+    dayProps.options.view === 'week'
+      ? listWeekColumns(calendar, pageIndex, dayProps.options).map(({ date }) => date)
+      : listPageDates('week', pageIndex);
   return (
     <Row>
-      {listPageDates('week', pageIndex).map((date) => (
+      {dates.map((date) => (
         <DayButton key={date} date={date} isBooked={bookedDates.has(date)} {...dayProps} />
       ))}
     </Row>
@@ -104,11 +117,11 @@ function DayButton({ date, isBooked, ...dayProps }: DayProps & { date: LocalDate
 
 function getDayColors(
   date: LocalDate,
-  { selectedDate, today, schedule }: DayProps,
+  { selectedDate, today, options }: DayProps,
 ): { foreground: ColorName; fill: ColorName } {
   if (date === selectedDate) return { foreground: 'onPrimary', fill: 'primary' };
   if (date === today) return TONES.primary;
-  const isClosed = getOpeningHoursOnDate(schedule, date).length === 0;
+  const isClosed = getOpeningHoursOnDate(options.business, date).length === 0;
   return { foreground: isClosed ? 'textMuted' : 'text', fill: 'background' };
 }
 

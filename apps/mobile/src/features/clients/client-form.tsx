@@ -14,6 +14,7 @@ interface ClientFormProps {
   title: string;
   defaultValues: ClientFormValues;
   submitLabel?: string;
+  hasOtherChanges?: boolean;
   onSubmit: (values: ClientFormValues) => Promise<unknown>;
   onFinished?: () => void;
   children?: ReactNode;

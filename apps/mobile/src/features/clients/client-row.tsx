@@ -11,6 +11,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { ClientAvatar } from './client-avatar';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ClientRow({ client, onPress }: { client: Client; onPress: () => void }): ReactNode {
   const { t } = useLingui();
   const { formatDateWithYear } = useFormatters();
@@ -18,7 +20,7 @@ export function ClientRow({ client, onPress }: { client: Client; onPress: () => 
 
   const visitDetails = [t({ message: plural(visitCount, { 0: 'No visits yet', one: '# visit', other: '# visits' }) })];
   if (lastVisitAt) {
-    const date = formatDateWithYear(getDatePart(lastVisitAt));
+    const date = formatDateWithYear(getDatePart(lastVisitAt)).replaceAll(' ', NO_BREAK_SPACE);
     visitDetails.push(t`last on ${date}`);
   }
 

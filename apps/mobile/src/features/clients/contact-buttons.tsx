@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button } from '@salon/ui/components/button';
 import { Row } from '@salon/ui/components/layout';
+import { spacing } from '@salon/ui/theme/metrics';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -34,4 +35,4 @@ export function ContactButtons({ phone }: { phone: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });

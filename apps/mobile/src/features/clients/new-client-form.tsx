@@ -8,11 +8,12 @@ import { ClientForm, type ClientFormValues } from './client-form';
 interface NewClientFormProps {
   /** A search query that prefills the field that it belongs in. */
   query?: string;
+  hasOtherChanges?: boolean;
   onCreated: (clientId: string) => void;
   children?: ReactNode;
 }
 
-export function NewClientForm({ query = '', onCreated, children }: NewClientFormProps): ReactNode {
+export function NewClientForm({ query = '', hasOtherChanges, onCreated, children }: NewClientFormProps): ReactNode {
   const { t } = useLingui();
   const { createUuid } = useDependencies();
   const enqueueWrite = useEnqueueWrite();
@@ -22,6 +23,7 @@ export function NewClientForm({ query = '', onCreated, children }: NewClientForm
     <ClientForm
       title={t`New client`}
       submitLabel={t`Add client`}
+      hasOtherChanges={hasOtherChanges}
       defaultValues={toDefaultValues(query.trim())}
       onSubmit={(values) => enqueueWrite({ routeKey: 'POST /api/clients', body: { id, ...values } })}
       onFinished={() => onCreated(id)}

@@ -26,7 +26,7 @@ export function ImportExportScreen(): ReactNode {
           <ListRow
             icon={BookUser}
             title={t`Clients from your contacts`}
-            subtitle={t`You choose who comes along`}
+            subtitle={t`You choose who to import`}
             onPress={() => router.push('/import/contacts')}
           />
           <ListRow

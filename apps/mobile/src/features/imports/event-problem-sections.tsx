@@ -25,7 +25,7 @@ const CONFLICT_MESSAGES: Record<EventKind, Partial<Record<EventConflict['reason'
 const WARNING_MESSAGES: Record<EventWarning['reason'], MessageDescriptor> = {
   invalid_time: msg`The start or end time is missing or wrong.`,
   unknown_time_zone: msg`The time zone is unknown.`,
-  unsupported_recurrence: msg`The repetition can't be read.`,
+  unsupported_recurrence: msg`The repeat pattern can't be read.`,
 };
 
 export function ConflictSection({ events }: { events: PreviewEvent[] }): ReactNode {

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
+import { findErrorLineNumber } from '@salon/api/calendar-line-error';
 import { Button } from '@salon/ui/components/button';
 import { ErrorNotice } from '@salon/ui/components/error-notice';
+import { Notice } from '@salon/ui/components/notice';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { closeScreen } from '../../components/close-screen';
@@ -23,7 +25,7 @@ export function ImportLayout({ title, flow, confirmation, children }: ImportLayo
   const step = getStep(flow);
   const footer = (
     <>
-      <ErrorNotice error={flow.error} />
+      <ImportErrorNotice error={flow.error} />
       <PrimaryButton flow={flow} confirmation={confirmation} />
     </>
   );
@@ -36,6 +38,15 @@ export function ImportLayout({ title, flow, confirmation, children }: ImportLayo
       {children}
     </KeyboardLayout>
   );
+}
+
+function ImportErrorNotice({ error }: { error: Error | null }): ReactNode {
+  const { t } = useLingui();
+  const lineNumber = findErrorLineNumber(error);
+  if (lineNumber === null) return <ErrorNotice error={error} />;
+
+  const message = t`Line ${lineNumber} of this file can't be read. Correct that line, or export your calendar again.`;
+  return <Notice tone="danger" message={message} />;
 }
 
 function PrimaryButton({ flow, confirmation }: Pick<ImportLayoutProps, 'flow' | 'confirmation'>): ReactNode {

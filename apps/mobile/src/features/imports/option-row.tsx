@@ -1,9 +1,9 @@
 import { Badge } from '@salon/ui/components/badge';
+import { Icon } from '@salon/ui/components/icon';
 import { ListRow } from '@salon/ui/components/list-row';
 import type { Tone } from '@salon/ui/theme/colors';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { RadioSheet } from '../../components/radio-sheet';
 
 export interface RowOption<Value> {
@@ -27,19 +27,18 @@ export function OptionRow<Value extends string | null>({
   options,
   value,
   onChange,
+  children,
   ...rowProps
 }: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-  const badge = selectedOption && (
-    <View style={styles.badge}>
-      <Badge label={selectedOption.label} tone={selectedOption.tone} icon={ChevronsUpDown} />
-    </View>
-  );
 
   return (
     <>
-      <ListRow {...rowProps} trailing={badge} onPress={() => setIsOpen(true)} />
+      <ListRow {...rowProps} trailing={<Icon icon={ChevronsUpDown} color="primary" />} onPress={() => setIsOpen(true)}>
+        {children}
+        {selectedOption && <Badge label={selectedOption.label} tone={selectedOption.tone} />}
+      </ListRow>
       {isOpen && (
         <RadioSheet
           title={rowProps.title}
@@ -52,5 +51,3 @@ export function OptionRow<Value extends string | null>({
     </>
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '50%' } });

@@ -14,6 +14,7 @@ const MESSAGE_BY_REASON: Record<(RowWarning | SkippedRow)['reason'], MessageDesc
   unusual_phone: msg`This phone number doesn't seem to exist. Check it.`,
   invalid_email: msg`This isn't an e-mail address, so it's left out.`,
   partial_value: msg`Only the first phone number or e-mail address in this text is kept.`,
+  formula_error: msg`This cell shows a formula error, so it's left out.`,
   extra_notes: msg`This note is left out, because another column already holds one.`,
   truncated_notes: msg`The notes are too long, and are left out from this text on.`,
   extra_cells: msg`This value is outside the columns, so it's left out.`,

@@ -42,7 +42,7 @@ export function OccupancyCard({ insights }: { insights: Insights }): ReactNode {
       >
         {(scale) => (
           <>
-            <BarSeries scale={scale} values={capacities} color={colors.primaryTint} edges={BAR_EDGES} />
+            <BarSeries scale={scale} values={capacities} color={colors.surfaceMuted} edges={BAR_EDGES} />
             <BarSeries scale={scale} values={ratios} color={colors.primary} edges={BAR_EDGES} />
           </>
         )}

@@ -45,7 +45,7 @@ function OverdueClientRow({ client }: { client: OverdueClient }): ReactNode {
       subtitle={t({ message: plural(intervalWeeks, { one: 'Usually every week', other: 'Usually every # weeks' }) })}
       onPress={() => router.push(`/clients/${client.id}`)}
     >
-      <Text variant="caption" color="warning">{t`Last came on ${lastVisitDate}`}</Text>
+      <Text variant="caption" color="warning">{t`Last visit on ${lastVisitDate}`}</Text>
     </ListRow>
   );
 }

@@ -1,5 +1,4 @@
 import type { Booking } from '@salon/api/routes/bookings';
-import { CancelAction } from '@salon/booking/appointment/cancel-action';
 import { DateTile } from '@salon/booking/components/date-tile';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { Column, Row } from '@salon/ui/components/layout';
@@ -10,6 +9,7 @@ import { spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RebookChip } from './rebook-chip';
+import { UpcomingActions } from './upcoming-actions';
 import { useDescribeServices } from './use-describe-services';
 import { useOpenBooking } from './use-open-booking';
 
@@ -29,9 +29,8 @@ export function UpcomingBookingRow({ booking }: { booking: Booking }): ReactNode
       >
         {appointment.status === 'pending_payment' && <StatusBadge status={appointment.status} />}
       </ListRow>
-      <Column gap="sm" style={styles.actions}>
-        <RebookChip booking={booking} />
-        <CancelAction key={appointment.status} booking={booking} />
+      <Column style={styles.actions}>
+        <UpcomingActions key={appointment.status} booking={booking} />
       </Column>
     </Column>
   );
@@ -49,19 +48,20 @@ export function PastBookingRow({ booking }: { booking: Booking }): ReactNode {
     <Row gap="md">
       <ListRow
         title={services}
-        subtitle={`${formatDateWithYear(getDatePart(appointment.start))} · ${business.name}`}
+        subtitle={`${formatDateWithYear(getDatePart(appointment.start))}\n${business.name}`}
         trailing={false}
         onPress={openBooking}
         style={styles.pastRow}
       >
         {(status === 'cancelled' || status === 'no_show') && <StatusBadge status={status} />}
       </ListRow>
-      <RebookChip booking={booking} />
+      <RebookChip booking={booking} style={styles.pastChip} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   pastRow: { flex: 1, paddingHorizontal: 0 },
+  pastChip: { maxWidth: '35%' },
 });

@@ -1,4 +1,5 @@
 import type { Booking } from '@salon/api/routes/bookings';
+import { OPEN_STATUSES } from '@salon/domain/appointment-status';
 
 /** Takes bookings earliest first. `pastBookings` is latest first, and includes every cancelled booking. */
 export function groupBookings(
@@ -6,7 +7,7 @@ export function groupBookings(
   now: Date,
 ): { upcomingBookings: Booking[]; pastBookings: Booking[] } {
   function isUpcoming({ appointment: { status, end } }: Booking): boolean {
-    return (status === 'confirmed' || status === 'pending_payment') && new Date(end) > now;
+    return OPEN_STATUSES.includes(status) && new Date(end) > now;
   }
 
   return {

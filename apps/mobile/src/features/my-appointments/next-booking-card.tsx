@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@salon/api/routes/bookings';
-import { CancelAction } from '@salon/booking/appointment/cancel-action';
 import { MapLink } from '@salon/booking/components/contact-links';
 import { getMoveHref } from '@salon/booking/hrefs';
 import { capitalizeText } from '@salon/domain/formatters';
@@ -20,7 +19,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RebookChip } from './rebook-chip';
+import { UpcomingActions } from './upcoming-actions';
 import { useDescribeServices } from './use-describe-services';
 import { useOpenBooking } from './use-open-booking';
 
@@ -64,8 +63,7 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactNode {
             onPress={() => router.push(getMoveHref(managementToken))}
           />
         )}
-        <RebookChip booking={booking} />
-        <CancelAction key={appointment.status} booking={booking} />
+        <UpcomingActions key={appointment.status} booking={booking} />
       </Column>
     </Card>
   );
@@ -74,5 +72,5 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  body: { padding: spacing.lg, paddingBottom: spacing.sm },
+  body: { padding: spacing.lg },
 });

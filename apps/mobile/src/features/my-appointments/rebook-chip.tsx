@@ -4,19 +4,26 @@ import { getRebookHref } from '@salon/booking/hrefs';
 import { Chip } from '@salon/ui/components/chip';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { getBusinessHref } from '../links/get-business-href';
 import { useDescribeServices } from './use-describe-services';
 
-export function RebookChip({ booking: { appointment, business } }: { booking: Booking }): ReactNode {
+interface RebookChipProps {
+  booking: Booking;
+  style: StyleProp<ViewStyle>;
+}
+
+export function RebookChip({ booking, style }: RebookChipProps): ReactNode {
   const { t } = useLingui();
   const describeServices = useDescribeServices();
-  const services = describeServices(appointment);
+  const services = describeServices(booking.appointment);
 
   return (
     <Chip
       label={t`Rebook`}
       aria-label={t`Rebook ${services}`}
-      onPress={() => router.push(getRebookHref(getBusinessHref(business), appointment))}
+      style={style}
+      onPress={() => router.push(getRebookHref(getBusinessHref(booking.business), booking, { isSignedIn: true }))}
     />
   );
 }

@@ -26,7 +26,7 @@ export function ClientStep(props: ClientStepProps): ReactNode {
 
   if (newClientQuery === null) return <ClientPicker {...props} onAddClient={setNewClientQuery} />;
   return (
-    <NewClientForm query={newClientQuery} onCreated={props.onSelect}>
+    <NewClientForm query={newClientQuery} hasOtherChanges={props.hasUnsavedChanges} onCreated={props.onSelect}>
       <Button variant="plain" label={t`Choose an existing client`} onPress={() => setNewClientQuery(null)} />
     </NewClientForm>
   );

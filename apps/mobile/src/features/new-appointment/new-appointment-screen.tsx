@@ -5,8 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useDependencies } from '../../dependencies';
-import { useServices } from '../services/service-queries';
-import { useStaff } from '../staff/staff-queries';
+import { useSalonData } from '../salon/use-salon-data';
 import { AppointmentForm } from './appointment-form';
 import {
   appointmentFormSchema,
@@ -18,17 +17,7 @@ import { ClientStep } from './client-step';
 import { SkippedDatesSummary } from './skipped-dates-summary';
 
 export function NewAppointmentScreen(): ReactNode {
-  const servicesQuery = useServices();
-  const staffQuery = useStaff();
-  return (
-    <QueryContent query={servicesQuery}>
-      {(services) => (
-        <QueryContent query={staffQuery}>
-          {(staff) => <NewAppointmentSteps services={services} staff={staff} />}
-        </QueryContent>
-      )}
-    </QueryContent>
-  );
+  return <QueryContent query={useSalonData()}>{(salon) => <NewAppointmentSteps {...salon} />}</QueryContent>;
 }
 
 function NewAppointmentSteps(options: FormOptions): ReactNode {

@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { ListCard } from '@salon/ui/components/card';
+import { Icon } from '@salon/ui/components/icon';
 import { ListRow } from '@salon/ui/components/list-row';
-import { Text } from '@salon/ui/components/text';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { ClientAvatar } from '../clients/client-avatar';
 import { useClient } from '../clients/client-queries';
+
+const changeIcon = <Icon icon={ChevronsUpDown} color="primary" />;
 
 export function SelectedClientCard({ clientId, onPress }: { clientId: string | null; onPress: () => void }): ReactNode {
   const { t } = useLingui();
@@ -14,7 +17,7 @@ export function SelectedClientCard({ clientId, onPress }: { clientId: string | n
       {clientId ? (
         <SelectedClientRow clientId={clientId} onPress={onPress} />
       ) : (
-        <ListRow icon={Footprints} title={t`Walk-in`} trailing={<ChangeLabel />} onPress={onPress} />
+        <ListRow icon={Footprints} title={t`Walk-in`} trailing={changeIcon} onPress={onPress} />
       )}
     </ListCard>
   );
@@ -27,13 +30,8 @@ function SelectedClientRow({ clientId, onPress }: { clientId: string; onPress: (
     <ListRow
       title={client?.name ?? t`Client`}
       leading={client && <ClientAvatar name={client.name} />}
-      trailing={<ChangeLabel />}
+      trailing={changeIcon}
       onPress={onPress}
     />
   );
-}
-
-function ChangeLabel(): ReactNode {
-  const { t } = useLingui();
-  return <Text variant="detail" color="primary" isStrong>{t`Change`}</Text>;
 }

@@ -74,7 +74,7 @@ function OnboardingForm(): ReactNode {
         form={form}
         name="addressText"
         nextName="phone"
-        label={t`Street and town`}
+        label={t`Street, number and town`}
         {...addressInputProps}
       />
       <FormTextField form={form} name="phone" label={t`Phone number`} {...phoneInputProps} />

@@ -64,7 +64,7 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
           <PickerButton mode="date" label={t`Date`} value={date.value} onChange={date.onChange} />
         </Field>
       )}
-      <Field label={t`Opening hours`} hint={t`Switch the day off to close.`}>
+      <Field label={t`Opening hours`} hint={t`Turn the switch off if you're closed.`}>
         <ListCard>
           <DayHoursEditor
             dayName={capitalizeText(formatLongDate(date.value))}
@@ -75,7 +75,9 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
         </ListCard>
       </Field>
       {hasStaffWithOwnHours && hours.value.length > 0 && (
-        <Notice message={t`Team members with their own working hours keep those hours on this day.`} />
+        <Notice
+          message={t`Longer hours apply to whoever usually opens or closes, and an extra open day to the whole team. Block the time of anyone who isn't coming.`}
+        />
       )}
     </FormScreen>
   );

@@ -61,7 +61,7 @@ function BusinessDetailsForm({ business }: { business: Business }): ReactNode {
         form={form}
         name="addressText"
         nextName="phone"
-        label={t`Street and town`}
+        label={t`Street, number and town`}
         {...addressInputProps}
       />
       <FormTextField form={form} name="phone" nextName="contactEmail" label={t`Phone number`} {...phoneInputProps} />

@@ -7,6 +7,7 @@ import { Text } from '@salon/ui/components/text';
 import { Touchable } from '@salon/ui/components/touchable';
 import { useColors } from '@salon/ui/theme/colors';
 import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
+import { selectNameVariant } from '@salon/ui/theme/select-name-variant';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -30,7 +31,7 @@ export function SalonHeader({ business }: { business: Business }): ReactNode {
         <Badge tone="warning" icon={EyeOff} label={t`Not published yet`} />
       )}
       <Column gap="xs">
-        <Text variant="title" color="onPrimary">
+        <Text variant={selectNameVariant(business.name)} color="onPrimary">
           {business.name}
         </Text>
         <Row gap="sm">

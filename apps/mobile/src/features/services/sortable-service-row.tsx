@@ -4,13 +4,15 @@ import { Icon } from '@salon/ui/components/icon';
 import { IconButton } from '@salon/ui/components/icon-button';
 import { Column } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
-import { MIN_TOUCH_SIZE, spacing } from '@salon/ui/theme/metrics';
+import { MIN_TOUCH_SIZE, spacing, typography } from '@salon/ui/theme/metrics';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const NAME_LINE_COUNT = 3;
 
 interface SortableServiceRowProps {
   name: string;
@@ -22,7 +24,7 @@ interface SortableServiceRowProps {
   onMove: (targetIndex: number) => void;
 }
 
-/** Every row has one line of text and therefore the same height, from which a drag calculates its target index. */
+/** Every row reserves `NAME_LINE_COUNT` lines, because a drag calculates its target index from equal row heights. */
 export function SortableServiceRow({
   name,
   index,
@@ -32,9 +34,11 @@ export function SortableServiceRow({
   onMove,
 }: SortableServiceRowProps): ReactNode {
   const { t } = useLingui();
+  const { fontScale } = useWindowDimensions();
   const [rowHeight, setRowHeight] = useState(MIN_TOUCH_SIZE);
   const [dragDistance, setDragDistance] = useState<number | null>(null);
   const translateY = dragDistance ?? (visibleIndex - index) * rowHeight;
+  const nameHeight = NAME_LINE_COUNT * typography.detail.lineHeight * fontScale;
 
   function calculateTargetIndex(distance: number): number {
     return Math.min(Math.max(index + Math.round(distance / rowHeight), 0), lastIndex);
@@ -65,8 +69,10 @@ export function SortableServiceRow({
             <Icon icon={GripVertical} color="outline" />
           </View>
         </GestureDetector>
-        <Column isFlexible>
-          <Text numberOfLines={1}>{name}</Text>
+        <Column isFlexible style={[styles.name, { minHeight: nameHeight }]}>
+          <Text variant="detail" numberOfLines={NAME_LINE_COUNT}>
+            {name}
+          </Text>
         </Column>
         <IconButton
           icon={ChevronUp}
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
   row: { paddingBottom: spacing.sm },
   draggedRow: { zIndex: 1 },
   card: { flexDirection: 'row', padding: spacing.xs },
+  name: { justifyContent: 'center' },
   handle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { selectStaffColor } from '@salon/domain/staff-colors';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { useState, type ReactNode } from 'react';
+import { useSession } from '../../session/session-context';
 import { useSalonData, type SalonData } from '../salon/use-salon-data';
 import { StaffForm, type StaffFormValues } from './staff-form';
 import { useCreateStaffMember, useUpdateStaffMember } from './team-queries';
@@ -13,7 +14,8 @@ export function NewStaffMemberScreen(): ReactNode {
 
 function NewStaffMemberForm({ salon }: { salon: SalonData }): ReactNode {
   const { t } = useLingui();
-  const { business, staff } = salon;
+  const { user } = useSession();
+  const { staff } = salon;
   const createStaffMember = useCreateStaffMember();
   const updateStaffMember = useUpdateStaffMember();
   // Read once, because the new staff member joins the list before this screen has closed.
@@ -26,8 +28,8 @@ function NewStaffMemberForm({ salon }: { salon: SalonData }): ReactNode {
     serviceIds: null,
     workingHours: null,
   };
-  // The server gives the first staff member the name of the business when the owner's is unknown.
-  if (firstMember) defaultValues.firstMemberName = firstMember.name === business.name ? '' : firstMember.name;
+  // `firstMember.name` is no default: it can be the name that the business had when it was created.
+  if (firstMember) defaultValues.firstMemberName = user?.name ?? '';
 
   async function saveTeam({ firstMemberName, ...member }: StaffFormValues): Promise<void> {
     if (firstMember) await updateStaffMember.mutateAsync({ id: firstMember.id, name: firstMemberName });

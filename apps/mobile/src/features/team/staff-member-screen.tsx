@@ -13,7 +13,7 @@ import { LeaveSection } from './leave-section';
 import { ReassignmentSection } from './reassignment-section';
 import { StaffMemberContent } from './staff-member-content';
 import { StaffRow } from './staff-row';
-import { useArchiveStaffMember } from './team-queries';
+import { useArchiveStaffMember, useUpdateStaffMember } from './team-queries';
 
 export function StaffMemberScreen(): ReactNode {
   return (
@@ -72,11 +72,21 @@ function ActiveStaffMember({ member, staff }: StaffMemberProps): ReactNode {
 }
 
 function ArchivedStaffMember({ member, staff }: StaffMemberProps): ReactNode {
+  const { t } = useLingui();
+  const { showError } = useToasts();
+  const updateStaffMember = useUpdateStaffMember();
+
   return (
     <Screen title={member.name}>
       <ListCard>
         <StaffRow member={member} />
       </ListCard>
+      <Button
+        variant="secondary"
+        label={t`Restore team member`}
+        isLoading={updateStaffMember.isPending}
+        onPress={() => updateStaffMember.mutate({ id: member.id, active: true }, { onError: showError })}
+      />
       <ReassignmentSection staffId={member.id} colleagues={staff.filter(({ active }) => active)} />
     </Screen>
   );

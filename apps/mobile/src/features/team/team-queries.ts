@@ -8,11 +8,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useDependencies } from '../../dependencies';
 import { useApi } from '../../session/session-context';
 import { useIdempotencyKey } from '../../session/use-idempotency-key';
-import { getComingYear } from '../business/get-coming-year';
-import { useFetchCalendarRange } from '../schedule/calendar-queries';
 
 export function useUpcomingAppointments(staffId: string): UseQueryResult<Appointment[]> {
   const api = useApi();
@@ -24,16 +21,12 @@ export function useUpcomingAppointments(staffId: string): UseQueryResult<Appoint
   });
 }
 
-/** Reads the staff member's own time blocks in the coming year. */
 export function useUpcomingLeave(staffId: string): UseQueryResult<TimeBlock[]> {
-  const { getCurrentTime } = useDependencies();
-  const fetchCalendarRange = useFetchCalendarRange();
+  const api = useApi();
   return useQuery({
     queryKey: ['calendar', 'staff-leave', staffId],
-    async queryFn() {
-      const { timeBlocks } = await fetchCalendarRange(getComingYear(getCurrentTime()));
-      return timeBlocks.filter((timeBlock) => timeBlock.staffId === staffId);
-    },
+    queryFn: async () =>
+      (await api.request('GET /api/staff/:id/upcoming-time-blocks', { params: { id: staffId } })).items,
     gcTime: 0,
   });
 }

@@ -14,7 +14,9 @@ export interface AffectedAppointmentsResult {
   isError: boolean;
 }
 
-export function useAffectedAppointments(timeBlock: Omit<TimeBlock, 'id' | 'reason'>): AffectedAppointmentsResult {
+export function useAffectedAppointments(
+  timeBlock: Pick<TimeBlock, 'staffId' | 'start' | 'end'>,
+): AffectedAppointmentsResult {
   const now = useCurrentTime();
   const fetchCalendarRange = useFetchCalendarRange();
   const from = getDatePart(timeBlock.start);

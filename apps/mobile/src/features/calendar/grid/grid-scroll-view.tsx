@@ -20,8 +20,9 @@ export function GridScrollView({ verticalScroll, initialMinute, onRefresh, child
   const hasInitialOffsetRef = useRef(false);
   const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
 
-  function setInitialOffset(): void {
-    if (hasInitialOffsetRef.current) return;
+  function setInitialOffset(_contentWidth: number, contentHeight: number): void {
+    // A grid that mounts below another screen can have no height until it is shown.
+    if (hasInitialOffsetRef.current || contentHeight === 0) return;
     hasInitialOffsetRef.current = true;
     scrollToMinute(initialMinute, { animated: false });
   }

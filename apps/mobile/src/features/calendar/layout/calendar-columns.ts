@@ -1,13 +1,9 @@
 import type { Calendar } from '@salon/api/routes/calendar';
 import type { StaffMember } from '@salon/api/routes/staff';
 import type { LocalDate } from '@salon/domain/local-date';
-import {
-  getOpeningHoursOnDate,
-  getWeekdayHours,
-  type OpeningSchedule,
-  type TimeRange,
-} from '@salon/domain/opening-hours';
+import { getOpeningHoursOnDate, type OpeningSchedule, type TimeRange } from '@salon/domain/opening-hours';
 import { toMinuteOfDay } from '@salon/domain/wall-clock';
+import { getWorkingHoursOnDate } from '@salon/domain/working-hours';
 import {
   clipRanges,
   hasRangeOverlap,
@@ -18,6 +14,8 @@ import {
 } from './minute-ranges';
 
 const CLOSED_DAY_START = '09:00';
+/** How much of the day's end stays in view around closing time. */
+const DAY_END_MINUTES = 150;
 
 export interface CalendarColumn extends Calendar {
   date: LocalDate;
@@ -59,8 +57,7 @@ export function selectWeekStaffMember(
 /** Lists when the salon is closed or the column's staff member does not work. */
 export function listClosedRanges({ date, staffMember }: CalendarColumn, schedule: OpeningSchedule): MinuteRange[] {
   const openingRanges = getOpeningHoursOnDate(schedule, date).map(parseTimeRange);
-  const workingHours = staffMember?.workingHours;
-  const workingRanges = workingHours ? getWeekdayHours(workingHours, date).map(parseTimeRange) : [WHOLE_DAY];
+  const workingRanges = getWorkingHoursOnDate(schedule, staffMember?.workingHours ?? null, date).map(parseTimeRange);
   const availableRanges = workingRanges.flatMap((workingRange) => clipRanges(openingRanges, workingRange));
   return subtractRanges(WHOLE_DAY, availableRanges);
 }
@@ -76,9 +73,12 @@ export function isWithinBusinessDay({ openingHours }: OpeningSchedule, minute: n
   return ranges.some(({ start }) => start <= minute) && ranges.some(({ end }) => minute <= end);
 }
 
-/** Returns where the grid shows today. At night, the current time would show nothing but closed hours. */
+/** Returns where the grid shows today. Late in the day, the current time would show mostly closed hours. */
 export function getTodayScrollMinute(schedule: OpeningSchedule, today: LocalDate, currentMinute: number): number {
-  return isWithinBusinessDay(schedule, currentMinute) ? currentMinute : getOpeningMinute(schedule, today);
+  if (!isWithinBusinessDay(schedule, currentMinute)) return getOpeningMinute(schedule, today);
+
+  const endMinutes = getOpeningHoursOnDate(schedule, today).map(({ end }) => toMinuteOfDay(end));
+  return Math.min(currentMinute, Math.max(currentMinute, ...endMinutes) - DAY_END_MINUTES);
 }
 
 function parseTimeRange({ start, end }: TimeRange): MinuteRange {

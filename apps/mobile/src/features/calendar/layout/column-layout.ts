@@ -100,8 +100,18 @@ export function layOutColumn({ date, appointments, timeBlocks }: CalendarColumn,
       frame: { ...toVerticalFrame(range), left: width - markerWidth, width: markerWidth },
     })),
     gaps: holdingAppointments.flatMap((appointment) => listGaps(date, appointment, cardRanges)),
-    blocks: assignLanes(blocks).map(({ timeBlock, ...position }) => ({ timeBlock, frame: toFrame(position, width) })),
+    blocks: layOutTimeBlocks(blocks, width),
   };
+}
+
+/** Each block extends to the column's right edge, below the next lanes, so that a day off never looks half free. */
+function layOutTimeBlocks(blocks: { timeBlock: TimeBlock; range: MinuteRange }[], width: number): TimeBlockLayout[] {
+  return assignLanes(blocks)
+    .sort((first, second) => first.laneIndex - second.laneIndex)
+    .map(({ timeBlock, ...position }) => {
+      const frame = toFrame(position, width);
+      return { timeBlock, frame: { ...frame, width: width - frame.left } };
+    });
 }
 
 function listProcessingRanges(date: LocalDate, appointment: Appointment): MinuteRange[] {

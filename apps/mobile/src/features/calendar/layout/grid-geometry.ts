@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '@salon/domain/duration';
+import { MIN_TOUCH_SIZE } from '@salon/ui/theme/metrics';
 import type { MinuteRange } from './minute-ranges';
 
 /** Makes a 30-minute appointment a full touch target. */
@@ -45,6 +46,11 @@ export function toVerticalFrame({ start, end }: MinuteRange): Pick<Frame, 'top' 
 /** Returns the start of the slot that contains the point `y` of a column. */
 export function getSlotMinute(y: number, stepMinutes: number): number {
   return clampValue(Math.floor(toMinutes(y) / stepMinutes) * stepMinutes, 0, MINUTES_PER_DAY - stepMinutes);
+}
+
+/** Whether each of seven days across `pageWidth` is a full touch target. */
+export function canFitWeek(pageWidth: number): boolean {
+  return pageWidth >= 7 * MIN_TOUCH_SIZE;
 }
 
 /** When the columns do not fit, the last visible one is cut in half to show that there are more. */
