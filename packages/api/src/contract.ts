@@ -51,12 +51,8 @@ type RequestPart<Key extends RouteKey> = keyof Contract[Key] & ('params' | 'quer
 type InputOf<Schema> = Schema extends { inferIn: infer Input } ? Input : never;
 type OutputOf<Schema> = Schema extends { infer: infer Output } ? Output : never;
 
-type RequestInput<Key extends RouteKey> = { [Part in RequestPart<Key>]: InputOf<Contract[Key][Part]> };
-
-/** A request as the client sends it. The query of a `DELETE` holds only optional preconditions. */
-export type RouteRequest<Key extends RouteKey> = Key extends `DELETE ${string}`
-  ? Omit<RequestInput<Key>, 'query'> & Partial<RequestInput<Key>>
-  : RequestInput<Key>;
+/** A request as the client sends it. */
+export type RouteRequest<Key extends RouteKey> = { [Part in RequestPart<Key>]: InputOf<Contract[Key][Part]> };
 
 /** A request after validation, as its handler receives it. */
 export type ParsedRouteRequest<Key extends RouteKey> = { [Part in RequestPart<Key>]: OutputOf<Contract[Key][Part]> };

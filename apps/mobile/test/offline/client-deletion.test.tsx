@@ -1,3 +1,4 @@
+import { applyAction, getAppointment } from '@salon/server/test/appointment-actions';
 import { createTestAppointment, createTestBusiness, createTestClient, getClient } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
 import { screen } from '@testing-library/react-native';
@@ -12,13 +13,18 @@ async function deleteClient(device) {
   await answerDialog(device, 'Delete');
 }
 
-test('queues the deletion of a client whose appointment is unpaid', async () => {
+async function openBookedClientOffline() {
   const business = await createTestBusiness(server);
   const { id: clientId } = await createTestClient(business);
-  await createTestAppointment(business, { clientId });
+  const appointment = await createTestAppointment(business, { clientId });
   const { device } = await renderApp({ session: business.session, url: `/clients/${clientId}` });
   await waitForStoredCache(device, business.session);
   await setOnline(device, false);
+  return { business, clientId, appointment, device };
+}
+
+test('queues the deletion of a client whose appointment is unpaid', async () => {
+  const { business, clientId, device } = await openBookedClientOffline();
 
   await deleteClient(device);
   await screen.findByText('Offline · 1 unsent change');
@@ -26,6 +32,18 @@ test('queues the deletion of a client whose appointment is unpaid', async () => 
   await waitForEmptyQueue(device, business.session);
 
   await expect(getClient(business, clientId)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('keeps an appointment that replaced the one in the confirmation', async () => {
+  const { business, clientId, appointment, device } = await openBookedClientOffline();
+  await deleteClient(device);
+  await applyAction(business, 'cancel', appointment);
+  const replacement = await createTestAppointment(business, { clientId });
+
+  await setOnline(device, true);
+  await screen.findByText('1 change not saved');
+
+  expect((await getAppointment(business, replacement)).status).toBe('confirmed');
 });
 
 test('leads back to a client whose appointment was booked after the queued deletion', async () => {

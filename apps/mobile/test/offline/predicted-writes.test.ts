@@ -61,7 +61,7 @@ describe('a queued write', () => {
     ['POST /api/appointments/:id/resolve-email-conflict', 'booking', () => ({ emailSource: 'booking' })],
     ['POST /api/clients', null, () => ({ name: 'Fleur Bakker' })],
     ['PATCH /api/clients/:id', 'client', () => ({ name: 'Sanne Jansen', notes: 'Colour 7.3', previousNotes: '' })],
-    ['DELETE /api/clients/:id', 'client', null],
+    ['POST /api/clients/:id/delete', 'client', () => ({})],
     ['POST /api/clients/:id/redeem', 'client', () => ({})],
     ['POST /api/clients/:id/adjust-stamps', 'client', () => ({ stampDelta: 2 })],
     ['POST /api/time-blocks', null, () => ({ start: '2027-06-09T12:00', end: '2027-06-09T13:00' })],

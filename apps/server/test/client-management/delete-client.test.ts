@@ -11,6 +11,7 @@ import {
   createTestBooking,
   createTestBusiness,
   createTestClient,
+  getClient,
   listAppointments,
 } from '../support/factories';
 import { listDatabaseRows } from '../support/list-database-rows';
@@ -19,8 +20,8 @@ import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
 
-function deleteClient(business, clientId, query = {}) {
-  return business.api.request('DELETE /api/clients/:id', { params: { id: clientId }, query });
+function deleteClient(business, clientId, limits = {}) {
+  return business.api.request('POST /api/clients/:id/delete', { params: { id: clientId }, body: limits });
 }
 
 test("cancels only that client's upcoming appointments", async () => {
@@ -117,7 +118,7 @@ test("distinguishes the deleted client's appointment from a walk-in", async () =
   expect(appointments.map(({ isClientDeleted }) => isClientDeleted)).toEqual([true, false]);
 });
 
-test.each([{ maxCancellationCount: '0' }, { maxRefundCents: '499' }])(
+test.each([{ cancellableAppointmentIds: [] }, { maxRefundCents: 499 }])(
   'refuses a deletion that exceeds %o',
   async (limits) => {
     const business = await createDepositBusiness(server);
@@ -127,3 +128,26 @@ test.each([{ maxCancellationCount: '0' }, { maxRefundCents: '499' }])(
     await expect(deleteClient(business, clientId, limits)).rejects.toMatchObject({ code: 'appointments_changed' });
   },
 );
+
+test('refuses a deletion after another appointment has replaced the cancellable one', async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  const appointment = await createTestAppointment(business, { clientId });
+  await applyAction(business, 'cancel', appointment);
+  await createTestAppointment(business, { clientId });
+
+  const deletion = deleteClient(business, clientId, { cancellableAppointmentIds: [appointment.id] });
+
+  await expect(deletion).rejects.toMatchObject({ code: 'appointments_changed' });
+});
+
+test('accepts a deletion whose cancellable appointment is already cancelled', async () => {
+  const business = await createTestBusiness(server);
+  const { id: clientId } = await createTestClient(business);
+  const appointment = await createTestAppointment(business, { clientId });
+  await applyAction(business, 'cancel', appointment);
+
+  await deleteClient(business, clientId, { cancellableAppointmentIds: [appointment.id] });
+
+  await expect(getClient(business, clientId)).rejects.toMatchObject({ code: 'not_found' });
+});

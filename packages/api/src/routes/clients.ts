@@ -4,6 +4,7 @@ import { emailSchema, nameSchema, phoneSchema } from '../schemas/contact';
 import { idParamsSchema, idSchema } from '../schemas/id';
 import { allowBlank, notesSchema } from '../schemas/text';
 import { appointmentSchema } from './appointments';
+import { expectedCentsSchema } from './payments';
 
 export const MAX_STAMP_DELTA = 100;
 
@@ -47,10 +48,11 @@ const clientQuerySchema = type({
   'changedAfter?': counterSchema.describe('the version of an earlier response'),
 });
 
-const limitSchema = type('string.integer.parse').to('number >= 0');
-
 /** What the owner has confirmed. If the deletion would cancel or refund more, the response is `appointments_changed`. */
-const deletionLimitsSchema = type({ 'maxCancellationCount?': limitSchema, 'maxRefundCents?': limitSchema });
+const deletionLimitsSchema = type({
+  'cancellableAppointmentIds?': idSchema.array(),
+  'maxRefundCents?': expectedCentsSchema,
+});
 
 const clientPageSchema = type({
   items: clientSchema.array(),
@@ -86,7 +88,8 @@ export const clientRoutes = {
   'POST /api/clients': { access: 'owner', body: newClientSchema, response: clientSchema },
   'GET /api/clients/:id': clientRoute,
   'PATCH /api/clients/:id': { ...clientRoute, body: clientChangesSchema },
-  'DELETE /api/clients/:id': { access: 'owner', params: idParamsSchema, query: deletionLimitsSchema },
+  /** Not a `DELETE`, because the ids of a few weekly series would exceed the length limit of a URL. */
+  'POST /api/clients/:id/delete': { access: 'owner', params: idParamsSchema, body: deletionLimitsSchema },
   'GET /api/clients/:id/history': { ...clientRoute, response: clientHistorySchema },
   /** `id` in the body identifies the redemption. */
   'POST /api/clients/:id/redeem': { ...clientRoute, body: type({ 'id?': idSchema }) },

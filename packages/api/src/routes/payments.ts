@@ -18,7 +18,7 @@ export const paymentSummarySchema = type({
   keptCents: 'number',
 });
 
-const expectedCentsSchema = type('0 <= number.integer <= 1000000');
+export const expectedCentsSchema = type('0 <= number.integer <= 1000000');
 
 /** The amounts that the user confirmed. Any other amount gives 409 `refund_changed`. */
 export const expectedSettlementSchema = type({

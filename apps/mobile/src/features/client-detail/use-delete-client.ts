@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import type { Appointment } from '@salon/api/routes/appointments';
 import type { Client } from '@salon/api/routes/clients';
 import { isUpcoming } from '@salon/domain/appointment-status';
 import { calculateSalonRefundCents } from '@salon/domain/settlement';
@@ -44,14 +45,17 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
     return effects.join(' ');
   }
 
-  async function deleteClient(appointmentCount: number, refundCents: number): Promise<void> {
-    const routeKey = 'DELETE /api/clients/:id';
+  async function deleteClient(appointments: Appointment[], refundCents: number): Promise<void> {
+    const routeKey = 'POST /api/clients/:id/delete';
     // The cache can lack an appointment or a payment, so the server checks what the owner has confirmed.
-    const query = { maxCancellationCount: String(appointmentCount), maxRefundCents: String(refundCents) };
-    if (refundCents === 0) return enqueueWrite({ routeKey, params: { id }, query });
+    const body = {
+      cancellableAppointmentIds: appointments.map((appointment) => appointment.id),
+      maxRefundCents: refundCents,
+    };
+    if (refundCents === 0) return enqueueWrite({ routeKey, params: { id }, body });
 
     await writeQueue.waitUntilDrained();
-    await api.request(routeKey, { params: { id }, query });
+    await api.request(routeKey, { params: { id }, body });
     storeClient(id, null);
   }
 
@@ -70,7 +74,7 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
     });
     if (!isConfirmed) return;
 
-    await deleteClient(upcomingAppointments.length, refundCents);
+    await deleteClient(upcomingAppointments, refundCents);
     closeScreen();
     showSuccess(t`${name} has been deleted`);
   };

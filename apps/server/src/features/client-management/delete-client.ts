@@ -38,12 +38,11 @@ export async function deleteClient(
 
 /** A booking or a payment can arrive after the owner's confirmation, and a queued deletion can be days old. */
 function assertWithinLimits(appointments: Appointment[], limits: DeletionLimits, now: Date): void {
-  const { maxCancellationCount = Infinity, maxRefundCents = Infinity } = limits;
-  if (appointments.length > maxCancellationCount) {
-    throw new ApiError(
-      'appointments_changed',
-      `cancellationCount (${appointments.length}) exceeds maxCancellationCount (${maxCancellationCount})`,
-    );
+  const { cancellableAppointmentIds, maxRefundCents = Infinity } = limits;
+  for (const { id } of appointments) {
+    if (cancellableAppointmentIds && !cancellableAppointmentIds.includes(id)) {
+      throw new ApiError('appointments_changed', `Upcoming appointment ${id} is not in cancellableAppointmentIds`);
+    }
   }
   const refundCents = calculateSalonRefundCents(appointments, now);
   if (refundCents > maxRefundCents) {

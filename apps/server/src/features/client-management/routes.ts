@@ -18,8 +18,8 @@ export function registerClientManagementRoutes(router: Router, { database }: Ser
     respond: ({ caller, params }) => getClient(database, caller.businessId, params.id),
   });
 
-  router.addWriteRoute('DELETE /api/clients/:id', {
-    execute: (context, { params, query }) => deleteClient(context, params.id, query),
+  router.addWriteRoute('POST /api/clients/:id/delete', {
+    execute: (context, { params, body }) => deleteClient(context, params.id, body),
   });
 
   router.addWriteRoute('POST /api/appointments/:id/copy-contact-details', {

@@ -27,9 +27,10 @@ export const samples: RouteSamples = {
     ...(await createClientRequest(business)),
     body: { ...CLIENT_FIELDS, previousNotes: '', blocked: true },
   }),
-  'DELETE /api/clients/:id': async (business) => ({
-    ...(await createClientRequest(business)),
-    query: { maxCancellationCount: '1', maxRefundCents: '0' },
+  'POST /api/clients/:id/delete': async (business) => ({
+    params: { id: (await createTestClient(business)).id },
+    // The ids are only compared, so they need not exist.
+    body: { cancellableAppointmentIds: [randomUUID()], maxRefundCents: 0 },
   }),
   'GET /api/clients/:id/history': createClientRequest,
   'POST /api/clients/:id/redeem': async (business) => {
