@@ -40,7 +40,7 @@ export interface VisibleData {
   loyaltySettings: LoyaltySettings;
 }
 
-interface PredictionData extends VisibleData {
+export interface PredictionData extends VisibleData {
   businessId: string;
   now: DateTimeString;
 }

@@ -40,6 +40,13 @@ export interface RecordPatches {
   timeBlocks?: Record<string, TimeBlock | null>;
 }
 
+/** What identifies a client, an appointment or a time block to the owner. */
+export interface WriteSubject {
+  clientName?: string | null;
+  start?: DateTimeString;
+  end?: DateTimeString;
+}
+
 export interface QueuedWrite {
   version: number;
   idempotencyKey: string;
@@ -47,6 +54,8 @@ export interface QueuedWrite {
   request: WriteRequest;
   /** The predicted effect of `request`. */
   patches: RecordPatches;
+  /** Copied from the records that `request` refers to, which may be deleted before it is sent. */
+  subjects?: WriteSubject[];
   /** The server's reason for refusing the write, or `null` while it is pending. */
   rejection: ErrorResponse['error'] | null;
 }

@@ -4,7 +4,6 @@ import { createContext, useEffect, useState, useSyncExternalStore, type ReactNod
 import { useDependencies } from '../dependencies';
 import { useSession } from '../session/session-context';
 import { subscribeToResume } from '../subscribe-to-resume';
-import { predictPatches } from './predict-patches';
 import type { QueuedWrite } from './queued-write';
 import { getVisibleData } from './read-cache';
 import { sendWrite } from './send-write';
@@ -23,11 +22,11 @@ export function WriteQueueProvider({ userId, children }: { userId: string; child
         storage,
         storageKey: getWriteQueueKey(userId),
         getCurrentTime,
-        predictPatches: (request, earlierWrites, now) => {
+        getPredictionData: (earlierWrites, now) => {
           // Read per write, because Onboarding creates the business after the queue has started.
           const businessId = sessionStore.getSession()?.user.businessId;
-          if (!businessId) throw new Error(`User ${userId} has no business for ${request.routeKey}`);
-          return predictPatches(request, { ...getVisibleData(queryClient, earlierWrites), businessId, now });
+          if (!businessId) throw new Error(`User ${userId} has no business to queue a write for`);
+          return { ...getVisibleData(queryClient, earlierWrites), businessId, now };
         },
         sendWrite: (write) => sendWrite(api, queryClient, write),
       }),

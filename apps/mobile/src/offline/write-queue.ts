@@ -4,13 +4,9 @@ import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import type { DateTimeString } from '@salon/domain/wall-clock';
 import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../dependencies';
-import {
-  WRITE_VERSION,
-  type QueuedWrite,
-  type RecordPatches,
-  type RejectedWrite,
-  type WriteRequest,
-} from './queued-write';
+import { listWriteSubjects } from './list-write-subjects';
+import { predictPatches, type PredictionData } from './predict-patches';
+import { WRITE_VERSION, type QueuedWrite, type RejectedWrite, type WriteRequest } from './queued-write';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
@@ -21,7 +17,7 @@ interface WriteQueueOptions {
   storage: KeyValueStorage;
   storageKey: string;
   getCurrentTime: () => Date;
-  predictPatches: (request: WriteRequest, earlierWrites: QueuedWrite[], now: DateTimeString) => RecordPatches;
+  getPredictionData: (earlierWrites: QueuedWrite[], now: DateTimeString) => PredictionData;
   sendWrite: (write: QueuedWrite) => Promise<void>;
 }
 
@@ -69,10 +65,13 @@ export class WriteQueue {
     const createdAt = toDateTimeString(this.options.getCurrentTime());
     await this.updateWrites((writes) => {
       const earlierWrites = writes.filter((write) => write.idempotencyKey !== idempotencyKey);
-      const patches = this.options.predictPatches(request, earlierWrites.filter(isPending), createdAt);
+      const replacedWrite = writes.find((write) => write.idempotencyKey === idempotencyKey);
+      const data = this.options.getPredictionData(earlierWrites.filter(isPending), createdAt);
+      const patches = predictPatches(request, data);
+      const subjects = replacedWrite?.subjects ?? listWriteSubjects(request, patches, data);
       return [
         ...earlierWrites,
-        { version: WRITE_VERSION, idempotencyKey, createdAt, request, patches, rejection: null },
+        { version: WRITE_VERSION, idempotencyKey, createdAt, request, patches, subjects, rejection: null },
       ];
     });
     this.sendNow();

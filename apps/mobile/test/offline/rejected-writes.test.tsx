@@ -1,17 +1,23 @@
 import { getClient } from '@salon/server/test/factories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getClientCacheKey } from '../../src/offline/storage-keys';
 import { editClientNotes, readStoredWrites, waitForEmptyQueue } from '../support/offline';
 import { answerDialog, pressButton, setOnline } from '../support/user-actions';
 import { navigateTo, openClientOffline } from './offline-actions';
 
 describe('a rejected write', () => {
   async function openRejectedNoteEdit() {
-    const app = await openClientOffline();
+    const app = await openClientOffline({ name: 'Fleur Bakker' });
     await editClientNotes('Colour 7.3');
     await app.business.api.request('POST /api/clients/:id/delete', { params: { id: app.client.id }, body: {} });
     await setOnline(app.device, true);
     await pressButton('1 change not saved');
     return app;
+  }
+
+  function waitForClientRemoval({ device, session, client }) {
+    const { entries } = device.dependencies.storage;
+    return waitFor(() => expect(entries.get(getClientCacheKey(session.user.id))).not.toContain(client.name));
   }
 
   async function openNotesConflict() {
@@ -32,6 +38,21 @@ describe('a rejected write', () => {
 
     expect(await screen.findByText('This no longer exists.')).toBeOnTheScreen();
     expect(screen.getByText('Colour 7.3')).toBeOnTheScreen();
+  });
+
+  test('names a client who was deleted', async () => {
+    await waitForClientRemoval(await openRejectedNoteEdit());
+
+    expect(screen.getByText('Fleur Bakker')).toBeOnTheScreen();
+  });
+
+  test('still names a deleted client after a retry', async () => {
+    await waitForClientRemoval(await openRejectedNoteEdit());
+
+    await pressButton('Try again');
+    await screen.findByText('This no longer exists.');
+
+    expect(screen.getByText('Fleur Bakker')).toBeOnTheScreen();
   });
 
   test('is discarded after confirmation', async () => {

@@ -2,9 +2,7 @@ import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ClientChanges } from '@salon/api/routes/clients';
 import type { Formatters } from '@salon/domain/formatters';
-import type { QueuedWrite, WriteRequest } from '../../offline/queued-write';
-import { findRecord } from '../../offline/record-lists';
-import type { KnownRecords } from './use-known-records';
+import type { WriteRequest, WriteSubject } from '../../offline/queued-write';
 
 export const TITLE_BY_ROUTE_KEY: Record<WriteRequest['routeKey'], MessageDescriptor> = {
   'PATCH /api/appointments/:id': msg`Edit appointment notes`,
@@ -26,17 +24,9 @@ export const TITLE_BY_ROUTE_KEY: Record<WriteRequest['routeKey'], MessageDescrip
   'DELETE /api/time-blocks/:id': msg`Delete time block`,
 };
 
-/** Names the records that a write is about, as far as the phone has them. */
-export function listSubjects(write: QueuedWrite, records: KnownRecords, { formatDateTime }: Formatters): string[] {
-  return listRecordIds(write.request).flatMap((id) => {
-    const appointment = findRecord(records.appointments, id);
-    if (appointment) return [appointment.clientName, formatDateTime(appointment.start)].filter(Boolean).join(' · ');
-
-    const timeBlock = write.patches.timeBlocks?.[id] ?? findRecord(records.timeBlocks, id);
-    if (timeBlock) return `${formatDateTime(timeBlock.start)} – ${formatDateTime(timeBlock.end)}`;
-
-    return findRecord(records.clients, id)?.name ?? [];
-  });
+export function describeSubject({ clientName, start, end }: WriteSubject, { formatDateTime }: Formatters): string {
+  const period = omitBlanks([start, end]).map(formatDateTime).join(' – ');
+  return omitBlanks([clientName, period]).join(' · ');
 }
 
 /** Lists what the owner entered. */
@@ -57,20 +47,6 @@ export function listEnteredValues(request: WriteRequest, i18n: I18n): string[] {
       return omitBlanks([request.body.reason]);
     default:
       return [];
-  }
-}
-
-function listRecordIds(request: WriteRequest): string[] {
-  switch (request.routeKey) {
-    case 'POST /api/appointments/complete':
-      return request.body.appointmentIds;
-    case 'POST /api/time-blocks':
-      return omitBlanks([request.body.id]);
-    // The name is among the entered values.
-    case 'POST /api/clients':
-      return [];
-    default:
-      return [request.params.id];
   }
 }
 

@@ -14,14 +14,13 @@ import type { RejectedWrite } from '../../offline/queued-write';
 import { useWriteQueue } from '../../offline/write-queue-context';
 import { AppointmentNotesConflict, ClientNotesConflict } from './notes-conflict';
 import { EnteredValues, WriteHeading } from './write-summary';
-import type { KnownRecords } from './use-known-records';
 
-export function RejectedWriteCard({ write, records }: { write: RejectedWrite; records: KnownRecords }): ReactNode {
+export function RejectedWriteCard({ write }: { write: RejectedWrite }): ReactNode {
   const { t } = useLingui();
   const { code, message } = write.rejection;
   return (
     <Card gap="md">
-      <WriteHeading write={write} records={records} />
+      <WriteHeading write={write} />
       <Text variant="detail" color="danger">
         {t(getErrorMessage(new ApiError(code, message)))}
       </Text>

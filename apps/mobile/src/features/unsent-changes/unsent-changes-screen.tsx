@@ -11,7 +11,6 @@ import { Screen } from '../../components/screen';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useWriteQueue, useWriteQueueState } from '../../offline/write-queue-context';
 import { RejectedWriteCard } from './rejected-write-card';
-import { useKnownRecords } from './use-known-records';
 import { EnteredValues, WriteHeading } from './write-summary';
 
 export function UnsentChangesScreen(): ReactNode {
@@ -19,14 +18,13 @@ export function UnsentChangesScreen(): ReactNode {
   const { runAction, isRunning } = useActionRunner();
   const writeQueue = useWriteQueue();
   const { pendingWrites, rejectedWrites } = useWriteQueueState();
-  const records = useKnownRecords();
 
   return (
     <Screen title={t`Unsent changes`}>
       {rejectedWrites.length > 0 && (
         <Section title={t`Not saved`}>
           {rejectedWrites.map((write) => (
-            <RejectedWriteCard key={write.idempotencyKey} write={write} records={records} />
+            <RejectedWriteCard key={write.idempotencyKey} write={write} />
           ))}
         </Section>
       )}
@@ -34,7 +32,7 @@ export function UnsentChangesScreen(): ReactNode {
         <Section title={t`Waiting to be sent`}>
           {pendingWrites.map((write) => (
             <Card key={write.idempotencyKey} gap="md">
-              <WriteHeading write={write} records={records} />
+              <WriteHeading write={write} />
               <EnteredValues request={write.request} />
             </Card>
           ))}

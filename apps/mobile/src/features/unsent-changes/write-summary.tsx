@@ -7,20 +7,19 @@ import { BORDER_RADIUS, spacing } from '@salon/ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QueuedWrite, WriteRequest } from '../../offline/queued-write';
-import { listEnteredValues, listSubjects, TITLE_BY_ROUTE_KEY } from './describe-write';
-import type { KnownRecords } from './use-known-records';
+import { describeSubject, listEnteredValues, TITLE_BY_ROUTE_KEY } from './describe-write';
 
-export function WriteHeading({ write, records }: { write: QueuedWrite; records: KnownRecords }): ReactNode {
+export function WriteHeading({ write: { request, subjects = [] } }: { write: QueuedWrite }): ReactNode {
   const { t } = useLingui();
-  const subjects = listSubjects(write, records, useFormatters());
+  const formatters = useFormatters();
   return (
     <Column>
       <Text isStrong headingLevel={3}>
-        {t(TITLE_BY_ROUTE_KEY[write.request.routeKey])}
+        {t(TITLE_BY_ROUTE_KEY[request.routeKey])}
       </Text>
       {subjects.length > 0 && (
         <Text variant="detail" color="textMuted">
-          {subjects.join('\n')}
+          {subjects.map((subject) => describeSubject(subject, formatters)).join('\n')}
         </Text>
       )}
     </Column>
