@@ -1,6 +1,7 @@
 import { parseDateTime, toDateTimeString } from '@salon/domain/amsterdam-time';
 import { expect, test } from 'vitest';
 import { parseCalendarFile } from '../../src/features/imports/calendar/parse-calendar-file';
+import { readEventComponents } from '../../src/features/imports/calendar/read-event-components';
 import { createCalendarFile, createEventLines, createTextFile } from '../support/import-files';
 
 const now = parseDateTime('2027-06-01T08:00');
@@ -39,6 +40,12 @@ test("ignores a file's incomplete definition of an IANA zone", () => {
   );
 
   expect(listStarts(file)).toEqual(['2027-06-08T10:00']);
+});
+
+test('keeps the events out of the component that ical.js scans for the zone of each time', () => {
+  const [event] = readEventComponents(createCalendarFile(createEventLines('Bram'), createEventLines('Chloë')));
+
+  expect(event.parent.getAllSubcomponents()).toEqual([]);
 });
 
 test.each(['DTSTART;VALUE=DATE:20270608', 'DTSTART:20270608'])('starts %s at midnight in Amsterdam', (startLine) => {

@@ -2,7 +2,7 @@ import { createCalendarLineError } from '@salon/api/calendar-line-error';
 import { ApiError } from '@salon/api/errors';
 import ICAL from 'ical.js';
 import { decodeText, truncateText, unifyLineEndings } from '../file-text';
-import { removeIanaDefinitions } from './time-zones';
+import { listCustomTimeZones } from './time-zones';
 
 // Accepts an all-day event that lacks `VALUE=DATE`.
 ICAL.design.strict = false;
@@ -24,8 +24,17 @@ export function readEventComponents(file: Uint8Array): ICAL.Component[] {
   if (offsetMatch) throw createMatchError(offsetMatch, 'has a time with an offset');
 
   const calendars = parseComponents(text).filter(({ name }) => name === 'vcalendar');
-  calendars.forEach(removeIanaDefinitions);
-  return calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
+  return calendars.flatMap(extractEvents);
+}
+
+/**
+ * Returns the events with a parent that holds only time zones. To find the zone of a time, ical.js scans every
+ * subcomponent of the event's parent, which takes quadratic time if those include the events.
+ */
+function extractEvents(calendar: ICAL.Component): ICAL.Component[] {
+  const parent = new ICAL.Component('vcalendar');
+  for (const timeZone of listCustomTimeZones(calendar)) parent.addSubcomponent(timeZone);
+  return calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Component(event.toJSON() as unknown[], parent));
 }
 
 function parseComponents(text: string): ICAL.Component[] {

@@ -27,11 +27,11 @@ class IanaTimeZone extends ICAL.Timezone {
   }
 }
 
-/** A file's own definition of an IANA zone can be empty or end too early, which would shift its events. */
-export function removeIanaDefinitions(calendar: ICAL.Component): void {
-  for (const definition of calendar.getAllSubcomponents('vtimezone')) {
-    if (isIanaTimeZone(String(definition.getFirstPropertyValue('tzid')))) calendar.removeSubcomponent(definition);
-  }
+/** Leaves out IANA zones: a file's own definition of one can be empty or end too early, which would shift its events. */
+export function listCustomTimeZones(calendar: ICAL.Component): ICAL.Component[] {
+  return calendar
+    .getAllSubcomponents('vtimezone')
+    .filter((definition) => !isIanaTimeZone(String(definition.getFirstPropertyValue('tzid'))));
 }
 
 /** Gives each time of `event` a zone that ical.js knows. Returns false if a zone is unknown. */
