@@ -102,6 +102,15 @@ describe('calendar feed', () => {
     ]);
   });
 
+  test('folds a line of more than 75 bytes', async () => {
+    const business = await createTestBusiness(server, { service: { name: 'ë'.repeat(40) } });
+    await createTestAppointment(business);
+
+    const lines = (await readFeed(business)).split('\r\n');
+
+    expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
   test('contains no notes', async () => {
     const business = await createTestBusiness(server);
     const { id: clientId } = await createTestClient(business, { notes: 'Allergie' });

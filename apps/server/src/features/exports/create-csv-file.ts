@@ -26,16 +26,20 @@ export interface CsvColumn<Row> {
 interface CsvTable<Row> {
   baseName: Record<Locale, string>;
   columns: CsvColumn<Row>[];
-  rows: Row[];
+  /** Each batch becomes text before the next is read: holding every row causes long garbage collections. */
+  rowBatches: AsyncIterable<Row[]> | Iterable<Row[]>;
 }
 
-export async function createCsvFile<Row>(locale: Locale, { baseName, columns, rows }: CsvTable<Row>): Promise<CsvFile> {
-  const headerLine = formatLine(columns.map(({ header }) => header[locale]));
-  const lines = await mapInBatches(rows, (row) => formatLine(columns.map(({ getValue }) => getValue(row, locale))));
-  return {
-    filename: `${baseName[locale]}.csv`,
-    content: BYTE_ORDER_MARK + headerLine + lines.join(''),
-  };
+export async function createCsvFile<Row>(
+  locale: Locale,
+  { baseName, columns, rowBatches }: CsvTable<Row>,
+): Promise<CsvFile> {
+  let content = BYTE_ORDER_MARK + formatLine(columns.map(({ header }) => header[locale]));
+  for await (const rows of rowBatches) {
+    const lines = await mapInBatches(rows, (row) => formatLine(columns.map(({ getValue }) => getValue(row, locale))));
+    content += lines.join('');
+  }
+  return { filename: `${baseName[locale]}.csv`, content };
 }
 
 export function formatEuros(cents: number): string {

@@ -2,7 +2,7 @@ import type { CsvFile } from '@salon/api/routes/exports';
 import type { DateRange } from '@salon/api/schemas/time';
 import { getDatePart, getTimePart } from '@salon/domain/wall-clock';
 import { createCsvFile, formatEuros, type CsvColumn, type ExportContext } from './create-csv-file';
-import { listPeriodAppointments, type ExportedAppointment } from './list-period-appointments';
+import { readAppointmentBatches, type ExportedAppointment } from './read-appointment-batches';
 
 const STATUS_LABELS = {
   pending_payment: { nl: 'Wacht op betaling', en: 'Awaiting payment' },
@@ -37,6 +37,6 @@ export async function exportAppointments(
   return createCsvFile(locale, {
     baseName: { nl: `afspraken_${from}_${to}`, en: `appointments_${from}_${to}` },
     columns: COLUMNS,
-    rows: await listPeriodAppointments(database, businessId, { from, to }),
+    rowBatches: readAppointmentBatches(database, businessId, { from, to }),
   });
 }

@@ -2,6 +2,7 @@ import type { Client } from '@salon/api/routes/clients';
 import type { CsvFile } from '@salon/api/routes/exports';
 import { formatPhone, hasValidDigitCount } from '@salon/domain/phone';
 import { getDatePart } from '@salon/domain/wall-clock';
+import type { Database } from '../../database/connection';
 import { getClientPage } from '../clients/read-clients';
 import { createCsvFile, type CsvColumn, type ExportContext } from './create-csv-file';
 
@@ -20,15 +21,20 @@ const COLUMNS: CsvColumn<Client>[] = [
 ];
 
 export async function exportClients({ database, businessId, locale }: ExportContext): Promise<CsvFile> {
-  const rows: Client[] = [];
+  return createCsvFile(locale, {
+    baseName: { nl: 'klanten', en: 'clients' },
+    columns: COLUMNS,
+    rowBatches: readClientPages(database, businessId),
+  });
+}
+
+async function* readClientPages(database: Database, businessId: string): AsyncGenerator<Client[]> {
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await getClientPage(database, businessId, { cursor });
-    rows.push(...items);
+    yield items;
     cursor = nextCursor ?? undefined;
   } while (cursor);
-
-  return createCsvFile(locale, { baseName: { nl: 'klanten', en: 'clients' }, columns: COLUMNS, rows });
 }
 
 /** Excel keeps `06 12345678` as text. A short number such as `0800 1234` imports back only with its country code. */

@@ -59,5 +59,5 @@ export async function exportPayments(
   `.execute(database);
 
   const baseName = { nl: `betalingen_${from}_${to}`, en: `payments_${from}_${to}` };
-  return createCsvFile(locale, { baseName, columns: COLUMNS, rows });
+  return createCsvFile(locale, { baseName, columns: COLUMNS, rowBatches: [rows] });
 }

@@ -8,7 +8,7 @@ import { listAppointments } from '../appointments/read-appointments';
 import { listStaffMembers } from '../staff/read-staff-members';
 
 // Converting a large salon's whole year in one step would block the event loop.
-const DAYS_PER_QUERY = 14;
+const DAYS_PER_QUERY = 7;
 
 export interface ExportedAppointment {
   appointment: Appointment;
@@ -16,25 +16,24 @@ export interface ExportedAppointment {
   serviceNames: string;
 }
 
-/** Lists the appointments that start in the date range, earliest first. */
-export async function listPeriodAppointments(
+/** Yields the appointments that start in the date range, earliest first. */
+export async function* readAppointmentBatches(
   database: Database,
   businessId: string,
   dateRange: DateRange,
-): Promise<ExportedAppointment[]> {
+): AsyncGenerator<ExportedAppointment[]> {
   const staff = await listStaffMembers(database, businessId);
 
-  const rows: ExportedAppointment[] = [];
   for (let from = dateRange.from; from <= dateRange.to; from = addDays(from, DAYS_PER_QUERY)) {
     const lastDate = addDays(from, DAYS_PER_QUERY - 1);
     const { start, end } = toInstantRange({ from, to: lastDate < dateRange.to ? lastDate : dateRange.to });
     const appointments = await listAppointments(database, businessId, (expression) =>
       expression('startAt', '>=', start).and('startAt', '<', end),
     );
-    for (const appointment of appointments) {
-      const staffName = staff.find(({ id }) => id === appointment.staffId)?.name ?? '';
-      rows.push({ appointment, staffName, serviceNames: formatServiceNames(appointment.services) });
-    }
+    yield appointments.map((appointment) => ({
+      appointment,
+      staffName: staff.find(({ id }) => id === appointment.staffId)?.name ?? '',
+      serviceNames: formatServiceNames(appointment.services),
+    }));
   }
-  return rows;
 }
