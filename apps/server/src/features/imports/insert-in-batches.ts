@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../../batches';
 
-const ROWS_PER_BATCH = 500;
+const ROWS_PER_BATCH = 200;
 
 /** Serializing a whole file for one statement would stall other requests. */
 export async function insertInBatches<Row>(rows: Row[], insertBatch: (batch: Row[]) => Promise<void>): Promise<void> {

@@ -67,10 +67,10 @@ async function listNewOccurrences(
     .execute();
   const importedKeys = new Set(previousImports.flatMap((row) => [...row.appointmentKeys, ...row.timeBlockKeys]));
 
-  return events
-    .flatMap((event) => event.occurrences.map((occurrence) => ({ ...occurrence, event })))
-    .filter(({ key }) => !importedKeys.has(key))
-    .sort((first, second) => first.startMs - second.startMs);
+  const occurrencesPerEvent = await mapInBatches(events, (event) =>
+    event.occurrences.filter(({ key }) => !importedKeys.has(key)).map((occurrence) => ({ ...occurrence, event })),
+  );
+  return occurrencesPerEvent.flat().sort((first, second) => first.startMs - second.startMs);
 }
 
 /** Prefers a free staff member who performs the service, and among those one who is at work. */

@@ -2,6 +2,7 @@ import type { ImportedClient } from '@salon/api/routes/imports';
 import { normalizeText } from '@salon/domain/normalize-text';
 import { mapInBatches } from '../../../batches';
 import type { Database } from '../../../database/connection';
+import { readStoredClients } from '../read-stored-clients';
 import type { ClientRow } from './parse-client-row';
 
 /** Returns the numbers of the `rows` that repeat a stored client or an earlier row. */
@@ -10,14 +11,10 @@ export async function findDuplicateRows(
   businessId: string,
   rows: readonly ClientRow[],
 ): Promise<Set<number>> {
-  const storedClients = await database
-    .selectFrom('clients')
-    .select(['name', 'phone', 'email'])
-    .where('businessId', '=', businessId)
-    .execute();
-
   const knownKeys = new Set<string>();
-  await mapInBatches(storedClients, (client) => listIdentityKeys(client).forEach((key) => knownKeys.add(key)));
+  for await (const client of readStoredClients(database, businessId)) {
+    listIdentityKeys(client).forEach((key) => knownKeys.add(key));
+  }
 
   const duplicateRowNumbers = new Set<number>();
   await mapInBatches(rows, (row) => {

@@ -1,0 +1,25 @@
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Clients } from '../../database/tables';
+
+// Receiving all of a large salon's clients from one query would block the event loop.
+const CLIENTS_PER_QUERY = 1000;
+
+type StoredClient = Pick<Selectable<Clients>, 'id' | 'name' | 'phone' | 'email' | 'sequenceNumber'>;
+
+/** Yields every client of the business, with the fields that an import matches on. */
+export async function* readStoredClients(database: Database, businessId: string): AsyncGenerator<StoredClient> {
+  let cursor: number | undefined = 0;
+  while (cursor !== undefined) {
+    const clients: StoredClient[] = await database
+      .selectFrom('clients')
+      .select(['id', 'name', 'phone', 'email', 'sequenceNumber'])
+      .where('businessId', '=', businessId)
+      .where('sequenceNumber', '>', cursor)
+      .orderBy('sequenceNumber')
+      .limit(CLIENTS_PER_QUERY)
+      .execute();
+    yield* clients;
+    cursor = clients.at(-1)?.sequenceNumber;
+  }
+}
