@@ -9,6 +9,7 @@ import { performsServices, type StaffServices } from '@salon/domain/staff-servic
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { openingHoursJson } from '../business/opening-hours';
+import { excludeOverdueHolds } from './exclude-overdue-holds';
 
 export interface ScheduleQuery extends AvailabilityQuery {
   slug: string;
@@ -37,7 +38,7 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
       and start_at > ${addMilliseconds(start, -MAX_BUSY_SPAN_MS)}
       and start_at < ${addMilliseconds(end, MAX_TOTAL_BUFFER_MS)}
       and status = any(${SLOT_HOLDING_STATUSES})
-      and (hold_expires_at is null or hold_expires_at > ${query.now})
+      and ${excludeOverdueHolds(query.now)}
       and id is distinct from ${ignoredAppointmentId}
   )`;
   const { rows } = await sql<BusinessSchedule>`

@@ -3,6 +3,7 @@ import { findBookingPauseReason } from '@salon/domain/plans';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { BusinessRow } from '../../database/locks';
+import { excludeOverdueHolds } from '../availability/exclude-overdue-holds';
 
 /** Counts the online bookings that were made in the Amsterdam month of `now` and are not cancelled. */
 export async function countMonthlyBookings(database: Database, businessId: string, now: Date): Promise<number> {
@@ -14,7 +15,7 @@ export async function countMonthlyBookings(database: Database, businessId: strin
     .where('source', '=', sql.lit('online'))
     .where('createdAt', '>=', new Date(toEpochMs(firstDateOfMonth, '00:00')))
     .where('status', '!=', 'cancelled')
-    .where((expression) => expression('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', now))
+    .where(excludeOverdueHolds(now))
     .executeTakeFirstOrThrow();
   return bookingCount;
 }

@@ -3,6 +3,7 @@ import type { ContactDetails } from '@salon/api/schemas/contact';
 import { OPEN_STATUSES } from '@salon/domain/appointment-status';
 import type { BusinessWriteContext } from '../../context';
 import { consumeRateLimit } from '../../rate-limits';
+import { excludeOverdueHolds } from '../availability/exclude-overdue-holds';
 import { getBookingRateLimits } from './booking-rate-limits';
 
 const MAX_UPCOMING_BOOKINGS_PER_CONTACT = 10;
@@ -32,7 +33,7 @@ async function assertBelowUpcomingLimit(
     .where((expression) => expression.or({ contactPhone: phone, contactEmail: email }))
     .where('startAt', '>', now)
     .where('status', 'in', OPEN_STATUSES)
-    .where((expression) => expression('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', now))
+    .where(excludeOverdueHolds(now))
     .executeTakeFirstOrThrow();
 
   if (Math.max(phoneCount, emailCount) >= MAX_UPCOMING_BOOKINGS_PER_CONTACT) {
