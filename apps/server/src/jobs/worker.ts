@@ -65,34 +65,40 @@ function startRunner(context: ServerContext, registry: JobRegistry, requestPool:
     match: cronPattern,
     options: { maxAttempts: 1 },
   }));
-  const requestPriority = new RequestPriority(requestPool);
+  const options = createRunnerOptions(context, registry);
   return run({
-    ...createRunnerOptions(context, registry),
-    taskList: createTaskList(registry, (job) => async (payload, helpers) => {
-      await requestPriority.waitForRequests(helpers.job.run_at);
-      await createTask(context, job)(payload, helpers);
-    }),
+    ...options,
+    taskList: prioritizeRequests(options.taskList, requestPool),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
 }
 
-export function createRunnerOptions(context: ServerContext, registry: JobRegistry): RunnerOptions {
+export function createRunnerOptions(
+  context: ServerContext,
+  registry: JobRegistry,
+): RunnerOptions & { taskList: TaskList } {
+  const jobs = [...registry.queuedJobs, ...registry.scheduledJobs];
   return {
     pgPool: context.pool,
     logger: createWorkerLogger(context),
-    taskList: createTaskList(registry, (job) => createTask(context, job)),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
     noHandleSignals: true,
     // Without batching, a runner can stop before it has recorded the results of its jobs.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
-function createTaskList(
-  { queuedJobs, scheduledJobs }: JobRegistry,
-  toTask: (job: Job<unknown> | ScheduledJob) => Task,
-): TaskList {
-  return Object.fromEntries([...queuedJobs, ...scheduledJobs].map((job) => [job.name, toTask(job)]));
+function prioritizeRequests(taskList: TaskList, requestPool: Pool): TaskList {
+  const requestPriority = new RequestPriority(requestPool);
+  const entries = Object.entries(taskList).map(([name, task]): [string, Task] => [
+    name,
+    async (payload, helpers): Promise<void> => {
+      await requestPriority.waitForRequests(helpers.job.run_at);
+      await task?.(payload, helpers);
+    },
+  ]);
+  return Object.fromEntries(entries);
 }
 
 function createWorkerLogger({ logger }: ServerContext): Logger {
