@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Client } from '@salon/api/routes/clients';
 import { formatPhone } from '@salon/domain/phone';
+import { preventLineBreaks } from '@salon/domain/prevent-line-breaks';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { Badge } from '@salon/ui/components/badge';
 import { ListRow } from '@salon/ui/components/list-row';
@@ -11,8 +12,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { ClientAvatar } from './client-avatar';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function ClientRow({ client, onPress }: { client: Client; onPress: () => void }): ReactNode {
   const { t } = useLingui();
   const { formatDateWithYear } = useFormatters();
@@ -20,7 +19,7 @@ export function ClientRow({ client, onPress }: { client: Client; onPress: () => 
 
   const visitDetails = [t({ message: plural(visitCount, { 0: 'No visits yet', one: '# visit', other: '# visits' }) })];
   if (lastVisitAt) {
-    const date = formatDateWithYear(getDatePart(lastVisitAt)).replaceAll(' ', NO_BREAK_SPACE);
+    const date = preventLineBreaks(formatDateWithYear(getDatePart(lastVisitAt)));
     visitDetails.push(t`last on ${date}`);
   }
 

@@ -1,6 +1,7 @@
 import type { PushData } from '@salon/api/push-data';
 import { isPastDeadline } from '@salon/domain/cancellation';
 import { formatPhone } from '@salon/domain/phone';
+import { preventLineBreaks } from '@salon/domain/prevent-line-breaks';
 import type { WriteContext } from '../../context';
 import type { EmailDetail, EmailLink } from '../../email/email-content';
 import { getManagementUrl } from '../../public-urls';
@@ -17,8 +18,6 @@ import {
 import type { Message } from './notification';
 import type { Recipient } from './recipients';
 import { renderSalonEmail } from './render-salon-email';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface ClientEvent {
   type: 'confirmed' | 'moved' | 'cancelled' | 'business_deleted' | 'late_payment' | 'reminder';
@@ -126,5 +125,5 @@ function describeSettlement({ texts, formatPrice }: Wording, appointment: Appoin
 }
 
 function formatNonBreakingPhone(phone: string): string {
-  return formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
+  return preventLineBreaks(formatPhone(phone));
 }
