@@ -3,6 +3,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_code: 400,
   invalid_client_file: 400,
   invalid_calendar_file: 400,
+  unsupported_calendar_encoding: 400,
   unauthenticated: 401,
   account_deleted: 401,
   business_required: 403,

@@ -168,6 +168,22 @@ test('refuses a time with a UTC offset, and names its line', () => {
   expect(() => listStarts(file)).toThrow('line 5 of file has a time with an offset: DTSTART:20270608T100000+0000');
 });
 
+test.each([
+  'SUMMARY;ENCODING=QUOTED-PRINTABLE:Chlo=EB',
+  'SUMMARY;CHARSET=UTF-8;quoted-printable:Chlo=C3=AB',
+  'DESCRIPTION;ENCODING=QUOTED-PRINTABLE:Graag=0D=0A=\r\nkort',
+])('refuses the quoted-printable text %j', (line) => {
+  const file = createCalendarFile([line, 'DTSTART:20270608T100000', 'DURATION:PT30M']);
+
+  expect(() => listStarts(file)).toThrow(expect.objectContaining({ code: 'unsupported_calendar_encoding' }));
+});
+
+test('accepts quoted-printable text in a property that is not imported', () => {
+  const event = createEventLines('Bram', { properties: ['LOCATION;ENCODING=QUOTED-PRINTABLE:Caf=E9'] });
+
+  expect(listStarts(createCalendarFile(event))).toEqual(['2027-06-08T10:00']);
+});
+
 test.each(['graag kort', 'DTSTART;TZID="Europe/Amsterdam:20270608T100000', 'RRULE:FREQ=SOMS'])(
   'names the line number of the malformed line %j',
   (line) => {

@@ -68,6 +68,28 @@ test.each([
   expect(await parseFile(file)).toMatchObject({ clients: EXPECTED_CLIENTS, warnings: [], skippedRows: [] });
 });
 
+describe('accented letters', () => {
+  test.each([
+    ['Renée', 'Ren\x8ee'],
+    ['Chloë', 'Chlo\x91'],
+    ['Aïcha', 'A\x95cha'],
+    ['Müller', 'M\x9fller'],
+  ])('warns about %s in Mac OS Roman', async (_name, bytes) => {
+    const { warnings } = await parseFile(Buffer.from(`Naam\n${bytes}`, 'latin1'));
+
+    expect(warnings).toMatchObject([{ rowNumber: 2, reason: 'garbled_name' }]);
+  });
+
+  test.each(['ChloÃ«', 'Chlo\ufffd'])('warns about %s, which another program decoded wrongly', async (name) => {
+    expect((await parseFile(`Naam\n${name}`)).warnings).toMatchObject([{ reason: 'garbled_name', value: name }]);
+  });
+
+  test.each(['Anne van ‘t Hof', 'O’Brien', 'Željko Šarić', 'MILOŠ', 'JOÃO', 'Anna • kleur'])(
+    'reads %s without a warning',
+    async (name) => expect(await parseFile(`Naam\n${name}`)).toMatchObject({ clients: [{ name }], warnings: [] }),
+  );
+});
+
 describe('phone numbers', () => {
   test.each([
     '612345678',

@@ -29,6 +29,7 @@ const skippedRowSchema = type({
 /** The row is imported, but `value` needs the owner's attention. */
 const rowWarningSchema = skippedRowSchema.merge({
   reason: type.enumerated(
+    'garbled_name',
     'invalid_phone',
     'rounded_phone',
     'unusual_phone',

@@ -11,6 +11,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, MessageDescriptor> = {
   invalid_code: msg`That code is wrong or has expired. Try again or ask for a new one.`,
   invalid_client_file: msg`This file isn't a client list. Choose a CSV or Excel (.xlsx) file.`,
   invalid_calendar_file: msg`This file isn't a readable calendar. Choose an .ics file, and unpack a ZIP file first.`,
+  unsupported_calendar_encoding: msg`This calendar stores its text in an outdated format (quoted-printable). Export it again as iCalendar (.ics).`,
   unauthenticated: msg`Sign in again to continue.`,
   account_deleted: msg`This account has been deleted.`,
   business_required: msg`Set up your salon first.`,

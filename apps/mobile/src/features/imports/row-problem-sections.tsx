@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { PagedSection } from './paged-section';
 
 const MESSAGE_BY_REASON: Record<(RowWarning | SkippedRow)['reason'], MessageDescriptor> = {
+  garbled_name: msg`An accented letter seems to be misread, perhaps in other rows too. Save the original file as Excel (.xlsx) or CSV UTF-8.`,
   invalid_phone: msg`This isn't a phone number, so it's left out.`,
   rounded_phone: msg`Excel has rounded this phone number, so it's left out.`,
   unusual_phone: msg`This phone number doesn't seem to exist. Check it.`,

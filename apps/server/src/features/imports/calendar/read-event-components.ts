@@ -9,6 +9,8 @@ ICAL.design.strict = false;
 
 // iCalendar forbids a time such as `20270608T100000+0000`, and ical.js would ignore its offset.
 const TIME_WITH_OFFSET_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)\b.{0,200}T\d{6}[+-]\d+/im;
+// vCalendar 1.0 and old versions of Outlook write such text, and ical.js would not decode it.
+const QUOTED_PRINTABLE_PATTERN = /^(SUMMARY|DESCRIPTION);[^:\n]*QUOTED-PRINTABLE/im;
 // A line with its folded continuations, which start with a space or a tab.
 const CONTENT_LINE_PATTERN = /\S[^\n]*(\n[ \t][^\n]*)*/g;
 const MAX_QUOTED_LENGTH = 100;
@@ -19,6 +21,9 @@ export function readEventComponents(file: Uint8Array): ICAL.Component[] {
   const text = unifyLineEndings(decodeText(file)).replace(/ +\n(?![ \t])/g, '\n');
   if (!/^BEGIN:VCALENDAR$/im.test(text.trim())) {
     throw new ApiError('invalid_calendar_file', 'file has no VCALENDAR component');
+  }
+  if (QUOTED_PRINTABLE_PATTERN.test(text)) {
+    throw new ApiError('unsupported_calendar_encoding', 'file has a quoted-printable SUMMARY or DESCRIPTION');
   }
   const offsetMatch = TIME_WITH_OFFSET_PATTERN.exec(text);
   if (offsetMatch) throw createMatchError(offsetMatch, 'has a time with an offset');

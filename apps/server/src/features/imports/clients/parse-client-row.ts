@@ -14,6 +14,8 @@ const FOOTER_PATTERN = /^(totaal|total|aantal|pagina)\b[a-z :]*[\d.]{1,6}( klant
 /** What English and Dutch spreadsheets show for a formula that fails. */
 const FORMULA_ERROR_PATTERN =
   /^#(N\/[AB]|NAME\?|NAAM\?|(DIV\/0|DEEL\/0|REF|VERW|VALUE|WAARDE|NUM|GETAL|NULL|LEEG|SPILL|OVERLOOP|CALC|ERROR)!)$/;
+/** Matches what an unsupported encoding makes of an accented letter, as in `Ana•s`, `RenŽe` and `ChloÃ«`. */
+const GARBLED_LETTER_PATTERN = /\p{L}[•‡ˆ‰Ÿ]|\p{Ll}[‘ŠŽ]|Ã[¡-¿]|\ufffd/u;
 
 export interface ClientRow extends ImportedClient {
   rowNumber: number;
@@ -40,6 +42,8 @@ export function parseClientRow(row: TableRow, mapping: ColumnMapping, columnCoun
     }
     return null;
   }
+
+  if (GARBLED_LETTER_PATTERN.test(name)) addWarning('garbled_name', name);
 
   const mappedCells = listCells(row, Object.values(mapping).flat());
   for (const cell of mappedCells.filter(isFormulaError)) addWarning('formula_error', cell);
