@@ -1,12 +1,14 @@
 import type { DateRange } from '@salon/api/schemas/time';
 import { toEpochMs, toInstantRange, toLocalDate } from '@salon/domain/amsterdam-time';
-import { addDays, getWeekday, listDates, type LocalDate } from '@salon/domain/local-date';
+import { addDays, countDaysBetween, getWeekday, listDates, type LocalDate } from '@salon/domain/local-date';
 import { getWeekdayHours } from '@salon/domain/opening-hours';
 import type { BusinessWriteContext, WriteContext } from '../../src/context';
 import { lockBusiness } from '../../src/database/locks';
 import { createAppointmentSeries } from '../../src/features/appointment-series/create-appointment-series';
 import { loadSchedule } from '../../src/features/availability/load-schedule';
 import { createBusiness } from '../../src/features/business/create-business';
+import { listUpcomingHolidays } from '../../src/features/date-hours/list-upcoming-holidays';
+import { setDateHours } from '../../src/features/date-hours/set-date-hours';
 import { listServices } from '../../src/features/services/list-services';
 import { createStaffMember } from '../../src/features/staff/create-staff-member';
 import { createTimeBlock } from '../../src/features/time-blocks/create-time-block';
@@ -21,15 +23,19 @@ const SATURDAY = 6;
 export async function seedDemoSalon(writeContext: WriteContext, ownerId: string, salon: DemoSalon): Promise<void> {
   const { transaction, now } = writeContext;
   const today = toLocalDate(now);
-  const dateRange = { from: addDays(today, -salon.pastDayCount), to: addDays(today, salon.futureDayCount) };
+  const from = addDays(today, -salon.pastDayCount);
+  const holidayDates = (await listUpcomingHolidays(from, 'nl')).map(({ date }) => date);
+  const saturday = getNextOpenSaturday(today, holidayDates);
+  const futureDayCount = Math.max(salon.futureDayCount, countDaysBetween(today, saturday));
+  const dateRange = { from, to: addDays(today, futureDayCount) };
   const openedAt = toInstantRange(dateRange).start;
-  const saturday = getNextSaturday(today);
 
   const businessId = await createBusiness({ ...writeContext, now: openedAt }, ownerId, salon.business);
   const context = { ...writeContext, business: await lockBusiness(transaction, businessId) };
   const clients = await createDemoServicesAndClients({ ...context, now: openedAt }, salon.services);
   await createColleagues(context, salon);
-  await createLunchBreaks(context, salon, dateRange);
+  for (const date of holidayDates) await setDateHours(context, { date, hours: [] });
+  await createLunchBreaks(context, salon, dateRange, holidayDates);
 
   const [seriesClient, ...otherClients] = clients;
   if (seriesClient) await createSeries(context, seriesClient, saturday);
@@ -42,9 +48,11 @@ export async function seedDemoSalon(writeContext: WriteContext, ownerId: string,
   await createWaitlist(context, salon, saturday);
 }
 
-function getNextSaturday(today: LocalDate): LocalDate {
+function getNextOpenSaturday(today: LocalDate, holidayDates: LocalDate[]): LocalDate {
   const tomorrow = addDays(today, 1);
-  return addDays(tomorrow, SATURDAY - getWeekday(tomorrow));
+  let saturday = addDays(tomorrow, SATURDAY - getWeekday(tomorrow));
+  while (holidayDates.includes(saturday)) saturday = addDays(saturday, 7);
+  return saturday;
 }
 
 async function listServiceIds({ transaction, business }: BusinessWriteContext, names: string[]): Promise<string[]> {
@@ -62,8 +70,11 @@ async function createLunchBreaks(
   context: BusinessWriteContext,
   { business, lunchBreak }: DemoSalon,
   { from, to }: DateRange,
+  holidayDates: LocalDate[],
 ): Promise<void> {
-  const openDates = listDates(from, to).filter((date) => getWeekdayHours(business.openingHours, date).length > 0);
+  const openDates = listDates(from, to).filter(
+    (date) => getWeekdayHours(business.openingHours, date).length > 0 && !holidayDates.includes(date),
+  );
   for (const date of openDates) {
     await createTimeBlock(context, {
       start: new Date(toEpochMs(date, lunchBreak.start)),
