@@ -8,7 +8,11 @@ export const variableColors = Object.fromEntries(
 export const GLOBAL_CSS = `
   :root { color-scheme: light dark; ${declareVariables(lightColors)} }
   @media (prefers-color-scheme: dark) { :root { ${declareVariables(darkColors)} } }
-  body { background: var(--background); }
+  body {
+    background: var(--background);
+    hyphens: auto; hyphenate-limit-chars: 12 6 6;
+    -webkit-hyphens: auto; -webkit-hyphenate-limit-before: 6; -webkit-hyphenate-limit-after: 6;
+  }
   :focus-visible { outline: 2px solid var(--primary); box-shadow: inset 0 0 0 4px var(--surface); }
   :where(:focus-visible) { outline-offset: -2px; }
   input:focus-visible { box-shadow: none; }

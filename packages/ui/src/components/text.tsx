@@ -29,6 +29,7 @@ export function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      android_hyphenationFrequency="normal"
       {...props}
       style={[
         styles[variant],
