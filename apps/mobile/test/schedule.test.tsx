@@ -106,10 +106,53 @@ describe('date-specific hours', () => {
 
     await pressButton(/Add a day/);
     await pickValue(/^Date/, '2027-06-10');
-    await pickValue('Thursday 10 June until, 18:00', '21:00');
+    await pickValue('Thursday 10 June until, 17:00', '21:00');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /09:00–21:00/ })).toHaveTextContent(/Thursday 10 June/);
+  });
+
+  describe('of a new date', () => {
+    async function openNewDateForm() {
+      const openingHours = [
+        { weekday: 2, start: '10:00', end: '16:00' },
+        { weekday: 4, start: '12:00', end: '21:00' },
+      ];
+      await openSalonScreen('Holidays and exceptions', { openingHours });
+      await pressButton(/Add a day/);
+    }
+
+    test("start as today's hours", async () => {
+      await openNewDateForm();
+
+      expect(await findButton('Tuesday 1 June until, 16:00')).toBeOnTheScreen();
+    });
+
+    test("follow the chosen date's weekday", async () => {
+      await openNewDateForm();
+
+      await pickValue(/^Date/, '2027-06-10');
+
+      expect(await findButton('Thursday 10 June until, 21:00')).toBeOnTheScreen();
+    });
+
+    test('keep an edit when the date changes', async () => {
+      await openNewDateForm();
+      await pickValue('Tuesday 1 June until, 16:00', '14:00');
+
+      await pickValue(/^Date/, '2027-06-10');
+
+      expect(await findButton('Thursday 10 June until, 14:00')).toBeOnTheScreen();
+    });
+
+    test("return to the weekday's hours when the day is switched on again", async () => {
+      await openNewDateForm();
+      await toggleSwitch('Tuesday 1 June');
+
+      await toggleSwitch('Tuesday 1 June');
+
+      expect(await findButton('Tuesday 1 June until, 16:00')).toBeOnTheScreen();
+    });
   });
 
   test('restores the regular hours of a date', async () => {

@@ -62,6 +62,18 @@ test('saves the colour, services and working hours of a staff member', async () 
   expect((await listStaff(business))[1]).toMatchObject({ color: '#9333ea', serviceIds: [business.service.id] });
 });
 
+test("gives a working day that is switched on the salon's hours", async () => {
+  const { business, noor } = await createTeam();
+  await openStaffMember(business, noor);
+  await pressButton('Edit team member');
+  await toggleSwitch('Works all opening hours');
+  await toggleSwitch('Monday');
+
+  await toggleSwitch('Monday');
+
+  expect(await screen.findByRole('button', { name: 'Monday until, 17:00' })).toBeOnTheScreen();
+});
+
 test('names the appointment that a new day off affects', async () => {
   const { business, noor } = await createTeam();
   await createTestBooking(business, { staffId: noor.id, start: '2027-06-08T10:00', name: 'Sanne de Vries' });

@@ -2,7 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { dateHoursSchema } from '@salon/api/routes/date-hours';
 import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { capitalizeText } from '@salon/domain/formatters';
-import type { DateHours, TimeRange } from '@salon/domain/opening-hours';
+import type { LocalDate } from '@salon/domain/local-date';
+import {
+  getOpeningHoursOnDate,
+  getWeekdayHours,
+  type OpeningSchedule,
+  type TimeRange,
+} from '@salon/domain/opening-hours';
 import { ListCard } from '@salon/ui/components/card';
 import { Field } from '@salon/ui/components/field';
 import { Notice } from '@salon/ui/components/notice';
@@ -20,17 +26,14 @@ import { useBusiness } from '../business/business-queries';
 import { useStaff } from '../staff/staff-queries';
 import { useSaveDateHours } from './date-hours-queries';
 import { DayHoursEditor } from './day-hours-editor';
-import { DEFAULT_TIME_RANGE } from './weekly-hours';
 
 /** Edits the entry for the route's `date`, or adds one when the route has none. */
 export function DateHoursFormScreen(): ReactNode {
   const businessQuery = useBusiness();
-  return (
-    <QueryContent query={businessQuery}>{({ dateHours }) => <DateHoursForm dateHours={dateHours} />}</QueryContent>
-  );
+  return <QueryContent query={businessQuery}>{(business) => <DateHoursForm schedule={business} />}</QueryContent>;
 }
 
-function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
+function DateHoursForm({ schedule }: { schedule: OpeningSchedule }): ReactNode {
   const { t } = useLingui();
   const params = useLocalSearchParams<{ date?: string }>();
   const { formatLongDate } = useFormatters();
@@ -38,12 +41,23 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
   const { data: staff = [] } = useStaff();
   const saveDateHours = useSaveDateHours();
   // A deleted entry leaves the list before this screen has closed.
-  const [entry] = useState(dateHours.find(({ date }) => date === params.date));
-  const form = useSchemaForm(dateHoursSchema, entry ?? { date: today, hours: [DEFAULT_TIME_RANGE] });
+  const [entry] = useState(schedule.dateHours.find(({ date }) => date === params.date));
+  const form = useSchemaForm(dateHoursSchema, entry ?? { date: today, hours: getOpeningHoursOnDate(schedule, today) });
   const { field: date } = useController({ control: form.control, name: 'date' });
   const { field: hours } = useController({ control: form.control, name: 'hours' });
+  const [hasEditedHours, setHasEditedHours] = useState(false);
   const isPast = date.value < today;
   const hasStaffWithOwnHours = staff.some(({ active, workingHours }) => active && workingHours !== null);
+
+  function changeDate(newDate: LocalDate): void {
+    date.onChange(newDate);
+    if (!hasEditedHours) hours.onChange(getOpeningHoursOnDate(schedule, newDate));
+  }
+
+  function changeHours(newHours: TimeRange[]): void {
+    hours.onChange(newHours);
+    setHasEditedHours(true);
+  }
 
   async function saveHours(newHours: TimeRange[] | null): Promise<unknown> {
     const isSaved = await saveDateHours(date.value, newHours);
@@ -61,7 +75,7 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
     >
       {!entry && (
         <Field label={t`Date`} error={isPast ? t`Choose today or a later date` : undefined}>
-          <PickerButton mode="date" label={t`Date`} value={date.value} onChange={date.onChange} />
+          <PickerButton mode="date" label={t`Date`} value={date.value} onChange={changeDate} />
         </Field>
       )}
       <Field label={t`Opening hours`} hint={t`Turn the switch off if you're closed.`}>
@@ -70,7 +84,8 @@ function DateHoursForm({ dateHours }: { dateHours: DateHours[] }): ReactNode {
             dayName={capitalizeText(formatLongDate(date.value))}
             closedLabel={t`Closed`}
             ranges={hours.value}
-            onChange={hours.onChange}
+            regularRanges={getWeekdayHours(schedule.openingHours, date.value)}
+            onChange={changeHours}
           />
         </ListCard>
       </Field>

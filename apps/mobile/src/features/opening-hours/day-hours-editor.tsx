@@ -19,13 +19,23 @@ interface DayHoursEditorProps {
   /** Shown when the day has no `ranges`. */
   closedLabel: string;
   ranges: TimeRange[];
+  /** The salon's hours on this weekday, which the day gets when it is switched on. */
+  regularRanges: TimeRange[];
   onChange: (ranges: TimeRange[]) => void;
   onCopy?: () => void;
 }
 
-export function DayHoursEditor({ dayName, closedLabel, ranges, onChange, onCopy }: DayHoursEditorProps): ReactNode {
+export function DayHoursEditor({
+  dayName,
+  closedLabel,
+  ranges,
+  regularRanges,
+  onChange,
+  onCopy,
+}: DayHoursEditorProps): ReactNode {
   const { t } = useLingui();
   const isOpen = ranges.length > 0;
+  const initialRanges = regularRanges.length > 0 ? regularRanges : [DEFAULT_TIME_RANGE];
   const nextRange = isOpen ? suggestNextRange(ranges) : null;
   const rangeError = findTimeRangeError(ranges);
 
@@ -44,7 +54,7 @@ export function DayHoursEditor({ dayName, closedLabel, ranges, onChange, onCopy 
         title={dayName}
         subtitle={isOpen ? undefined : closedLabel}
         value={isOpen}
-        onChange={(shouldOpen) => onChange(shouldOpen ? [DEFAULT_TIME_RANGE] : [])}
+        onChange={(shouldOpen) => onChange(shouldOpen ? initialRanges : [])}
       />
       {isOpen && (
         <Column gap="sm" style={styles.ranges}>

@@ -30,7 +30,12 @@ function OpeningHoursForm({ business }: { business: Business }): ReactNode {
 
   return (
     <FormScreen title={t`Opening hours`} form={form} onSubmit={saveHours}>
-      <WeeklyHoursEditor closedLabel={t`Closed`} weeklyHours={field.value} onChange={field.onChange} />
+      <WeeklyHoursEditor
+        closedLabel={t`Closed`}
+        weeklyHours={field.value}
+        regularHours={business.openingHours}
+        onChange={field.onChange}
+      />
     </FormScreen>
   );
 }

@@ -11,10 +11,17 @@ interface WeeklyHoursEditorProps {
   /** Shown for a day without hours. */
   closedLabel: string;
   weeklyHours: WeekdayHours[];
+  /** The salon's saved opening hours, if it has any. */
+  regularHours?: WeekdayHours[];
   onChange: (weeklyHours: WeekdayHours[]) => void;
 }
 
-export function WeeklyHoursEditor({ closedLabel, weeklyHours, onChange }: WeeklyHoursEditorProps): ReactNode {
+export function WeeklyHoursEditor({
+  closedLabel,
+  weeklyHours,
+  regularHours = [],
+  onChange,
+}: WeeklyHoursEditorProps): ReactNode {
   const { formatWeekday } = useFormatters();
   const [copiedWeekday, setCopiedWeekday] = useState<number | null>(null);
 
@@ -32,6 +39,7 @@ export function WeeklyHoursEditor({ closedLabel, weeklyHours, onChange }: Weekly
             dayName={capitalizeText(formatWeekday(weekday))}
             closedLabel={closedLabel}
             ranges={listDayRanges(weeklyHours, weekday)}
+            regularRanges={listDayRanges(regularHours, weekday)}
             onChange={(ranges) => onChange(replaceDayRanges(weeklyHours, [weekday], ranges))}
             onCopy={() => setCopiedWeekday(weekday)}
           />

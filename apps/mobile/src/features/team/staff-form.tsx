@@ -73,7 +73,12 @@ export function StaffForm({ salon: { business, services }, defaultValues, ...scr
         />
       </ListCard>
       {workingHours.value && (
-        <WeeklyHoursEditor closedLabel={t`Day off`} weeklyHours={workingHours.value} onChange={workingHours.onChange} />
+        <WeeklyHoursEditor
+          closedLabel={t`Day off`}
+          weeklyHours={workingHours.value}
+          regularHours={business.openingHours}
+          onChange={workingHours.onChange}
+        />
       )}
     </FormScreen>
   );
