@@ -56,7 +56,7 @@ test('offers the same day again after a failed payment', async ({ page, server }
   await pressButton(page, 'Book and pay');
   await pressButton(page, 'Fail the payment');
 
-  await followLink(page, 'Book again');
+  await followLink(page, 'Rebook');
 
   await expect(page.getByRole('link', { name: 'Tuesday 8 June, selected' })).toBeVisible();
 });

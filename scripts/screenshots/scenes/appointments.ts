@@ -15,7 +15,7 @@ function createUrlResolver(isMatch: (appointment: Appointment) => boolean): (con
 const getPaidUrl = createUrlResolver(({ status, paidCents }) => status === 'confirmed' && paidCents > 0);
 const getCompletedUrl = createUrlResolver(({ status, clientId }) => status === 'completed' && clientId !== null);
 
-function bookAgain({ page }: SceneContext): Promise<void> {
+function openRebookForm({ page }: SceneContext): Promise<void> {
   return page.getByRole('button', { name: /^4 (weeks|weken)$/ }).click();
 }
 
@@ -43,13 +43,13 @@ export const scenes: Scene[] = [
     url: '/appointments/new',
     interact: ({ page }) => page.getByRole('button', { name: /^(Walk-in|Inloop\w*)$/ }).click(),
   },
-  { name: 'appointment-new-form', account: DEMO_OWNER, url: getCompletedUrl, interact: bookAgain },
+  { name: 'appointment-new-form', account: DEMO_OWNER, url: getCompletedUrl, interact: openRebookForm },
   {
     name: 'appointment-new-series',
     account: DEMO_OWNER,
     url: getPaidUrl,
     async interact(context) {
-      await bookAgain(context);
+      await openRebookForm(context);
       await context.page.getByRole('switch').click();
       await context.page.getByRole('textbox').scrollIntoViewIfNeeded();
     },

@@ -89,7 +89,7 @@ const ownerScenes: Scene[] = [
   { name: 'long-appointment', url: getAppointmentUrl },
   { name: 'long-move', url: async (context) => `${await getAppointmentUrl(context)}/move` },
   {
-    name: 'long-book-again',
+    name: 'long-rebook',
     url: getAppointmentUrl,
     interact: ({ page }) => page.getByRole('button', { name: /^4 (weeks|weken)$/ }).click(),
   },

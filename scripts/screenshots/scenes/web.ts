@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
     url: getDemoUrl,
     async interact({ page }) {
       await bookAppointment(page, 'Pay now');
-      await page.getByRole('link', { name: /Book again|Opnieuw boeken/ }).click();
+      await page.getByRole('link', { name: /Rebook|Opnieuw boeken/ }).click();
       await page.waitForURL(/time\?serviceIds=[\w-]+$/);
       await page
         .getByRole('link', { name: /^\d\d:\d\d$/ })

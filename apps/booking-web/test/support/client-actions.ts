@@ -60,10 +60,10 @@ export async function fillConfirmForm(page: Page, business) {
   await fillContactDetails(page);
 }
 
-/** Follows "Book again" from the management link to Pick Time. */
+/** Follows "Rebook" from the management link to Pick Time. */
 export async function startRebooking(page: Page, { managementUrl }) {
   await openPage(page, managementUrl);
-  await followLink(page, 'Book again');
+  await followLink(page, 'Rebook');
   await page.waitForURL(/\/time\?/);
   await waitForHydration(page);
 }

@@ -3,6 +3,6 @@ import { renderApp } from '../support/render-app';
 
 export async function openAppointment(business, { id }) {
   const app = await renderApp({ session: business.session, url: `/appointments/${id}` });
-  await screen.findByText('Book again in');
+  await screen.findByText('Rebook in');
   return app;
 }

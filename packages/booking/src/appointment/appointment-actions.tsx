@@ -69,7 +69,7 @@ export function AppointmentActions({
         <Button
           variant={isUpcoming || appUrl ? 'secondary' : 'primary'}
           icon={RotateCcw}
-          label={t`Book again`}
+          label={t`Rebook`}
           {...createLinkProps(
             getRebookHref(getBusinessHref(business), booking, { isSignedIn: Boolean(contactDetails.email) }),
           )}

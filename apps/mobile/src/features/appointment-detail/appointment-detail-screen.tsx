@@ -12,7 +12,7 @@ import { useAppointment } from '../schedule/calendar-queries';
 import { ActionToolbar } from './action-toolbar';
 import { AppointmentClient } from './appointment-client';
 import { AppointmentHeader } from './appointment-header';
-import { BookAgainSection } from './book-again-section';
+import { RebookSection } from './rebook-section';
 import { CancellationSheet } from './cancellation-sheet';
 import { DueAmount, PaymentSection } from './payment-section';
 import { useActionButtons } from './use-action-buttons';
@@ -53,7 +53,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
         <NotesRow title={t`Appointment notes`} notes={notes} editUrl={`/appointments/${id}/notes`} />
       </ListCard>
       <PaymentSection appointment={appointment} />
-      <BookAgainSection appointment={appointment} />
+      <RebookSection appointment={appointment} />
       {isCancelling && <CancellationSheet appointment={appointment} onClose={() => setIsCancelling(false)} />}
     </KeyboardLayout>
   );

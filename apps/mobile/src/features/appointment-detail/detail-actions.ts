@@ -1,7 +1,7 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import { isActionAllowed, type AppointmentAction } from '@salon/domain/appointment-status';
 
-export type DetailAction = AppointmentAction | 'book_again';
+export type DetailAction = AppointmentAction | 'rebook';
 
 // `complete` is secondary only before the start, when it is the least likely action.
 const SECONDARY_ACTION_ORDER: AppointmentAction[] = ['move', 'no_show', 'reopen', 'cancel', 'complete'];
@@ -9,7 +9,7 @@ const SECONDARY_ACTION_ORDER: AppointmentAction[] = ['move', 'no_show', 'reopen'
 /** Returns the step that usually follows the appointment's status. */
 export function getPrimaryAction(appointment: Appointment, now: Date): DetailAction {
   if (appointment.status === 'pending_payment') return 'cancel';
-  if (appointment.status !== 'confirmed') return 'book_again';
+  if (appointment.status !== 'confirmed') return 'rebook';
   return hasStarted(appointment, now) ? 'complete' : 'move';
 }
 

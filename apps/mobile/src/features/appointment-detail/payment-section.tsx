@@ -18,7 +18,7 @@ export function PaymentSection({ appointment }: { appointment: Appointment }): R
   const { status, services, holdExpiresAt } = appointment;
 
   const paymentLines = [
-    { label: t`Paid with iDEAL`, cents: appointment.paidCents },
+    { label: t`Paid online`, cents: appointment.paidCents },
     { label: t`Deposit kept`, cents: appointment.keptCents },
     { label: t`Refund pending`, cents: appointment.pendingRefundCents },
     { label: t`Refunded`, cents: appointment.refundedCents },

@@ -11,7 +11,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useCurrentTime } from '../../components/use-current-time';
 import { useDependencies } from '../../dependencies';
-import { createBookAgainUrl, getDefaultWeekCount, getRebookingDate } from './book-again';
+import { createRebookUrl, getDefaultWeekCount, getRebookingDate } from './rebook';
 import { getPrimaryAction, listSecondaryActions, type DetailAction } from './detail-actions';
 import { useAppointmentWrites } from './use-appointment-writes';
 import { useMarkNoShow } from './use-mark-no-show';
@@ -36,7 +36,7 @@ export function useActionButtons(
   const confirmAndMarkNoShow = useMarkNoShow(appointment);
 
   const rebookingDate = getRebookingDate(appointment, getDefaultWeekCount(appointment), now);
-  const bookAgainUrl = createBookAgainUrl(appointment, rebookingDate);
+  const rebookUrl = createRebookUrl(appointment, rebookingDate);
   const moveUrl = `/appointments/${appointment.id}/move`;
 
   async function markCompleted(): Promise<void> {
@@ -49,7 +49,7 @@ export function useActionButtons(
     no_show: { label: t`Mark no-show`, icon: UserX, onPress: () => runAction(confirmAndMarkNoShow) },
     reopen: { label: t`Undo`, icon: Undo2, onPress: () => runAction(reopenAppointment) },
     move: { label: t`Move`, icon: CalendarClock, onPress: () => router.push(moveUrl) },
-    book_again: { label: t`Book again`, icon: CalendarPlus, onPress: () => router.push(bookAgainUrl) },
+    rebook: { label: t`Rebook`, icon: CalendarPlus, onPress: () => router.push(rebookUrl) },
     cancel: { label: t`Cancel`, icon: CalendarX, variant: 'destructive', onPress: onCancel },
   };
   const getButton = (action: DetailAction): ActionButton => ({ ...buttons[action], disabled: isRunning });

@@ -35,7 +35,7 @@ const APPEARANCE_BY_STATUS: Record<PayoutAccount['status'], PayoutAppearance> = 
     label: msg`Not connected`,
     tone: 'neutral',
     icon: Landmark,
-    message: msg`Take deposits with iDEAL and have fewer no-shows. The money goes straight to your own account, without commission.`,
+    message: msg`Take deposits with iDEAL | Wero and have fewer no-shows. The money goes straight to your own account, without commission.`,
     connectLabel: msg`Connect payout account`,
   },
   incomplete: {
@@ -55,7 +55,7 @@ const APPEARANCE_BY_STATUS: Record<PayoutAccount['status'], PayoutAppearance> = 
     label: msg`Connected`,
     tone: 'primary',
     icon: CircleCheck,
-    message: msg`iDEAL payments go straight to your own account.`,
+    message: msg`Payments with iDEAL | Wero go straight to your own account.`,
   },
 };
 

@@ -9,7 +9,7 @@ export const TITLE_BY_ROUTE_KEY: Record<WriteRequest['routeKey'], MessageDescrip
   'POST /api/appointments/complete': msg`Complete finished appointments`,
   'POST /api/appointments/:id/complete': msg`Complete appointment`,
   'POST /api/appointments/:id/reopen': msg`Undo completion`,
-  'POST /api/appointments/:id/no-show': msg`Mark as no-show`,
+  'POST /api/appointments/:id/no-show': msg`Mark no-show`,
   'POST /api/appointments/:id/cancel': msg`Cancel appointment`,
   'POST /api/appointments/:id/cancel-following': msg`Cancel this and following appointments`,
   'POST /api/appointments/:id/copy-contact-details': msg`Copy contact details`,

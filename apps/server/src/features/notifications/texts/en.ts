@@ -25,7 +25,7 @@ export const en = {
     },
     manageButton: 'View, move or cancel',
     cancelButton: 'View or cancel',
-    rebookButton: 'View or book again',
+    rebookButton: 'View or rebook',
     noReplyNote: 'Replies to this e-mail do not reach the salon. If you have a question, please call.',
     cancelledBySalon: 'The salon has had to cancel this appointment.',
     cancelledByClient: 'This appointment was cancelled at your request.',

@@ -15,7 +15,7 @@ export function getRebookingDate({ start }: Appointment, weekCount: number, now:
   return addDays(date, (elapsedWeekCount + weekCount) * 7);
 }
 
-export function createBookAgainUrl({ start, staffId, clientId, services }: Appointment, date: LocalDate): string {
+export function createRebookUrl({ start, staffId, clientId, services }: Appointment, date: LocalDate): string {
   const params = new URLSearchParams({
     start: `${date}T${getTimePart(start)}`,
     staffId,

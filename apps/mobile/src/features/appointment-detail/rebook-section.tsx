@@ -7,20 +7,20 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../dependencies';
-import { createBookAgainUrl, getRebookingDate } from './book-again';
+import { createRebookUrl, getRebookingDate } from './rebook';
 
 const WEEK_COUNTS = [2, 3, 4, 5, 6, 8];
 
-export function BookAgainSection({ appointment }: { appointment: Appointment }): ReactNode {
+export function RebookSection({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useLingui();
   const { getCurrentTime } = useDependencies();
 
   function openNewAppointment(weekCount: number): void {
-    router.push(createBookAgainUrl(appointment, getRebookingDate(appointment, weekCount, getCurrentTime())));
+    router.push(createRebookUrl(appointment, getRebookingDate(appointment, weekCount, getCurrentTime())));
   }
 
   return (
-    <Section title={t`Book again in`}>
+    <Section title={t`Rebook in`}>
       <Row gap="sm" canWrap>
         {WEEK_COUNTS.map((weekCount) => (
           <Chip
