@@ -62,7 +62,7 @@ export const scenes: Scene[] = [
     url: createClientUrl,
     async interact(context) {
       const id = await editNotesOffline(context);
-      await context.api.request('POST /api/clients/:id/delete', { params: { id }, body: {} });
+      await context.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
       await openRejectedWrites(context);
     },
   },

@@ -73,7 +73,7 @@ export function predictPatches(request: WriteRequest, data: PredictionData): Rec
       delete changes.previousNotes;
       return { clients: { [request.params.id]: changes } };
     }
-    case 'POST /api/clients/:id/delete':
+    case 'DELETE /api/clients/:id':
       return predictClientDeletion(request.params.id, data);
     case 'POST /api/clients/:id/redeem':
       return patchClient(request.params.id, data, (client) => getCountsAfterRedemption(client, data.loyaltySettings));

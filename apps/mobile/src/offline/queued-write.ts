@@ -21,7 +21,7 @@ type QueuedRouteKey =
   | 'POST /api/appointments/:id/resolve-email-conflict'
   | 'POST /api/clients'
   | 'PATCH /api/clients/:id'
-  | 'POST /api/clients/:id/delete'
+  | 'DELETE /api/clients/:id'
   | 'POST /api/clients/:id/redeem'
   | 'POST /api/clients/:id/adjust-stamps'
   | 'POST /api/time-blocks'

@@ -53,7 +53,7 @@ async function sendAndStoreResponse(api: ApiClient, queryClient: QueryClient, wr
       await queryClient.invalidateQueries({ queryKey: [...CLIENT_HISTORY_KEY, client.id] });
       return [client.id];
     }
-    case 'POST /api/clients/:id/delete':
+    case 'DELETE /api/clients/:id':
       // A record that another device has deleted needs no decision from the owner.
       await api.request(request.routeKey, request).catch(convertNotFoundToNull);
       storeClient(queryClient, request.params.id, null);

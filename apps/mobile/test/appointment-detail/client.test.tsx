@@ -80,7 +80,7 @@ test('says that the client was deleted', async () => {
   const business = await createTestBusiness(server);
   const { id } = await createTestClient(business);
   const appointment = await createPastAppointment(business, { clientId: id });
-  await business.api.request('POST /api/clients/:id/delete', { params: { id }, body: {} });
+  await business.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
 
   await openAppointment(business, appointment);
 

@@ -40,7 +40,7 @@ describe('refetching the client list', () => {
     const business = await createTestBusiness(server);
     const { id } = await createTestClient(business);
     const cache = await fetchCache(business);
-    await business.api.request('POST /api/clients/:id/delete', { params: { id }, body: {} });
+    await business.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
     const newClient = await createTestClient(business);
 
     expect(await refetchClients(cache, business.api)).toEqual([newClient]);

@@ -9,7 +9,7 @@ describe('a rejected write', () => {
   async function openRejectedNoteEdit() {
     const app = await openClientOffline({ name: 'Fleur Bakker' });
     await editClientNotes('Colour 7.3');
-    await app.business.api.request('POST /api/clients/:id/delete', { params: { id: app.client.id }, body: {} });
+    await app.business.api.request('DELETE /api/clients/:id', { params: { id: app.client.id }, body: {} });
     await setOnline(app.device, true);
     await pressButton('1 change not saved');
     return app;

@@ -113,7 +113,7 @@ describe('a client', () => {
     const { appointment } = await visitBusiness(account, business);
     const { clientId } = await getAppointment(business, appointment);
 
-    await business.api.request('POST /api/clients/:id/delete', { params: { id: clientId }, body: {} });
+    await business.api.request('DELETE /api/clients/:id', { params: { id: clientId }, body: {} });
 
     expect((await deliverEmails(server, account.contact.email)).at(-1).text).toContain('You get €5.00 back');
   });

@@ -21,7 +21,7 @@ import { startTestServer } from '../support/test-server';
 const server = await startTestServer();
 
 function deleteClient(business, clientId, limits = {}) {
-  return business.api.request('POST /api/clients/:id/delete', { params: { id: clientId }, body: limits });
+  return business.api.request('DELETE /api/clients/:id', { params: { id: clientId }, body: limits });
 }
 
 test("cancels only that client's upcoming appointments", async () => {

@@ -94,7 +94,7 @@ test('returns each of 1,500 clients once, also when one is deleted between two p
   await server.database.insertInto('clients').values(rows).execute();
 
   const firstPage = await business.api.request('GET /api/clients', { query: {} });
-  await business.api.request('POST /api/clients/:id/delete', { params: { id: firstPage.items.at(-1).id }, body: {} });
+  await business.api.request('DELETE /api/clients/:id', { params: { id: firstPage.items.at(-1).id }, body: {} });
   const lastPage = await business.api.request('GET /api/clients', { query: { cursor: firstPage.nextCursor } });
 
   expect([...firstPage.items, ...lastPage.items].map(({ name }) => name)).toEqual(names);

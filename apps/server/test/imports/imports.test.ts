@@ -134,7 +134,7 @@ describe('calendar import', () => {
     const { id } = await createTestClient(business, { name: 'Quirine Zeldenrust' });
     await uploadFile(business, 'calendar-imports', createCalendarFile(createEventLines('Quirine Zeldenrust')));
 
-    await business.api.request('POST /api/clients/:id/delete', { params: { id }, body: {} });
+    await business.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
 
     expect((await listDatabaseRows(server)).filter((row) => row.includes('Zeldenrust'))).toEqual([]);
   });

@@ -88,8 +88,8 @@ export const clientRoutes = {
   'POST /api/clients': { access: 'owner', body: newClientSchema, response: clientSchema },
   'GET /api/clients/:id': clientRoute,
   'PATCH /api/clients/:id': { ...clientRoute, body: clientChangesSchema },
-  /** Not a `DELETE`, because the ids of a few weekly series would exceed the length limit of a URL. */
-  'POST /api/clients/:id/delete': { access: 'owner', params: idParamsSchema, body: deletionLimitsSchema },
+  /** The limits are in the body, because the ids of a few weekly series would exceed the length limit of a URL. */
+  'DELETE /api/clients/:id': { access: 'owner', params: idParamsSchema, body: deletionLimitsSchema },
   'GET /api/clients/:id/history': { ...clientRoute, response: clientHistorySchema },
   /** `id` in the body identifies the redemption. */
   'POST /api/clients/:id/redeem': { ...clientRoute, body: type({ 'id?': idSchema }) },

@@ -46,7 +46,7 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
   }
 
   async function deleteClient(appointments: Appointment[], refundCents: number): Promise<void> {
-    const routeKey = 'POST /api/clients/:id/delete';
+    const routeKey = 'DELETE /api/clients/:id';
     // The cache can lack an appointment or a payment, so the server checks what the owner has confirmed.
     const body = {
       cancellableAppointmentIds: appointments.map((appointment) => appointment.id),

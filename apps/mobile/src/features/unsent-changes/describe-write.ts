@@ -16,7 +16,7 @@ export const TITLE_BY_ROUTE_KEY: Record<WriteRequest['routeKey'], MessageDescrip
   'POST /api/appointments/:id/resolve-email-conflict': msg`Choose e-mail address`,
   'POST /api/clients': msg`New client`,
   'PATCH /api/clients/:id': msg`Edit client`,
-  'POST /api/clients/:id/delete': msg`Delete client`,
+  'DELETE /api/clients/:id': msg`Delete client`,
   'POST /api/clients/:id/redeem': msg`Redeem reward`,
   'POST /api/clients/:id/adjust-stamps': msg`Adjust stamps`,
   'POST /api/time-blocks': msg`Block time`,

@@ -18,7 +18,7 @@ export function registerClientManagementRoutes(router: Router, { database }: Ser
     respond: ({ caller, params }) => getClient(database, caller.businessId, params.id),
   });
 
-  router.addWriteRoute('POST /api/clients/:id/delete', {
+  router.addWriteRoute('DELETE /api/clients/:id', {
     execute: (context, { params, body }) => deleteClient(context, params.id, body),
   });
 

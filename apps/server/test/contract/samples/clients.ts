@@ -27,7 +27,7 @@ export const samples: RouteSamples = {
     ...(await createClientRequest(business)),
     body: { ...CLIENT_FIELDS, previousNotes: '', blocked: true },
   }),
-  'POST /api/clients/:id/delete': async (business) => ({
+  'DELETE /api/clients/:id': async (business) => ({
     params: { id: (await createTestClient(business)).id },
     // The ids are only compared, so they need not exist.
     body: { cancellableAppointmentIds: [randomUUID()], maxRefundCents: 0 },
