@@ -3,6 +3,6 @@ import { renderApp } from '../support/render-app';
 
 export async function openAppointment(business, { id }) {
   const app = await renderApp({ session: business.session, url: `/appointments/${id}` });
-  await screen.findByText('Rebook in');
+  await screen.findByText('Book again in');
   return app;
 }

@@ -20,7 +20,7 @@ export function RebookSection({ appointment }: { appointment: Appointment }): Re
   }
 
   return (
-    <Section title={t`Rebook in`}>
+    <Section title={t`Book again in`}>
       <Row gap="sm" canWrap>
         {WEEK_COUNTS.map((weekCount) => (
           <Chip

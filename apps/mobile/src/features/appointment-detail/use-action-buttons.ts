@@ -49,7 +49,7 @@ export function useActionButtons(
     no_show: { label: t`Mark no-show`, icon: UserX, onPress: () => runAction(confirmAndMarkNoShow) },
     reopen: { label: t`Undo`, icon: Undo2, onPress: () => runAction(reopenAppointment) },
     move: { label: t`Move`, icon: CalendarClock, onPress: () => router.push(moveUrl) },
-    rebook: { label: t`Rebook`, icon: CalendarPlus, onPress: () => router.push(rebookUrl) },
+    rebook: { label: t`Book again`, icon: CalendarPlus, onPress: () => router.push(rebookUrl) },
     cancel: { label: t`Cancel`, icon: CalendarX, variant: 'destructive', onPress: onCancel },
   };
   const getButton = (action: DetailAction): ActionButton => ({ ...buttons[action], disabled: isRunning });
