@@ -7,7 +7,7 @@ import { MAX_APPOINTMENT_MINUTES } from '@salon/domain/service-timing';
 import { mapInBatches } from '../../../batches';
 import type { BusinessWriteContext } from '../../../context';
 import { listServices } from '../../services/list-services';
-import { readStoredClients } from '../read-stored-clients';
+import { visitStoredClients } from '../visit-stored-clients';
 import type { CalendarEvent } from './parse-calendar-file';
 
 interface NamedClient {
@@ -29,7 +29,7 @@ export async function classifyEvents(
   options: CalendarImportOptions,
 ): Promise<ClassifiedEvent[]> {
   const matcher = new TitleMatcher<NamedClient, Service>(await listServices(transaction, business.id));
-  for await (const { id, name } of readStoredClients(transaction, business.id)) matcher.addClient({ id, name });
+  await visitStoredClients(transaction, business.id, ({ id, name }) => matcher.addClient({ id, name }));
 
   return mapInBatches(events, (event) => {
     const canBeAppointment = event.occurrences.every(

@@ -2,7 +2,7 @@ import type { ImportedClient } from '@salon/api/routes/imports';
 import { normalizeText } from '@salon/domain/normalize-text';
 import { mapInBatches } from '../../../batches';
 import type { Database } from '../../../database/connection';
-import { readStoredClients } from '../read-stored-clients';
+import { visitStoredClients } from '../visit-stored-clients';
 import type { ClientRow } from './parse-client-row';
 
 /** Returns the numbers of the `rows` that repeat a stored client or an earlier row. */
@@ -12,9 +12,9 @@ export async function findDuplicateRows(
   rows: readonly ClientRow[],
 ): Promise<Set<number>> {
   const knownKeys = new Set<string>();
-  for await (const client of readStoredClients(database, businessId)) {
+  await visitStoredClients(database, businessId, (client) => {
     listIdentityKeys(client).forEach((key) => knownKeys.add(key));
-  }
+  });
 
   const duplicateRowNumbers = new Set<number>();
   await mapInBatches(rows, (row) => {

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { mapInBatches } from '../../batches';
 import type { Database } from '../../database/connection';
 import type { Clients } from '../../database/tables';
 
@@ -7,8 +8,12 @@ const CLIENTS_PER_QUERY = 1000;
 
 type StoredClient = Pick<Selectable<Clients>, 'id' | 'name' | 'phone' | 'email' | 'sequenceNumber'>;
 
-/** Yields every client of the business, with the fields that an import matches on. */
-export async function* readStoredClients(database: Database, businessId: string): AsyncGenerator<StoredClient> {
+/** Calls `visit` for every client of the business, with the fields that an import matches on. */
+export async function visitStoredClients(
+  database: Database,
+  businessId: string,
+  visit: (client: StoredClient) => void,
+): Promise<void> {
   let cursor: number | undefined = 0;
   while (cursor !== undefined) {
     const clients: StoredClient[] = await database
@@ -19,7 +24,7 @@ export async function* readStoredClients(database: Database, businessId: string)
       .orderBy('sequenceNumber')
       .limit(CLIENTS_PER_QUERY)
       .execute();
-    yield* clients;
+    await mapInBatches(clients, visit);
     cursor = clients.at(-1)?.sequenceNumber;
   }
 }
