@@ -16,7 +16,7 @@ export const GLOBAL_CSS = `
   :focus-visible { outline: 2px solid var(--primary); box-shadow: inset 0 0 0 4px var(--surface); }
   :where(:focus-visible) { outline-offset: -2px; }
   input:focus-visible { box-shadow: none; }
-  main:focus-visible { outline: none; box-shadow: none; }
+  [tabindex='-1']:focus-visible { outline: none; box-shadow: none; }
   .sticky-footer {
     position: sticky; bottom: 0; margin: 0 -16px -12px; padding: 12px 16px;
     border-top: 1px solid var(--separator); background: var(--background);
@@ -27,9 +27,13 @@ export const GLOBAL_CSS = `
 
 /**
  * React sends a large Suspense boundary, which every route has, as a hidden element that a script moves into position
- * up to 300 ms later. Showing that element puts the content in the first paint, also without JavaScript.
+ * up to 300 ms later. Showing that element puts the content in the first paint, also without JavaScript. If the app
+ * starts before that move, it renders the content itself, and the element would be a duplicate.
  */
-export const STREAMED_CONTENT_CSS = "div[hidden][id^='S:'] { display: block; }";
+export const STREAMED_CONTENT_CSS = `
+  div[hidden][id^='S:'] { display: block; }
+  #root:has(main) ~ div[hidden] { display: none; }
+`;
 
 function declareVariables(colors: Colors): string {
   return Object.entries(colors)

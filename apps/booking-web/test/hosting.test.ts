@@ -82,6 +82,20 @@ test("renders concurrent requests without mixing up their clients' tokens", asyn
   expect(tokensByDocument).toEqual(tokens.map((token) => [token]));
 });
 
+test('shows the content once when the app renders before React has moved the streamed copy', async ({
+  page,
+  server,
+}) => {
+  const { managementUrl } = await createTestBooking(await createTestBusiness(server));
+  // `$RV` is React's inline function that moves the copy.
+  await page.addInitScript(() => Object.defineProperty(window, '$RV', { value: () => {} }));
+
+  await page.goto(managementUrl);
+  await page.locator('#root main').waitFor();
+
+  await expect(getMainHeading(page)).toHaveCount(1);
+});
+
 test('compresses the HTML', async ({ page, server }) => {
   const response = await page.goto(server.url);
 
