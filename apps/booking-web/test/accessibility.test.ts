@@ -82,6 +82,23 @@ test('selects a payment option with Space', async ({ page, server }) => {
   await expect(option).toBeChecked();
 });
 
+test('selects the other payment option with an arrow key', async ({ page, server }) => {
+  await fillConfirmForm(page, await createDepositBusiness(server));
+
+  await page.getByRole('radio', { checked: true }).press('ArrowDown');
+
+  await expect(page.getByRole('radio', { name: 'Pay the full €25.00 now', checked: true })).toBeFocused();
+});
+
+test('moves the focus to the outcome after a cancellation', async ({ page, server }) => {
+  await openPage(page, (await createPaidBooking(await createDepositBusiness(server))).managementUrl);
+
+  await pressButton(page, 'Cancel appointment');
+  await pressButton(page, 'Yes, cancel it');
+
+  await expect(page.locator(':focus')).toHaveText(/^Appointment cancelled/);
+});
+
 test('returns the focus to the cancel button when Escape closes its dialog', async ({ page, server }) => {
   await openPage(page, (await createPaidBooking(await createDepositBusiness(server))).managementUrl);
   const cancelButton = page.getByRole('button', { name: 'Cancel appointment' });

@@ -73,7 +73,7 @@ test('moves an appointment', async ({ page, server }) => {
   await pressButton(page, '14:30');
   await pressButton(page, 'Move to Thu 10 Jun 14:30');
 
-  await expect(page.getByRole('main')).toContainText(/You're booked.*Thursday 10 June\s*14:30/);
+  await expect(page.getByRole('main')).toContainText(/Appointment moved.*Thursday 10 June\s*14:30/);
   expect(await listAppointments(business, '2027-06-10')).toMatchObject([{ start: '2027-06-10T14:30:00+02:00' }]);
 });
 

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { createTestBooking, createTestBusiness, listAppointments } from '@salon/server/test/factories';
-import { fillContactDetails, followLink, getMainHeading, pressButton, startRebooking } from './support/client-actions';
+import {
+  fillContactDetails,
+  followLink,
+  getMainHeading,
+  openPage,
+  pressButton,
+  startRebooking,
+} from './support/client-actions';
 import { test } from './support/fixtures';
 
 async function submitBooking(page) {
@@ -58,4 +65,15 @@ test('validates the other contact details', async ({ page, server }) => {
   await pressButton(page, 'Book with obligation to pay');
 
   await expect(page.getByText('Enter a phone number with 9 to 15 digits')).toBeVisible();
+});
+
+test('offers no rebooking while the booking page is unpublished', async ({ page, server }) => {
+  const business = await createTestBusiness(server);
+  const { managementUrl } = await createTestBooking(business);
+  await business.api.request('PATCH /api/business', { body: { published: false } });
+
+  await openPage(page, managementUrl);
+
+  await expect(getMainHeading(page)).toHaveText("You're booked");
+  await expect(page.getByRole('link', { name: 'Rebook' })).toBeHidden();
 });

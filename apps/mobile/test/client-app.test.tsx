@@ -57,7 +57,7 @@ describe('My Appointments', () => {
     await pressButton('Move appointment');
     await pressButton('14:00');
     await pressButton('Move to Tue 8 Jun 14:00');
-    await screen.findByText("You're booked");
+    await screen.findByText('Appointment moved');
     await pressButton('Close');
 
     expect(await screen.findByText('14:00–14:30')).toBeOnTheScreen();

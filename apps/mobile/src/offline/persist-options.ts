@@ -8,7 +8,7 @@ import { CLIENT_HISTORY_KEY, CLIENT_LIST_KEY, WEEK_KEY } from './query-keys';
 import { getClientCacheKey, getQueryCacheKey } from './storage-keys';
 
 /** Increment it when the data of a persisted query changes shape. The app then discards the stored cache. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 const MAX_HISTORY_AGE_MS = 7 * DAY_MS;
 const ALWAYS_PERSISTED_KEYS = [['business'], ['services'], ['staff'], ['bookings'], CLIENT_LIST_KEY];
 

@@ -66,7 +66,7 @@ export const bookingSchema = type({
       cancellationEffect: type({ refundCents: 'number', keptCents: 'number' }).or('null'),
     }),
   business: businessSchema
-    .pick('name', 'slug', 'addressText', 'phone', 'bookingPageUrl')
+    .pick('name', 'slug', 'addressText', 'phone', 'published', 'bookingPageUrl')
     .merge({ formattedPhone: 'string', today: 'string', lastBookableDate: 'string' }),
   managementToken: 'string',
   managementUrl: 'string',

@@ -65,7 +65,7 @@ export function AppointmentActions({
           {...createLinkProps(getMoveHref(managementToken))}
         />
       )}
-      {!isHold && (
+      {!isHold && business.published && (
         <Button
           variant={isUpcoming || appUrl ? 'secondary' : 'primary'}
           icon={RotateCcw}

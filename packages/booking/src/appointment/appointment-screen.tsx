@@ -14,7 +14,7 @@ import { usePolledBooking } from './use-polled-booking';
 
 /** The Booked screen, the page to which a payment returns, and the page behind the link in the client's e-mails. */
 export function AppointmentScreen(): ReactNode {
-  const { token: managementToken } = useLocalSearchParams<{ token: string }>();
+  const { token: managementToken, outcome } = useLocalSearchParams<{ token: string; outcome?: 'moved' }>();
   const { t } = useLingui();
   const { ScreenContainer } = useBookingContext();
   const { query, hasPollingTimedOut, restartPolling } = usePolledBooking(managementToken);
@@ -23,7 +23,7 @@ export function AppointmentScreen(): ReactNode {
     <QueryScreen query={query} title={t`Your appointment`} notFoundTitle={t`Appointment not found`}>
       {(booking) => (
         <ScreenContainer title={t`Your appointment`} hasOwnHeading>
-          <StatusHeader booking={booking} hasPollingTimedOut={hasPollingTimedOut} />
+          <StatusHeader booking={booking} hasPollingTimedOut={hasPollingTimedOut} isJustMoved={outcome === 'moved'} />
           <BookingSummary {...booking.appointment}>
             <PaymentRows appointment={booking.appointment} />
           </BookingSummary>

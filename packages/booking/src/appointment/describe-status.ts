@@ -12,9 +12,14 @@ const MESSAGE_BY_CANCELLATION_REASON: Record<CancellationReason, MessageDescript
   checkout_failed: msg`The payment failed, so the time was released.`,
 };
 
+export interface ScreenState {
+  hasPollingTimedOut: boolean;
+  isJustMoved: boolean;
+}
+
 export function describeStatus(
   { appointment, business }: Booking,
-  hasPollingTimedOut: boolean,
+  { hasPollingTimedOut, isJustMoved }: ScreenState,
 ): { title: MessageDescriptor; message: MessageDescriptor | null } {
   const { status, holdExpiresAt, cancellationReason } = appointment;
   const salonName = business.name;
@@ -36,7 +41,10 @@ export function describeStatus(
     case 'confirmed':
       // It has started, and the owner has not recorded the outcome.
       if (!appointment.canCancel) return { title: msg`Your appointment`, message: null };
-      return { title: msg`You're booked`, message: msg`See you at ${salonName}.` };
+      return {
+        title: isJustMoved ? msg`Appointment moved` : msg`You're booked`,
+        message: msg`See you at ${salonName}.`,
+      };
     case 'completed':
       return { title: msg`Thanks for your visit`, message: null };
     case 'no_show':

@@ -69,7 +69,7 @@ function MoveForm({ booking: { appointment, business, managementToken }, contain
       api.request('POST /api/public/bookings/:managementToken/move', { params: { managementToken }, body: { start } }),
     onSuccess(booking) {
       storeBooking(queryClient, booking);
-      router.dismissTo(getAppointmentHref(managementToken));
+      router.dismissTo({ pathname: getAppointmentHref(managementToken), params: { outcome: 'moved' } });
     },
     onError(error) {
       if (error instanceof NetworkError) return;

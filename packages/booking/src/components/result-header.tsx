@@ -1,10 +1,9 @@
 import { Icon } from '@salon/ui/components/icon';
-import { Column } from '@salon/ui/components/layout';
 import { Text } from '@salon/ui/components/text';
 import { TONES, useColors, type Tone } from '@salon/ui/theme/colors';
 import { spacing } from '@salon/ui/theme/metrics';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface ResultHeaderProps {
@@ -18,8 +17,18 @@ interface ResultHeaderProps {
 export function ResultHeader({ icon, tone, title, message }: ResultHeaderProps): ReactNode {
   const colors = useColors();
   const { foreground, fill } = TONES[tone];
+  const headerRef = useRef<View>(null);
+  const previousTitle = useRef(title);
+
+  // A new outcome removes the button that caused it, and in a browser the keyboard focus with it.
+  useEffect(() => {
+    if (title === previousTitle.current) return;
+    previousTitle.current = title;
+    headerRef.current?.focus();
+  }, [title]);
+
   return (
-    <Column gap="sm" aria-live="polite">
+    <View ref={headerRef} tabIndex={-1} aria-live="polite" style={styles.header}>
       <View style={[styles.iconCircle, { backgroundColor: colors[foreground], borderColor: colors[fill] }]}>
         <Icon icon={icon} color="surface" size={28} />
       </View>
@@ -31,10 +40,11 @@ export function ResultHeader({ icon, tone, title, message }: ResultHeaderProps):
           {message}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
   iconCircle: { alignSelf: 'center', marginTop: spacing.lg, padding: spacing.lg, borderWidth: 8, borderRadius: 38 },
 });

@@ -10,7 +10,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createToggleProps } from './toggle-props';
+import { createToggleProps, RADIO_PAIR_PROPS } from './toggle-props';
 
 interface PaymentChoiceProps {
   price: { priceCents: number; depositCents: number; isFromPrice: boolean };
@@ -39,7 +39,7 @@ export function PaymentChoice({ price, options, value, onChange }: PaymentChoice
   return (
     <Section title={t`Payment`}>
       {options.length > 1 ? (
-        <View role="radiogroup" aria-label={t`Payment`}>
+        <View {...RADIO_PAIR_PROPS} aria-label={t`Payment`}>
           <ListCard>
             {options.map((option) => (
               <ListRow

@@ -17,6 +17,7 @@ export function RebookChip({ booking, style }: RebookChipProps): ReactNode {
   const { t } = useLingui();
   const describeServices = useDescribeServices();
   const services = describeServices(booking.appointment);
+  if (!booking.business.published) return null;
 
   return (
     <Chip

@@ -15,9 +15,12 @@ import { appointmentPaymentJson, toPaymentFields } from '../payments/payment-rec
 import { serviceLinesJson } from '../services/service-lines';
 import { visibleStaffName } from '../staff/visible-staff-name';
 
-const businessJson = sql<Pick<BusinessRow, 'name' | 'slug' | 'addressText' | 'phone' | 'bookingHorizonDays'>>`(
+type BusinessFields = Pick<BusinessRow, 'name' | 'slug' | 'addressText' | 'phone' | 'published' | 'bookingHorizonDays'>;
+
+const businessJson = sql<BusinessFields>`(
   select json_build_object(
-    'name', name, 'slug', slug, 'addressText', address_text, 'phone', phone, 'bookingHorizonDays', booking_horizon_days
+    'name', name, 'slug', slug, 'addressText', address_text, 'phone', phone, 'published', published,
+    'bookingHorizonDays', booking_horizon_days
   )
   from businesses
   where id = appointments.business_id
