@@ -101,6 +101,18 @@ test('shows the amount of a completed appointment as settled', async () => {
   expect(screen.queryByText('Due at the salon')).toBeNull();
 });
 
+test('asks for confirmation before completing an appointment of a later day', async () => {
+  const business = await createTestBusiness(server);
+  const appointment = await createTestAppointment(business, { start: '2027-06-08T10:00' });
+  const { device } = await openAppointment(business, appointment);
+
+  await pressButton('Mark completed');
+  const dialog = await answerDialog(device, 'Complete anyway');
+
+  expect(dialog.title).toBe("This appointment isn't until Tue 8 Jun 10:00");
+  await waitFor(async () => expect((await getAppointment(business, appointment)).status).toBe('completed'));
+});
+
 test('offers no no-show before the start time', async () => {
   const business = await createTestBusiness(server);
 

@@ -12,9 +12,9 @@ import { useAppointment } from '../schedule/calendar-queries';
 import { ActionToolbar } from './action-toolbar';
 import { AppointmentClient } from './appointment-client';
 import { AppointmentHeader } from './appointment-header';
-import { RebookSection } from './rebook-section';
 import { CancellationSheet } from './cancellation-sheet';
 import { DueAmount, PaymentSection } from './payment-section';
+import { RebookSection } from './rebook-section';
 import { useActionButtons } from './use-action-buttons';
 
 export function AppointmentDetailScreen(): ReactNode {

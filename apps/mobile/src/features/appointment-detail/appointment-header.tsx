@@ -23,7 +23,7 @@ const CANCELLATION_MESSAGES: Record<CancellationReason, MessageDescriptor> = {
   by_salon: msg`Cancelled by the salon`,
   by_client: msg`Cancelled by the client`,
   hold_expired: msg`Cancelled: not paid in time`,
-  checkout_failed: msg`Cancelled: the payment couldn't start`,
+  checkout_failed: msg`Cancelled: the payment failed`,
 };
 
 export function AppointmentHeader({ appointment }: { appointment: Appointment }): ReactNode {

@@ -10,10 +10,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useCurrentTime } from '../../components/use-current-time';
-import { useDependencies } from '../../dependencies';
-import { createRebookUrl, getDefaultWeekCount, getRebookingDate } from './rebook';
 import { getPrimaryAction, listSecondaryActions, type DetailAction } from './detail-actions';
+import { createRebookUrl, getDefaultWeekCount, getRebookingDate } from './rebook';
 import { useAppointmentWrites } from './use-appointment-writes';
+import { useMarkCompleted } from './use-mark-completed';
 import { useMarkNoShow } from './use-mark-no-show';
 
 export interface ActionButton {
@@ -29,20 +29,15 @@ export function useActionButtons(
   onCancel: () => void,
 ): { primaryButton: ActionButton; secondaryButtons: ActionButton[] } {
   const { t } = useLingui();
-  const { haptics } = useDependencies();
   const now = useCurrentTime();
   const { runAction, isRunning } = useActionRunner();
-  const { completeAppointment, reopenAppointment } = useAppointmentWrites(appointment);
+  const { reopenAppointment } = useAppointmentWrites(appointment);
+  const markCompleted = useMarkCompleted(appointment);
   const confirmAndMarkNoShow = useMarkNoShow(appointment);
 
   const rebookingDate = getRebookingDate(appointment, getDefaultWeekCount(appointment), now);
   const rebookUrl = createRebookUrl(appointment, rebookingDate);
   const moveUrl = `/appointments/${appointment.id}/move`;
-
-  async function markCompleted(): Promise<void> {
-    await completeAppointment();
-    haptics.signalSuccess();
-  }
 
   const buttons: Record<DetailAction, ActionButton> = {
     complete: { label: t`Mark completed`, icon: Check, onPress: () => runAction(markCompleted) },
