@@ -134,6 +134,25 @@ test('offers only the times at which the service fits', async () => {
   expect(await screen.findByLabelText('Free times')).toHaveTextContent(['09:00', '09:15', '10:15'].join(''));
 });
 
+test('attributes a full day to the selected staff member in a team', async () => {
+  const business = await createTestBusiness(server);
+  const { id: staffId } = await createTestStaffMember(business);
+  await createTestTimeBlock(business, { staffId, start: '2027-06-08T09:00', end: '2027-06-08T17:00' });
+
+  await openWalkInForm(business, { staffId });
+
+  expect(await screen.findByText('This team member has nothing free on this day.')).toBeOnTheScreen();
+});
+
+test('reports the number of appointments that a series booked', async () => {
+  await openWalkInForm(await createTestBusiness(server));
+
+  await toggleSwitch('Repeat');
+  await pressButton('Save');
+
+  expect(await screen.findByText('6 appointments booked')).toBeOnTheScreen();
+});
+
 test('lists the dates that a series skipped', async () => {
   const business = await createTestBusiness(server);
   await createTestTimeBlock(business, { start: '2027-07-13T09:00', end: '2027-07-13T17:00' });

@@ -19,7 +19,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, MessageDescriptor> = {
   not_found: msg`This no longer exists.`,
   business_exists: msg`You already have a salon.`,
   slug_taken: msg`This address is already taken`,
-  slot_taken: msg`That time was just taken`,
+  slot_taken: msg`That time is already taken`,
   slots_available: msg`A time has just become available on this day. You can book it right away.`,
   service_not_bookable: msg`This service can't be booked online. Please call the salon.`,
   invalid_transition: msg`The status of this appointment has changed, so this is no longer possible.`,

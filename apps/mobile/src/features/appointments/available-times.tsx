@@ -29,13 +29,15 @@ export function AvailableTimes({ proposal, calendar, onSelect }: AvailableTimesP
 
   const availableTimes = listAvailableTimes(proposal, { business, staff, calendar }, now);
   const firstVisibleTime = availableTimes.filter((time) => time < initialTime).at(-1);
+  const isTeam = staff.filter(({ active }) => active).length > 1;
+  const emptyHint = isTeam ? t`This team member has nothing free on this day.` : t`Nothing is free on this day.`;
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - spacing.xxl, animated: false });
   }
 
   return (
-    <Field label={t`Free times`} hint={availableTimes.length === 0 ? t`Nothing is free on this day.` : undefined}>
+    <Field label={t`Free times`} hint={availableTimes.length === 0 ? emptyHint : undefined}>
       <ScrollView
         ref={scrollViewRef}
         horizontal

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { AppointmentSeries } from '@salon/api/routes/appointment-series';
 import { capitalizeText } from '@salon/domain/formatters';
@@ -15,22 +14,16 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { closeScreen } from '../../components/close-screen';
 import { KeyboardLayout } from '../../components/keyboard-layout';
+import { describeBookedSeries } from './describe-booked-series';
 
 export function SkippedDatesSummary({ series }: { series: AppointmentSeries }): ReactNode {
   const { t } = useLingui();
   const { formatLongDate } = useFormatters();
-  const appointmentCount = series.appointments.length;
 
   return (
     <KeyboardLayout footer={<Button label={t`Done`} onPress={closeScreen} />}>
       <Stack.Screen options={{ title: t`New appointment` }} />
-      <Notice
-        tone="primary"
-        icon={CalendarCheck}
-        message={t({
-          message: plural(appointmentCount, { one: '# appointment booked', other: '# appointments booked' }),
-        })}
-      />
+      <Notice tone="primary" icon={CalendarCheck} message={t(describeBookedSeries(series))} />
       <Section title={t`Skipped, because the time isn't free`}>
         <ListCard>
           {series.skippedDates.map((date) => (

@@ -11,6 +11,7 @@ import { useIdempotencyKey } from '../../session/use-idempotency-key';
 import { useConfirmBookingWarnings } from '../appointments/use-confirm-booking-warnings';
 import { useStoreAppointment } from '../schedule/calendar-queries';
 import type { AppointmentFormValues } from './appointment-form-schema';
+import { describeBookedSeries } from './describe-booked-series';
 
 /** Returns the form's submit action. After `onDatesSkipped`, the screen stays open so that it can list the dates. */
 export function useSubmitAppointment(
@@ -40,10 +41,10 @@ export function useSubmitAppointment(
         onDatesSkipped(series);
         return KEEP_FORM_OPEN;
       }
-    } else {
-      storeAppointment(await api.request('POST /api/appointments', { body: newAppointment, idempotencyKey }));
+      return showSuccess(t(describeBookedSeries(series)));
     }
 
+    storeAppointment(await api.request('POST /api/appointments', { body: newAppointment, idempotencyKey }));
     const dateTime = formatDateTime(newAppointment.start);
     return showSuccess(t`Booked for ${dateTime}`);
   };
