@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { runDueJobs } from '../../dev/run-due-jobs';
-import { deliverEmails } from '../notifications/sent-messages';
+import { deliverEmails, deliverEmailTitles } from '../notifications/sent-messages';
 import { getAppointment } from '../support/appointment-actions';
 import { countOutcomes } from '../support/count-outcomes';
 import { createTestBooking, createTestBusiness, createUniquePhone, signInUser } from '../support/factories';
@@ -212,4 +212,14 @@ describe('an owner who is also a client', () => {
     expect(outcomes).toEqual({ succeeded: 2 });
     expect(server.logLines.join()).not.toContain('deadlock');
   });
+});
+
+test("writes the cancellation in the deleted account's language", async () => {
+  const account = await createAccount();
+  await createTestBooking(await createTestBusiness(server), { ...account.contact, locale: 'nl' });
+  await runDueJobs(server);
+
+  await deleteAccount(account);
+
+  expect(await deliverEmailTitles(server, account.contact.email)).toContain('Your appointment has been cancelled');
 });

@@ -9,14 +9,14 @@ export async function deleteAccount(context: WriteContext, userId: string): Prom
   const { transaction } = context;
   const user = await transaction
     .selectFrom('users')
-    .select(['id', 'email'])
+    .select(['id', 'email', 'locale'])
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
 
   for (const business of await lockRelatedBusinesses(context, user)) {
     if (business.ownerId === userId) await deleteBusiness({ ...context, business });
-    else await deleteClientData({ ...context, business }, user.email);
+    else await deleteClientData({ ...context, business }, user);
   }
   await transaction.deleteFrom('pendingPushes').where('userId', '=', userId).execute();
   await transaction.deleteFrom('users').where('id', '=', userId).execute();

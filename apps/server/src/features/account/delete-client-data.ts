@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '@salon/domain/appointment-status';
+import type { Locale } from '@salon/domain/locale';
 import { publishChange } from '../../change-events/publish-change';
 import type { BusinessWriteContext } from '../../context';
 import { cancelAppointments } from '../appointments/cancel-appointment';
@@ -8,9 +9,14 @@ import { updateClientRow } from '../clients/update-client-row';
 import { deleteEntriesOfAddress } from '../waitlist/end-waitlist-entries';
 import { isAccountAppointment, isAccountClient } from './account-access';
 
+interface Account {
+  email: string;
+  locale: Locale;
+}
+
 /** Removes from one business what belongs to the verified address `email`. */
-export async function deleteClientData(context: BusinessWriteContext, email: string): Promise<void> {
-  await cancelUpcomingAppointments(context, email);
+export async function deleteClientData(context: BusinessWriteContext, { email, locale }: Account): Promise<void> {
+  await cancelUpcomingAppointments(context, { email, locale });
   // hasEmailConflict stays set: clearing it would give the record's address access to this person's visits.
   await erasePersonalData(context, () => isAccountAppointment(email));
   // A record can also hold bookings with another address. Those are someone else's, and only lose the link.
@@ -21,14 +27,16 @@ export async function deleteClientData(context: BusinessWriteContext, email: str
   await publishChange(context, { resource: 'clients' }, { resource: 'calendar' }, { resource: 'payments' });
 }
 
-async function cancelUpcomingAppointments(context: BusinessWriteContext, email: string): Promise<void> {
+async function cancelUpcomingAppointments(context: BusinessWriteContext, { email, locale }: Account): Promise<void> {
+  // The messages are rendered after the account is gone, so they get its language from the appointments.
   const appointments = await context.transaction
-    .selectFrom('appointments')
-    .select('id')
+    .updateTable('appointments')
+    .set({ contactLocale: locale })
     .where('businessId', '=', context.business.id)
     .where(isAccountAppointment(email))
     .where('startAt', '>', context.now)
     .where('status', 'in', OPEN_STATUSES)
+    .returning('id')
     .execute();
   await cancelAppointments(context, appointments, { reason: 'by_client', actor: 'client' });
 }
