@@ -63,6 +63,20 @@ describe('Clients', () => {
     expect(await screen.findByRole('heading', { name: 'Bram Bakker' })).toBeOnTheScreen();
   });
 
+  test('asks for confirmation before adding a client with the same name and phone number', async () => {
+    const business = await createTestBusiness(server);
+    await createTestClient(business, { name: 'Bram Bakker', phone: '+31612345678' });
+    const { device } = await openClientList(business);
+    await screen.findByText('Bram Bakker');
+    await pressButton('New client');
+
+    await fillField('Name', 'bram bakker');
+    await fillField('Phone (optional)', '06 12345678');
+    await pressButton('Add client');
+
+    expect((await answerDialog(device, 'Cancel')).title).toBe('Bram Bakker is already a client');
+  });
+
   test('shows an error beside a phone number that is too short', async () => {
     await openClientList(await createTestBusiness(server));
     await pressButton('New client');
@@ -169,6 +183,36 @@ describe('Client Detail', () => {
     await answerDialog(device, 'Merge');
 
     expect(await screen.findByText(/Long layers\s+Mint tea/)).toBeOnTheScreen();
+  });
+
+  test('states which contact details a merge removes and unblocks', async () => {
+    const business = await createTestBusiness(server);
+    const client = await createTestClient(business, { name: 'Sanne de Vries', phone: '0612345678' });
+    const { id } = await createTestClient(business, {
+      name: 'S. Vries',
+      phone: '0612345678',
+      email: 'old@example.com',
+    });
+    await business.api.request('PATCH /api/clients/:id', { params: { id }, body: { blocked: true } });
+    const { device } = await openClient(business, client);
+
+    await pressButton('Merge with a duplicate');
+    await pressButton(/S\. Vries/);
+
+    const { message } = await answerDialog(device, 'Cancel');
+    expect(message).toMatch(/removed: old@example\.com\.\s+Bookings with those details are then no longer blocked/);
+  });
+
+  test('removes the edit button when another device deletes the client', async () => {
+    const business = await createTestBusiness(server);
+    const { id } = await createTestClient(business);
+    await openClient(business, { id });
+    await screen.findByRole('button', { name: 'Edit client' });
+
+    await business.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
+
+    await screen.findByText("We can't find this");
+    expect(screen.queryByRole('button', { name: 'Edit client' })).not.toBeOnTheScreen();
   });
 
   test('states the cancellations and the refund before deleting', async () => {

@@ -2,8 +2,8 @@ import { normalizeText } from './normalize-text';
 
 interface ClientContact {
   name: string;
-  phone: string | null;
-  email: string | null;
+  phone?: string | null;
+  email?: string | null;
 }
 
 export interface BookingContact {
@@ -28,4 +28,11 @@ export function findMatchingClient<Client extends ClientContact>(
 
   const matches = emailMatches.length > 0 ? emailMatches : phoneMatches;
   return matches.find(hasSameName) ?? matches[0];
+}
+
+/** Records that share a key are duplicates. Each key has the name, so relatives with one phone number are not. */
+export function listIdentityKeys({ name, phone, email }: ClientContact): string[] {
+  const normalizedName = normalizeText(name);
+  const contactDetails = [phone, email].filter(Boolean);
+  return contactDetails.length > 0 ? contactDetails.map((detail) => `${normalizedName}\n${detail}`) : [normalizedName];
 }

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Client } from '@salon/api/routes/clients';
+import { Button } from '@salon/ui/components/button';
 import { EmptyState } from '@salon/ui/components/empty-state';
 import { QueryContent } from '@salon/ui/components/query-content';
 import { Text } from '@salon/ui/components/text';
 import { SCREEN_MARGIN, spacing } from '@salon/ui/theme/metrics';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,7 +37,11 @@ function DuplicatePicker({ client }: { client: Client }): ReactNode {
 
   // A rejected write may refer to the duplicate, and could never be retried after the merge.
   if (rejectedWrites.length > 0) {
-    return <EmptyState icon={CloudOff} tone="warning" title={t`Retry or discard your unsent changes first`} />;
+    return (
+      <EmptyState icon={CloudOff} tone="warning" title={t`Retry or discard your unsent changes first`}>
+        <Button label={t`View changes`} onPress={() => router.push('/unsent-changes')} />
+      </EmptyState>
+    );
   }
   return (
     <>

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Client } from '@salon/api/routes/clients';
+import { formatPhone } from '@salon/domain/phone';
 import { closeScreen } from '../../components/close-screen';
 import { useConfirmation } from '../../components/use-confirmation';
 import { useToasts } from '../../components/use-toasts';
@@ -8,7 +9,7 @@ import { useApi } from '../../session/session-context';
 import { useStoreClient } from '../clients/client-queries';
 
 /** Returns a function that asks, merges `duplicate` into the client and closes the screen. */
-export function useMergeClient({ id, name }: Client): (duplicate: Client) => Promise<void> {
+export function useMergeClient({ id, name, phone, email }: Client): (duplicate: Client) => Promise<void> {
   const { t } = useLingui();
   const api = useApi();
   const { showSuccess } = useToasts();
@@ -16,10 +17,24 @@ export function useMergeClient({ id, name }: Client): (duplicate: Client) => Pro
   const writeQueue = useWriteQueue();
   const storeClient = useStoreClient();
 
-  return async ({ id: duplicateId, name: duplicateName }) => {
+  function describeMerge(duplicate: Client): string {
+    const droppedDetails = [];
+    if (phone && duplicate.phone && phone !== duplicate.phone) droppedDetails.push(formatPhone(duplicate.phone));
+    if (email && duplicate.email && email !== duplicate.email) droppedDetails.push(duplicate.email);
+
+    const paragraphs = [t`Their appointments, notes and stamps are combined. This can't be undone.`];
+    if (droppedDetails.length > 0) {
+      paragraphs.push(t`These contact details are removed: ${{ details: droppedDetails.join(', ') }}.`);
+      if (duplicate.blocked) paragraphs.push(t`Bookings with those details are then no longer blocked.`);
+    }
+    return paragraphs.join('\n\n');
+  }
+
+  return async (duplicate) => {
+    const { id: duplicateId, name: duplicateName } = duplicate;
     const isConfirmed = await askConfirmation({
       title: t`Merge ${duplicateName} into ${name}?`,
-      message: t`Their appointments, notes and stamps are combined. The contact details of ${name} are kept. This can't be undone.`,
+      message: describeMerge(duplicate),
       confirmLabel: t`Merge`,
       isDestructive: true,
     });

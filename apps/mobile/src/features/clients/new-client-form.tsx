@@ -1,9 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
+import { listIdentityKeys } from '@salon/domain/client-matching';
 import { parsePhone } from '@salon/domain/phone';
 import { useState, type ReactNode } from 'react';
+import { KEEP_FORM_OPEN } from '../../components/form-screen';
+import { useConfirmation } from '../../components/use-confirmation';
 import { useDependencies } from '../../dependencies';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 import { ClientForm, type ClientFormValues } from './client-form';
+import { useClients } from './client-queries';
 
 interface NewClientFormProps {
   /** A search query that prefills the field that it belongs in. */
@@ -17,7 +21,19 @@ export function NewClientForm({ query = '', hasOtherChanges, onCreated, children
   const { t } = useLingui();
   const { createUuid } = useDependencies();
   const enqueueWrite = useEnqueueWrite();
+  const askConfirmation = useConfirmation();
+  const { data: clients = [] } = useClients();
   const [id] = useState(() => createUuid());
+
+  async function addClient(values: ClientFormValues): Promise<unknown> {
+    const keys = listIdentityKeys(values);
+    const duplicate = clients.find((client) => listIdentityKeys(client).some((key) => keys.includes(key)));
+    if (duplicate) {
+      const title = t`${{ name: duplicate.name }} is already a client`;
+      if (!(await askConfirmation({ title, confirmLabel: t`Add anyway` }))) return KEEP_FORM_OPEN;
+    }
+    return enqueueWrite({ routeKey: 'POST /api/clients', body: { id, ...values } });
+  }
 
   return (
     <ClientForm
@@ -25,7 +41,7 @@ export function NewClientForm({ query = '', hasOtherChanges, onCreated, children
       submitLabel={t`Add client`}
       hasOtherChanges={hasOtherChanges}
       defaultValues={toDefaultValues(query.trim())}
-      onSubmit={(values) => enqueueWrite({ routeKey: 'POST /api/clients', body: { id, ...values } })}
+      onSubmit={addClient}
       onFinished={() => onCreated(id)}
     >
       {children}
