@@ -101,6 +101,16 @@ describe('date-specific hours', () => {
     await waitFor(async () => expect(await listSlotTimes(business, '2027-12-25')).toEqual([]));
   });
 
+  test('asks for confirmation before a closure replaces the hours of a holiday', async () => {
+    const business = await createTestBusiness(server);
+    await setTestDateHours(business, '2027-12-25', [{ start: '09:00', end: '13:00' }]);
+    const { device } = await renderApp({ session: business.session, url: '/date-hours' });
+
+    await toggleSwitch('Christmas Day');
+
+    expect((await answerDialog(device, 'Cancel')).message).toContain('09:00–13:00');
+  });
+
   test('sets other hours for one date', async () => {
     await openSalonScreen('Holidays and exceptions');
 

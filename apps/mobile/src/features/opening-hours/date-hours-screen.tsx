@@ -34,8 +34,8 @@ function DateHoursContent({ dateHours }: { dateHours: DateHours[] }): ReactNode 
   const today = toLocalDate(useCurrentTime());
   const holidaysQuery = useHolidays();
 
-  const isClosed = (date: LocalDate): boolean =>
-    dateHours.some((entry) => entry.date === date && entry.hours.length === 0);
+  const hoursByDate = new Map(dateHours.map(({ date, hours }) => [date, hours]));
+  const isClosed = (date: LocalDate): boolean => hoursByDate.get(date)?.length === 0;
   const holidayClosures = (holidaysQuery.data ?? []).map(({ date }) => date).filter(isClosed);
   const exceptions = dateHours.filter(({ date }) => date >= today && !holidayClosures.includes(date));
 
@@ -64,7 +64,7 @@ function DateHoursContent({ dateHours }: { dateHours: DateHours[] }): ReactNode 
           {(holidays) => (
             <ListCard>
               {holidays.map((holiday) => (
-                <HolidayRow key={holiday.date + holiday.name} holiday={holiday} isClosed={isClosed(holiday.date)} />
+                <HolidayRow key={holiday.date + holiday.name} holiday={holiday} hours={hoursByDate.get(holiday.date)} />
               ))}
             </ListCard>
           )}
