@@ -90,7 +90,7 @@ describe('Booking Page', () => {
 
     await toggleSwitch('Published');
 
-    await screen.findByText('Clients can book day and night.');
+    await screen.findByText('Everyone can see your page.');
     expect(await listSlotTimes(business)).toContain('10:00');
   });
 

@@ -41,7 +41,7 @@ export function PublishSwitch({ isPublished, warnings }: PublishSwitchProps): Re
   return (
     <SwitchRow
       title={t`Published`}
-      subtitle={isPublished ? t`Clients can book day and night.` : t`Only you can see your page.`}
+      subtitle={isPublished ? t`Everyone can see your page.` : t`Only you can see your page.`}
       value={updateBusiness.isPending ? Boolean(updateBusiness.variables.published) : isPublished}
       disabled={updateBusiness.isPending}
       onChange={isPublished ? unpublishPage : publishPage}

@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen';
 import { useSession } from '../../session/session-context';
 import { useDeleteAccount } from './use-delete-account';
+import { useExportHint } from './use-export-hint';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useLingui();
@@ -37,6 +38,7 @@ export function DeleteAccountScreen(): ReactNode {
 
 function BusinessConsequences(): ReactNode {
   const { t } = useLingui();
+  const exportHint = useExportHint();
   return (
     <Section title={t`What happens to your salon`}>
       <ListCard>
@@ -50,11 +52,7 @@ function BusinessConsequences(): ReactNode {
           title={t`Your clients' appointments are cancelled`}
           subtitle={t`They get an e-mail, and a refund of what they paid online.`}
         />
-        <ListRow
-          icon={Download}
-          title={t`First export what you want to keep`}
-          subtitle={t`Clients, appointments and payments are under Salon › Import and export.`}
-        />
+        <ListRow icon={Download} title={t`First export what you want to keep`} subtitle={exportHint} />
       </ListCard>
     </Section>
   );

@@ -14,12 +14,14 @@ import type { ReactNode } from 'react';
 import { useActionRunner } from '../../components/use-action-runner';
 import { useDependencies } from '../../dependencies';
 import { useSession } from '../../session/session-context';
+import { useExportHint } from './use-export-hint';
 
 export function PrivacySection(): ReactNode {
   const { t } = useLingui();
   const { api, user } = useSession();
   const { apiUrl, openUrl, shareFile } = useDependencies();
   const { runAction, isRunning } = useActionRunner();
+  const exportHint = useExportHint();
 
   async function downloadData(): Promise<void> {
     const data = await api.request('GET /api/me/data', {});
@@ -40,9 +42,7 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon={Download}
           title={t`Download my data`}
-          subtitle={
-            user?.businessId ? t`Clients, appointments and payments are under Salon › Import and export.` : undefined
-          }
+          subtitle={user?.businessId ? exportHint : undefined}
           disabled={isRunning}
           onPress={() => runAction(downloadData)}
         />

@@ -2,7 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Subscription } from '@salon/api/routes/billing';
-import type { SubscriptionStatus } from '@salon/domain/plans';
+import { exceedsServiceLimit, FREE_SERVICE_LIMIT, type SubscriptionStatus } from '@salon/domain/plans';
 import { getDatePart } from '@salon/domain/wall-clock';
 import { Badge } from '@salon/ui/components/badge';
 import { Card, Separator } from '@salon/ui/components/card';
@@ -26,6 +26,7 @@ export function PlanCard({ subscription }: { subscription: Subscription }): Reac
   const { plan, status, periodEnd, endsAtPeriodEnd, usage } = subscription;
   const badge = BADGE_BY_STATUS[status];
   const date = periodEnd && formatDateWithYear(getDatePart(periodEnd));
+  const hasExcessServices = exceedsServiceLimit(plan, usage.serviceCount);
 
   return (
     <Card gap="lg">
@@ -47,7 +48,17 @@ export function PlanCard({ subscription }: { subscription: Subscription }): Reac
         limit={usage.monthlyBookingLimit}
         tone={findPlanWarning(subscription)?.tone}
       />
-      <UsageMeter label={t`Services`} count={usage.serviceCount} limit={usage.serviceLimit} />
+      <UsageMeter
+        label={t`Services`}
+        count={usage.serviceCount}
+        limit={usage.serviceLimit}
+        tone={hasExcessServices ? 'warning' : undefined}
+      />
+      {hasExcessServices && (
+        <Text variant="detail" color="textMuted">
+          {t`Only your first ${{ serviceLimit: FREE_SERVICE_LIMIT }} services can be booked online.`}
+        </Text>
+      )}
     </Card>
   );
 }
