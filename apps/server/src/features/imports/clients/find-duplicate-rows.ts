@@ -1,5 +1,4 @@
-import type { ImportedClient } from '@salon/api/routes/imports';
-import { normalizeText } from '@salon/domain/normalize-text';
+import { listIdentityKeys } from '@salon/domain/client-matching';
 import { mapInBatches } from '../../../batches';
 import type { Database } from '../../../database/connection';
 import { visitStoredClients } from '../visit-stored-clients';
@@ -23,11 +22,4 @@ export async function findDuplicateRows(
     else keys.forEach((key) => knownKeys.add(key));
   });
   return duplicateRowNumbers;
-}
-
-/** Each key includes the name, so relatives who share a phone number stay separate. */
-function listIdentityKeys({ name, phone, email }: Omit<ImportedClient, 'notes'>): string[] {
-  const normalizedName = normalizeText(name);
-  const contactDetails = [phone, email].filter(Boolean);
-  return contactDetails.length > 0 ? contactDetails.map((detail) => `${normalizedName}\n${detail}`) : [normalizedName];
 }
