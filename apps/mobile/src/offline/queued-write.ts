@@ -9,7 +9,7 @@ import type { DateTimeString } from '@salon/domain/wall-clock';
 export const WRITE_VERSION = 1;
 
 /** The writes that claim no slot and start no payment or refund. `reopen` qualifies only for a completed appointment. */
-type QueuedRouteKey =
+export type QueuedRouteKey =
   | 'PATCH /api/appointments/:id'
   | 'POST /api/appointments/complete'
   | 'POST /api/appointments/:id/complete'
@@ -62,6 +62,14 @@ export interface QueuedWrite {
 
 export interface RejectedWrite extends QueuedWrite {
   rejection: ErrorResponse['error'];
+}
+
+export function isPending(write: QueuedWrite): boolean {
+  return write.rejection === null;
+}
+
+export function isRejected(write: QueuedWrite): write is RejectedWrite {
+  return !isPending(write);
 }
 
 export function extendBody<Request extends { body: object }>(

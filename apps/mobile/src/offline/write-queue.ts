@@ -6,7 +6,15 @@ import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../dependencies';
 import { listWriteSubjects } from './list-write-subjects';
 import { predictPatches, type PredictionData } from './predict-patches';
-import { WRITE_VERSION, type QueuedWrite, type RejectedWrite, type WriteRequest } from './queued-write';
+import {
+  isPending,
+  isRejected,
+  WRITE_VERSION,
+  type QueuedWrite,
+  type RejectedWrite,
+  type WriteRequest,
+} from './queued-write';
+import { omitSupersededWrites, omitWritesSupersededBy } from './superseded-writes';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
@@ -81,6 +89,11 @@ export class WriteQueue {
     return this.updateWrites((writes) => writes.filter((write) => write.idempotencyKey !== idempotencyKey));
   }
 
+  /** For a `request` that the server accepted outside the queue. An enqueued one has this effect by itself. */
+  removeWritesSupersededBy(request: WriteRequest): Promise<void> {
+    return this.updateWrites((writes) => omitWritesSupersededBy(request, writes));
+  }
+
   removeAllWrites(): Promise<void> {
     return this.runStorageTask(() => this.storeWrites([]));
   }
@@ -147,7 +160,7 @@ export class WriteQueue {
     return this.runStorageTask(async () => {
       // After a new sign-in, another instance owns `storageKey`.
       if (!this.isRunning) throw new Error(`The write queue at ${this.options.storageKey} is stopped`);
-      await this.storeWrites(update(await this.readWrites()));
+      await this.storeWrites(omitSupersededWrites(update(await this.readWrites())));
     });
   }
 
@@ -183,14 +196,6 @@ export class WriteQueue {
     // On the query cache's scheduler, so that a response and the removal of its write render in order.
     for (const listener of this.listeners) notifyManager.schedule(listener);
   }
-}
-
-function isPending(write: QueuedWrite): boolean {
-  return write.rejection === null;
-}
-
-function isRejected(write: QueuedWrite): write is RejectedWrite {
-  return !isPending(write);
 }
 
 function isRetryableStatus(status: number): boolean {

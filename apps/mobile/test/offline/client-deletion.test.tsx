@@ -1,12 +1,11 @@
 import { applyAction, getAppointment } from '@salon/server/test/appointment-actions';
 import { createTestAppointment, createTestBusiness, createTestClient, getClient } from '@salon/server/test/factories';
 import { createDepositBusiness, createPaidBooking } from '@salon/server/test/payment-factories';
-import { screen } from '@testing-library/react-native';
-import { waitForEmptyQueue, waitForStoredCache } from '../support/offline';
+import { screen, waitFor } from '@testing-library/react-native';
+import { readStoredWrites, waitForEmptyQueue, waitForStoredCache } from '../support/offline';
 import { renderApp } from '../support/render-app';
 import { server } from '../support/server';
 import { answerDialog, pressButton, setOnline } from '../support/user-actions';
-import { openClientOffline } from './offline-actions';
 
 async function deleteClient(device) {
   await pressButton('Delete client');
@@ -46,16 +45,55 @@ test('keeps an appointment that replaced the one in the confirmation', async () 
   expect((await getAppointment(business, replacement)).status).toBe('confirmed');
 });
 
-test('leads back to a client whose appointment was booked after the queued deletion', async () => {
-  const { business, client, device } = await openClientOffline({ name: 'Fleur Bakker' });
-  await deleteClient(device);
-  await createTestAppointment(business, { clientId: client.id });
+describe('a queued deletion of a client who has booked since', () => {
+  async function openRejectedDeletion(bookAppointment = bookUnpaidAppointment) {
+    const business = await createDepositBusiness(server);
+    const client = await createTestClient(business, { name: 'Fleur Bakker' });
+    const { device } = await renderApp({ session: business.session, url: `/clients/${client.id}` });
+    await waitForStoredCache(device, business.session);
+    await setOnline(device, false);
+    await deleteClient(device);
+    await bookAppointment(business, client);
+    await setOnline(device, true);
+    await pressButton('1 change not saved');
+    await screen.findByRole('button', { name: 'Open client' });
+    return { device, session: business.session };
+  }
 
-  await setOnline(device, true);
-  await pressButton('1 change not saved');
-  await pressButton('Open client');
+  function bookUnpaidAppointment(business, { id }) {
+    return createTestAppointment(business, { clientId: id, start: '2027-06-08T10:00' });
+  }
 
-  expect(await screen.findByRole('heading', { name: 'Fleur Bakker' })).toBeOnTheScreen();
+  function bookPaidAppointment(business, { name, email }) {
+    return createPaidBooking(business, { name, email, start: '2027-06-08T10:00' });
+  }
+
+  test('leads back to the client', async () => {
+    await openRejectedDeletion();
+
+    await pressButton('Open client');
+
+    expect(await screen.findByRole('heading', { name: 'Fleur Bakker' })).toBeOnTheScreen();
+  });
+
+  test('cannot be resent', async () => {
+    await openRejectedDeletion();
+
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['is queued', bookUnpaidAppointment],
+    ['starts a refund', bookPaidAppointment],
+  ])('is removed by a second deletion that %s', async (_title, bookAppointment) => {
+    const { device, session } = await openRejectedDeletion(bookAppointment);
+    await pressButton('Open client');
+    await screen.findByText(/10:00/);
+
+    await deleteClient(device);
+
+    await waitFor(() => expect(readStoredWrites(device, session)).toEqual([]));
+  });
 });
 
 test('needs a connection for a deletion that starts a refund', async () => {

@@ -1,7 +1,7 @@
 import { getClient } from '@salon/server/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getClientCacheKey } from '../../src/offline/storage-keys';
-import { editClientNotes, readStoredWrites, waitForEmptyQueue } from '../support/offline';
+import { editClientNotes, loseNextWriteResponse, readStoredWrites, waitForEmptyQueue } from '../support/offline';
 import { answerDialog, pressButton, setOnline } from '../support/user-actions';
 import { navigateTo, openClientOffline } from './offline-actions';
 
@@ -108,5 +108,37 @@ describe('a rejected write', () => {
     await waitForEmptyQueue(device, session);
 
     expect((await getClient(business, client.id)).notes).toBe(expectedNotes);
+  });
+});
+
+describe('two offline edits of one note', () => {
+  async function editNotesTwice() {
+    const app = await openClientOffline({ notes: 'Short' });
+    await editClientNotes('Short, colour 6.1');
+    await editClientNotes('Short, colour 6.1, allergic to PPD');
+    return app;
+  }
+
+  test("have one conflict with another device's edit, with the newest text", async () => {
+    const { business, client, session, device } = await editNotesTwice();
+    await business.api.request('PATCH /api/clients/:id', { params: { id: client.id }, body: { notes: 'Tea' } });
+
+    await setOnline(device, true);
+    await pressButton('1 change not saved');
+    await screen.findByText('Tea');
+    await pressButton('Keep both');
+    await waitForEmptyQueue(device, session);
+
+    expect((await getClient(business, client.id)).notes).toBe('Tea\n\nShort, colour 6.1, allergic to PPD');
+  });
+
+  test('have no conflict when the response to the first is lost', async () => {
+    const { business, client, session, device } = await editNotesTwice();
+
+    void loseNextWriteResponse(device);
+    await setOnline(device, true);
+    await waitForEmptyQueue(device, session);
+
+    expect((await getClient(business, client.id)).notes).toBe('Short, colour 6.1, allergic to PPD');
   });
 });

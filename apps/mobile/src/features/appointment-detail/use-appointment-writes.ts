@@ -1,6 +1,7 @@
 import type { Appointment } from '@salon/api/routes/appointments';
 import type { ExpectedSettlement } from '@salon/api/routes/payments';
 import type { Settlement } from '@salon/domain/settlement';
+import type { WriteRequest } from '../../offline/queued-write';
 import { useEnqueueWrite } from '../../offline/use-enqueue-write';
 import { useWriteQueue } from '../../offline/write-queue-context';
 import { useApi } from '../../session/session-context';
@@ -10,6 +11,11 @@ export interface Cancellation {
   reason: 'by_salon' | 'by_client';
   scope: 'single' | 'following';
 }
+
+type SettlementRequest = Extract<
+  WriteRequest,
+  { routeKey: `POST /api/appointments/:id/${'no-show' | 'cancel' | 'cancel-following'}` }
+>;
 
 interface AppointmentWrites {
   completeAppointment: () => Promise<void>;
@@ -32,6 +38,13 @@ export function useAppointmentWrites({ id, status }: Appointment): AppointmentWr
     storeAppointment(await sendRequest());
   }
 
+  async function writeSettlement(request: SettlementRequest, { refundCents }: Settlement): Promise<void> {
+    if (refundCents === 0) return enqueueWrite(request);
+
+    await writeOnline(() => api.request(request.routeKey, request));
+    await writeQueue.removeWritesSupersededBy(request);
+  }
+
   return {
     completeAppointment: () => enqueueWrite({ routeKey: 'POST /api/appointments/:id/complete', params }),
 
@@ -47,16 +60,14 @@ export function useAppointmentWrites({ id, status }: Appointment): AppointmentWr
     markNoShow(settlement) {
       const routeKey = 'POST /api/appointments/:id/no-show';
       const body = toExpectedSettlement(settlement);
-      if (settlement.refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
-      return enqueueWrite({ routeKey, params, body });
+      return writeSettlement({ routeKey, params, body }, settlement);
     },
 
     cancelAppointment({ reason, scope }, settlement) {
       const routeKey =
         scope === 'following' ? 'POST /api/appointments/:id/cancel-following' : 'POST /api/appointments/:id/cancel';
       const body = { reason, ...toExpectedSettlement(settlement) };
-      if (settlement.refundCents > 0) return writeOnline(() => api.request(routeKey, { params, body }));
-      return enqueueWrite({ routeKey, params, body });
+      return writeSettlement({ routeKey, params, body }, settlement);
     },
 
     refundPayment(settlement) {

@@ -52,10 +52,12 @@ export function useDeleteClient({ id, name }: Client): () => Promise<void> {
       cancellableAppointmentIds: appointments.map((appointment) => appointment.id),
       maxRefundCents: refundCents,
     };
-    if (refundCents === 0) return enqueueWrite({ routeKey, params: { id }, body });
+    const request = { routeKey, params: { id }, body } as const;
+    if (refundCents === 0) return enqueueWrite(request);
 
     await writeQueue.waitUntilDrained();
-    await api.request(routeKey, { params: { id }, body });
+    await api.request(routeKey, request);
+    await writeQueue.removeWritesSupersededBy(request);
     storeClient(id, null);
   }
 

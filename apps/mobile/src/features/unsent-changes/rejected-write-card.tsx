@@ -38,17 +38,44 @@ function Resolution({ write }: { write: RejectedWrite }): ReactNode {
   if (isNotesConflict && request.routeKey === 'PATCH /api/appointments/:id') {
     return <AppointmentNotesConflict idempotencyKey={idempotencyKey} request={request} />;
   }
-  return <RetryOrDiscard write={write} />;
+  return (
+    <>
+      <EnteredValues request={request} />
+      <Row gap="sm" canWrap>
+        <RetryButton write={write} />
+        <DiscardButton write={write} />
+      </Row>
+    </>
+  );
 }
 
-function RetryOrDiscard({ write: { idempotencyKey, request, rejection } }: { write: RejectedWrite }): ReactNode {
+function RetryButton({ write: { idempotencyKey, request, rejection } }: { write: RejectedWrite }): ReactNode {
+  const { t } = useLingui();
+  const { runAction } = useActionRunner();
+  const writeQueue = useWriteQueue();
+
+  // The same body would be rejected again: only the record's own screen can confirm the new amounts or appointments.
+  if (rejection.code === 'refund_changed' && 'params' in request) {
+    const url = `/appointments/${request.params.id}`;
+    return <Button label={t`Open appointment`} style={styles.button} onPress={() => router.replace(url)} />;
+  }
+  if (rejection.code === 'appointments_changed' && 'params' in request) {
+    const url = `/clients/${request.params.id}`;
+    return <Button label={t`Open client`} style={styles.button} onPress={() => router.replace(url)} />;
+  }
+
+  // Reusing `idempotencyKey` replaces the rejected write, and makes a double tap count once.
+  const retryWrite = (): Promise<void> => writeQueue.enqueueWrite(request, idempotencyKey);
+  return (
+    <Button variant="secondary" label={t`Try again`} style={styles.button} onPress={() => runAction(retryWrite)} />
+  );
+}
+
+function DiscardButton({ write }: { write: RejectedWrite }): ReactNode {
   const { t } = useLingui();
   const { runAction } = useActionRunner();
   const askConfirmation = useConfirmation();
   const writeQueue = useWriteQueue();
-
-  // Reusing `idempotencyKey` replaces the rejected write, and makes a double tap count once.
-  const retryWrite = (): Promise<void> => writeQueue.enqueueWrite(request, idempotencyKey);
 
   async function confirmAndDiscard(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -56,29 +83,16 @@ function RetryOrDiscard({ write: { idempotencyKey, request, rejection } }: { wri
       confirmLabel: t`Discard`,
       isDestructive: true,
     });
-    if (isConfirmed) await writeQueue.removeWrite(idempotencyKey);
+    if (isConfirmed) await writeQueue.removeWrite(write.idempotencyKey);
   }
 
   return (
-    <>
-      <EnteredValues request={request} />
-      {/* Only the appointment's own screen can confirm the new amount. */}
-      {rejection.code === 'refund_changed' && 'params' in request && (
-        <Button label={t`Open appointment`} onPress={() => router.replace(`/appointments/${request.params.id}`)} />
-      )}
-      {rejection.code === 'appointments_changed' && 'params' in request && (
-        <Button label={t`Open client`} onPress={() => router.replace(`/clients/${request.params.id}`)} />
-      )}
-      <Row gap="sm" canWrap>
-        <Button variant="secondary" label={t`Try again`} style={styles.button} onPress={() => runAction(retryWrite)} />
-        <Button
-          variant="destructive"
-          label={t`Discard`}
-          style={styles.button}
-          onPress={() => runAction(confirmAndDiscard)}
-        />
-      </Row>
-    </>
+    <Button
+      variant="destructive"
+      label={t`Discard`}
+      style={styles.button}
+      onPress={() => runAction(confirmAndDiscard)}
+    />
   );
 }
 
