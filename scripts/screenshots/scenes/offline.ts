@@ -1,6 +1,6 @@
 import { DEMO_OWNER, type Scene, type SceneContext } from '../scene';
 
-const UNSAVED_BAR_NAME = /not saved|niet opgeslagen/;
+const REJECTED_BAR_NAME = /failed change|mislukte wijziging/;
 
 async function createClientUrl({ api }: SceneContext): Promise<string> {
   const { id } = await api.request('POST /api/clients', { body: { name: 'Fleur Bakker', notes: 'Kleur 6.1' } });
@@ -20,7 +20,7 @@ async function editNotesOffline({ page }: SceneContext): Promise<string> {
 
 async function openRejectedWrites({ page }: SceneContext): Promise<void> {
   await page.context().setOffline(false);
-  await page.getByRole('button', { name: UNSAVED_BAR_NAME }).click();
+  await page.getByRole('button', { name: REJECTED_BAR_NAME }).click();
 }
 
 export const scenes: Scene[] = [
@@ -63,6 +63,21 @@ export const scenes: Scene[] = [
     async interact(context) {
       const id = await editNotesOffline(context);
       await context.api.request('DELETE /api/clients/:id', { params: { id }, body: {} });
+      await openRejectedWrites(context);
+    },
+  },
+  {
+    name: 'offline-rejected-deletion',
+    account: DEMO_OWNER,
+    url: createClientUrl,
+    async interact(context) {
+      const { page } = context;
+      const error = { code: 'appointments_changed', message: 'The client has another upcoming appointment' };
+      await page.route('**/api/clients/*', (route) =>
+        route.request().method() === 'DELETE' ? route.fulfill({ status: 409, json: { error } }) : route.fallback(),
+      );
+      await page.getByRole('button', { name: /^(Delete client|Klant verwijderen)$/ }).click();
+      await page.getByRole('button', { name: /^(Delete|Verwijderen)$/ }).click();
       await openRejectedWrites(context);
     },
   },

@@ -29,7 +29,8 @@ export function OfflineBar(): ReactNode {
   const messages = [
     isOffline && t`Offline`,
     pendingCount > 0 && t`${plural(pendingCount, { one: '# unsent change', other: '# unsent changes' })}`,
-    rejectedCount > 0 && t`${plural(rejectedCount, { one: '# change not saved', other: '# changes not saved' })}`,
+    rejectedCount > 0 &&
+      t`${plural(rejectedCount, { one: 'Review # failed change', other: 'Review # failed changes' })}`,
   ].filter(Boolean);
   if (messages.length === 0) return null;
 

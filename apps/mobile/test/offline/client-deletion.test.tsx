@@ -40,7 +40,7 @@ test('keeps an appointment that replaced the one in the confirmation', async () 
   const replacement = await createTestAppointment(business, { clientId });
 
   await setOnline(device, true);
-  await screen.findByText('1 change not saved');
+  await screen.findByText('Review 1 failed change');
 
   expect((await getAppointment(business, replacement)).status).toBe('confirmed');
 });
@@ -55,7 +55,7 @@ describe('a queued deletion of a client who has booked since', () => {
     await deleteClient(device);
     await bookAppointment(business, client);
     await setOnline(device, true);
-    await pressButton('1 change not saved');
+    await pressButton('Review 1 failed change');
     await screen.findByRole('button', { name: 'Open client' });
     return { device, session: business.session };
   }

@@ -11,7 +11,7 @@ describe('a rejected write', () => {
     await editClientNotes('Colour 7.3');
     await app.business.api.request('DELETE /api/clients/:id', { params: { id: app.client.id }, body: {} });
     await setOnline(app.device, true);
-    await pressButton('1 change not saved');
+    await pressButton('Review 1 failed change');
     return app;
   }
 
@@ -28,7 +28,7 @@ describe('a rejected write', () => {
       body: { notes: 'No ammonia' },
     });
     await setOnline(app.device, true);
-    await pressButton('1 change not saved');
+    await pressButton('Review 1 failed change');
     await screen.findByText('No ammonia');
     return app;
   }
@@ -71,10 +71,10 @@ describe('a rejected write', () => {
     await answerDialog(device, 'Redeem');
     await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: false } });
     await setOnline(device, true);
-    await screen.findByText('1 change not saved');
+    await screen.findByText('Review 1 failed change');
     await business.api.request('PATCH /api/business', { body: { loyaltyEnabled: true } });
 
-    await pressButton('1 change not saved');
+    await pressButton('Review 1 failed change');
     await pressButton('Try again');
     await waitForEmptyQueue(device, session);
 
@@ -124,7 +124,7 @@ describe('two offline edits of one note', () => {
     await business.api.request('PATCH /api/clients/:id', { params: { id: client.id }, body: { notes: 'Tea' } });
 
     await setOnline(device, true);
-    await pressButton('1 change not saved');
+    await pressButton('Review 1 failed change');
     await screen.findByText('Tea');
     await pressButton('Keep both');
     await waitForEmptyQueue(device, session);
