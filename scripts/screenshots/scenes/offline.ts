@@ -18,6 +18,20 @@ async function editNotesOffline({ page }: SceneContext): Promise<string> {
   return clientId;
 }
 
+/** Stubs the rejection, because a real appointment would appear in the other scenes' calendar. */
+async function createRejectedDeletion({ page }: SceneContext): Promise<void> {
+  const clientUrl = page.url();
+  const error = { code: 'appointments_changed', message: 'An appointment is not in cancellableAppointmentIds' };
+  await page.route('**/api/clients/*', (route) =>
+    route.request().method() === 'DELETE' ? route.fulfill({ status: 409, json: { error } }) : route.fallback(),
+  );
+  await page.getByRole('button', { name: /^(Delete client|Klant verwijderen)$/ }).click();
+  await page.getByRole('button', { name: /^(Delete|Verwijderen)$/ }).click();
+  await page.getByRole('button', { name: REJECTED_BAR_NAME }).waitFor();
+  await page.goto(clientUrl);
+  await page.getByText('Kleur 6.1').waitFor();
+}
+
 async function openRejectedWrites({ page }: SceneContext): Promise<void> {
   await page.context().setOffline(false);
   await page.getByRole('button', { name: REJECTED_BAR_NAME }).click();
@@ -71,14 +85,17 @@ export const scenes: Scene[] = [
     account: DEMO_OWNER,
     url: createClientUrl,
     async interact(context) {
-      const { page } = context;
-      const error = { code: 'appointments_changed', message: 'The client has another upcoming appointment' };
-      await page.route('**/api/clients/*', (route) =>
-        route.request().method() === 'DELETE' ? route.fulfill({ status: 409, json: { error } }) : route.fallback(),
-      );
-      await page.getByRole('button', { name: /^(Delete client|Klant verwijderen)$/ }).click();
-      await page.getByRole('button', { name: /^(Delete|Verwijderen)$/ }).click();
+      await createRejectedDeletion(context);
       await openRejectedWrites(context);
+    },
+  },
+  {
+    name: 'offline-bar-rejected',
+    account: DEMO_OWNER,
+    url: createClientUrl,
+    async interact(context) {
+      await createRejectedDeletion(context);
+      await editNotesOffline(context);
     },
   },
 ];

@@ -26,13 +26,15 @@ export function OfflineBar(): ReactNode {
   // A write that is sent at once would only make the bar flash.
   const pendingCount = isOffline || isRetrying ? pendingWrites.length : 0;
 
-  const messages = [
+  const rejectionLine =
+    rejectedCount > 0 &&
+    t`${plural(rejectedCount, { one: 'Review # failed change', other: 'Review # failed changes' })}`;
+  const statusParts = [
     isOffline && t`Offline`,
     pendingCount > 0 && t`${plural(pendingCount, { one: '# unsent change', other: '# unsent changes' })}`,
-    rejectedCount > 0 &&
-      t`${plural(rejectedCount, { one: 'Review # failed change', other: 'Review # failed changes' })}`,
   ].filter(Boolean);
-  if (messages.length === 0) return null;
+  const lines = [rejectionLine, statusParts.join(' · ')].filter(Boolean);
+  if (lines.length === 0) return null;
 
   const { foreground, fill } = rejectedCount > 0 ? TONES.danger : TONES.warning;
   const hasWrites = pendingCount + rejectedCount > 0;
@@ -40,7 +42,7 @@ export function OfflineBar(): ReactNode {
     <Row gap="sm" style={[styles.bar, hasWrites && styles.touchableBar, { backgroundColor: colors[fill] }]}>
       <Icon icon={rejectedCount > 0 ? TriangleAlert : CloudOff} color={foreground} size={16} />
       <Text variant="caption" color={foreground} isStrong aria-live="polite" style={styles.message}>
-        {messages.join(' · ')}
+        {lines.join('\n')}
       </Text>
       {hasWrites && <Icon icon={ChevronRight} color={foreground} size={16} />}
     </Row>

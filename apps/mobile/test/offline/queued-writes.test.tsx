@@ -145,7 +145,7 @@ describe('a queue in format version 1', () => {
     await startOfflineWithStoredQueue();
 
     expect(await screen.findByText('Colour 7.3')).toBeOnTheScreen();
-    expect(screen.getByText('Offline · 3 unsent changes · Review 1 failed change')).toBeOnTheScreen();
+    expect(screen.getByText('Review 1 failed change\nOffline · 3 unsent changes')).toBeOnTheScreen();
   });
 
   test('is sent', async () => {
