@@ -172,6 +172,16 @@ describe('calendar import', () => {
     ]);
   });
 
+  test('reports a conflict with a time block that started on an earlier day', async () => {
+    const business = await createTestBusiness(server);
+    await createTestTimeBlock(business, { start: '2027-06-03T00:00', end: '2027-06-08T10:15' });
+    const file = createCalendarFile(createEventLines('Anna', { start: '1000', end: '1030' }));
+
+    const { events } = await uploadFile(business, 'calendar-imports/preview', file);
+
+    expect(events).toMatchObject([{ conflicts: [{ reason: 'over_time_block' }] }]);
+  });
+
   test('spreads simultaneous events over the team, and reports those that do not fit', async () => {
     const business = await createTestBusiness(server);
     await createTestStaffMember(business);

@@ -86,7 +86,9 @@ function groupExceptionsByUid(components: ICAL.Component[]): Map<string, ICAL.Co
   const exceptionsByUid = new Map<string, ICAL.Component[]>();
   for (const exception of components.filter((component) => component.hasProperty('recurrence-id'))) {
     const uid = getText(exception, 'uid');
-    exceptionsByUid.set(uid, [...(exceptionsByUid.get(uid) ?? []), exception]);
+    const exceptions = exceptionsByUid.get(uid) ?? [];
+    exceptions.push(exception);
+    exceptionsByUid.set(uid, exceptions);
   }
   return exceptionsByUid;
 }

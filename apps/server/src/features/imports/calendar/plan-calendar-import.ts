@@ -1,8 +1,11 @@
 import type { CalendarImportOptions, EventConflict } from '@salon/api/routes/imports';
 import type { StaffMember } from '@salon/api/routes/staff';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { addDays, type LocalDate } from '@salon/domain/local-date';
+import { memoize } from '@salon/domain/memoize';
 import { listScheduleConflicts, type CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import { performsServices } from '@salon/domain/staff-services';
+import { getDatePart } from '@salon/domain/wall-clock';
 import { mapInBatches } from '../../../batches';
 import type { BusinessWriteContext } from '../../../context';
 import { loadCalendarSchedule } from '../../appointments/calendar-schedule';
@@ -26,7 +29,7 @@ export type PlannedOccurrence = EventOccurrence & Assignment;
 
 interface PlanningState {
   staff: StaffMember[];
-  schedule: CalendarSchedule;
+  getDaySchedule: (date: LocalDate) => CalendarSchedule;
   storedTimes: BusyTimes;
   plannedTimes: BusyTimes;
 }
@@ -39,11 +42,12 @@ export async function planCalendarImport(
 ): Promise<PlannedOccurrence[]> {
   const { transaction, business, now } = context;
   await expireOverdueHolds(context);
+  const schedule = await loadCalendarSchedule(context, { start: now, end: new Date(SUPPORTED_YEARS.endMs) });
   const state: PlanningState = {
     staff: options.staffId
       ? [await getActiveStaffMember(transaction, business.id, options.staffId)]
       : await listActiveStaffMembers(transaction, business.id),
-    schedule: await loadCalendarSchedule(context, { start: now, end: new Date(SUPPORTED_YEARS.endMs) }),
+    getDaySchedule: memoize((date) => selectDaySchedule(schedule, date)),
     storedTimes: await loadBusyTimes(context),
     plannedTimes: new BusyTimes(),
   };
@@ -73,10 +77,17 @@ async function listNewOccurrences(
   return occurrencesPerEvent.flat().sort((first, second) => first.startMs - second.startMs);
 }
 
+/** Keeps the time blocks that an appointment on `date` can overlap. It can end on the next day. */
+function selectDaySchedule(schedule: CalendarSchedule, date: LocalDate): CalendarSchedule {
+  const exclusiveEndDate = addDays(date, 2);
+  const timeBlocks = schedule.timeBlocks.filter(({ start, end }) => start < exclusiveEndDate && date < end);
+  return { ...schedule, timeBlocks };
+}
+
 /** Prefers a free staff member who performs the service, and among those one who is at work. */
 function assignStaff(
   occurrence: EventOccurrence,
-  { staff, schedule, storedTimes, plannedTimes }: PlanningState,
+  { staff, getDaySchedule, storedTimes, plannedTimes }: PlanningState,
 ): Assignment {
   const { kind, service, canBeAppointment } = occurrence.event;
   const unbookedStaff = staff.filter(({ id }) => storedTimes.isFree(id, occurrence));
@@ -87,7 +98,8 @@ function assignStaff(
   const freeStaff = unbookedStaff.filter(({ id }) => plannedTimes.isFree(id, occurrence));
   const qualifiedStaff = freeStaff.filter((staffMember) => !service || performsServices(staffMember, [service.id]));
   const [start, end] = [toDateTimeString(occurrence.startMs), toDateTimeString(occurrence.endMs)];
-  // Comparing text spares `listScheduleConflicts` from parsing every time block for every occurrence.
+  const schedule = getDaySchedule(getDatePart(start));
+  // Comparing text spares `listScheduleConflicts` from parsing every time block for every staff member.
   const timeBlocks = schedule.timeBlocks.filter((timeBlock) => timeBlock.start < end && start < timeBlock.end);
 
   const findConflict = ({ id: staffId }: StaffMember): Assignment['conflict'] =>
