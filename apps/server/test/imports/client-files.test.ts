@@ -80,13 +80,25 @@ describe('accented letters', () => {
     expect(warnings).toMatchObject([{ rowNumber: 2, reason: 'garbled_name' }]);
   });
 
-  test.each(['ChloÃ«', 'Chlo\ufffd'])('warns about %s, which another program decoded wrongly', async (name) => {
-    expect((await parseFile(`Naam\n${name}`)).warnings).toMatchObject([{ reason: 'garbled_name', value: name }]);
-  });
+  test.each(['ChloÃ«', 'Ã–zlem', 'YÄ±lmaz', 'MichaÅ‚', 'Chlo\ufffd'])(
+    'warns about %s, which another program decoded wrongly',
+    async (name) => {
+      expect((await parseFile(`Naam\n${name}`)).warnings).toMatchObject([{ reason: 'garbled_name', value: name }]);
+    },
+  );
 
-  test.each(['Anne van ‘t Hof', 'O’Brien', 'Željko Šarić', 'MILOŠ', 'JOÃO', 'Anna • kleur'])(
-    'reads %s without a warning',
-    async (name) => expect(await parseFile(`Naam\n${name}`)).toMatchObject({ clients: [{ name }], warnings: [] }),
+  test.each([
+    'Anne van ‘t Hof',
+    'Hedy d‘Ancona',
+    'Sa‘id',
+    'DE BRUŸN',
+    'O’Brien',
+    'Željko Šarić',
+    'MILOŠ',
+    'JOÃO',
+    'Anna • kleur',
+  ])('reads %s without a warning', async (name) =>
+    expect(await parseFile(`Naam\n${name}`)).toMatchObject({ clients: [{ name }], warnings: [] }),
   );
 });
 

@@ -14,8 +14,12 @@ const FOOTER_PATTERN = /^(totaal|total|aantal|pagina)\b[a-z :]*[\d.]{1,6}( klant
 /** What English and Dutch spreadsheets show for a formula that fails. */
 const FORMULA_ERROR_PATTERN =
   /^#(N\/[AB]|NAME\?|NAAM\?|(DIV\/0|DEEL\/0|REF|VERW|VALUE|WAARDE|NUM|GETAL|NULL|LEEG|SPILL|OVERLOOP|CALC|ERROR)!)$/;
-/** Matches what an unsupported encoding makes of an accented letter, as in `Ana•s`, `RenŽe` and `ChloÃ«`. */
-const GARBLED_LETTER_PATTERN = /\p{L}[•‡ˆ‰Ÿ]|\p{Ll}[‘ŠŽ]|Ã[¡-¿]|\ufffd/u;
+const GARBLED_LETTER_PATTERNS = [
+  // Mac OS Roman read as Windows-1252: `Ana•s`, `RenŽe`, `MŸller` and `Dani‘l`.
+  /\p{L}[•‡ˆ‰]|\p{Ll}[ŠŽŸ]|Ÿ\p{Ll}|[aeiou]‘(?![aiou])/u,
+  // UTF-8 that another program decoded wrongly: `ChloÃ«` and `YÄ±lmaz`.
+  /[ÃÄÅ][¡-¿‚–œ]|\ufffd/u,
+];
 
 export interface ClientRow extends ImportedClient {
   rowNumber: number;
@@ -43,7 +47,7 @@ export function parseClientRow(row: TableRow, mapping: ColumnMapping, columnCoun
     return null;
   }
 
-  if (GARBLED_LETTER_PATTERN.test(name)) addWarning('garbled_name', name);
+  if (GARBLED_LETTER_PATTERNS.some((pattern) => pattern.test(name))) addWarning('garbled_name', name);
 
   const mappedCells = listCells(row, Object.values(mapping).flat());
   for (const cell of mappedCells.filter(isFormulaError)) addWarning('formula_error', cell);
