@@ -269,7 +269,7 @@ test('completes a pending refund after the business was deleted', async () => {
   const rows = await server.database
     .selectFrom('payments')
     .innerJoin('refunds', 'refunds.paymentId', 'payments.id')
-    .select(['businessId', 'appointmentId', 'refunds.status'])
+    .select(['payments.businessId', 'appointmentId', 'refunds.status'])
     .where('checkoutId', '=', checkoutId)
     .execute();
   expect(rows).toEqual([{ businessId: null, appointmentId: null, status: 'succeeded' }]);

@@ -49,6 +49,8 @@ create index on payments (reconcile_at) where reconcile_at is not null;
 create table refunds (
   id uuid primary key default gen_random_uuid(),
   payment_id uuid not null references payments,
+  -- A copy of the payment's, so that an index can find one business's refunds of a period.
+  business_id uuid references businesses on delete set null,
   amount_cents integer not null check (amount_cents > 0),
   status refund_status not null default 'pending',
   -- For the operator, in a dispute. No rule reads it.
@@ -58,3 +60,4 @@ create table refunds (
   created_at timestamptz not null
 );
 create index on refunds (payment_id);
+create index on refunds (business_id, created_at);

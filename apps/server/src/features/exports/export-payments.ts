@@ -46,7 +46,7 @@ export async function exportPayments(
       select 'refund', refunds.created_at, 0, refunds.amount_cents, refunds.provider_ref, appointment_id, sequence_number
       from refunds
       join payments on payments.id = payment_id
-      where business_id = ${businessId} and refunds.status = 'succeeded'
+      where refunds.business_id = ${businessId} and refunds.status = 'succeeded'
     )
     select entries.*, clients.name as client_name, (
       select string_agg(name, ' + ' order by line_index) from appointment_services where appointment_id = appointments.id

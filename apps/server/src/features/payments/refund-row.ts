@@ -22,9 +22,10 @@ export function insertRefundRow(
   paymentId: string,
   refund: RefundRequest,
 ): Promise<RefundRow> {
+  const businessId = transaction.selectFrom('payments').select('businessId').where('id', '=', paymentId);
   return transaction
     .insertInto('refunds')
-    .values({ ...refund, paymentId, createdAt: now })
+    .values({ ...refund, paymentId, businessId, createdAt: now })
     .returningAll()
     .executeTakeFirstOrThrow();
 }
