@@ -28,18 +28,22 @@ const visitSummary = sql<VisitSummary>`(
     (select count(*) from appointments where client_id = clients.id and status = 'no_show') as no_show_count
 )`;
 
-/** Returns the clients after `cursor` in order of creation, so an edit between two pages skips and repeats none. */
-export async function getClientPage(
-  database: Database,
-  businessId: string,
-  { cursor = '0', changedAfter = '0' }: ClientQuery,
-): Promise<ClientPage> {
+export async function getClientPage(database: Database, businessId: string, query: ClientQuery): Promise<ClientPage> {
   // Read before the rows, so that a change between the two queries is sent twice instead of never.
   const { version, totalCount } = await database
     .selectFrom('clients')
     .select(({ fn }) => [fn.max<number | null>('version').as('version'), fn.countAll<number>().as('totalCount')])
     .where('businessId', '=', businessId)
     .executeTakeFirstOrThrow();
+  return { ...(await listClients(database, businessId, query)), version: String(version ?? 0), totalCount };
+}
+
+/** Returns the clients after `cursor` in order of creation, so an edit between two pages skips and repeats none. */
+export async function listClients(
+  database: Database,
+  businessId: string,
+  { cursor = '0', changedAfter = '0' }: ClientQuery,
+): Promise<Pick<ClientPage, 'items' | 'nextCursor'>> {
   const rows = await selectClients(database, businessId)
     .where('version', '>', Number(changedAfter))
     .where('sequenceNumber', '>', Number(cursor))
@@ -51,8 +55,6 @@ export async function getClientPage(
   return {
     items: rows.map(toClient),
     nextCursor: lastRowOfFullPage ? String(lastRowOfFullPage.sequenceNumber) : null,
-    version: String(version ?? 0),
-    totalCount,
   };
 }
 

@@ -3,7 +3,7 @@ import type { CsvFile } from '@salon/api/routes/exports';
 import { formatPhone, hasValidDigitCount } from '@salon/domain/phone';
 import { getDatePart } from '@salon/domain/wall-clock';
 import type { Database } from '../../database/connection';
-import { getClientPage } from '../clients/read-clients';
+import { listClients } from '../clients/read-clients';
 import { createCsvFile, type CsvColumn, type ExportContext } from './create-csv-file';
 
 const COLUMNS: CsvColumn<Client>[] = [
@@ -31,7 +31,7 @@ export async function exportClients({ database, businessId, locale }: ExportCont
 async function* readClientPages(database: Database, businessId: string): AsyncGenerator<Client[]> {
   let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await getClientPage(database, businessId, { cursor });
+    const { items, nextCursor } = await listClients(database, businessId, { cursor });
     yield items;
     cursor = nextCursor ?? undefined;
   } while (cursor);
