@@ -1,7 +1,8 @@
+import { toLocalDate } from '@salon/domain/amsterdam-time';
 import { toDateTimeString } from '@salon/domain/amsterdam-time';
 import type { AppointmentPeriod, CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import type { BusinessWriteContext } from '../../context';
-import { dateHoursJson, openingHoursJson } from '../business/opening-hours';
+import { openingHoursJson, selectDateHoursJson } from '../business/opening-hours';
 import { listActiveStaffMembers } from '../staff/read-staff-members';
 import { listTimeBlocks } from '../time-blocks/read-time-blocks';
 import type { TimeColumns } from './time-columns';
@@ -11,6 +12,7 @@ export async function loadCalendarSchedule(
   { transaction, business }: BusinessWriteContext,
   range: { start: Date; end: Date },
 ): Promise<CalendarSchedule> {
+  const dateHoursJson = selectDateHoursJson({ from: toLocalDate(range.start), to: toLocalDate(range.end) });
   const rulesQuery = transaction
     .selectFrom('businesses')
     .select(['minNoticeMinutes', openingHoursJson.as('openingHours'), dateHoursJson.as('dateHours')])

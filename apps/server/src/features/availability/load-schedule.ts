@@ -8,7 +8,7 @@ import { MAX_BUSY_SPAN_MS, MAX_TOTAL_BUFFER_MS, type ServiceTiming } from '@salo
 import { performsServices, type StaffServices } from '@salon/domain/staff-services';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { openingHoursJson } from '../business/opening-hours';
+import { openingHoursJson, selectDateHoursJson } from '../business/opening-hours';
 import { excludeOverdueHolds } from './exclude-overdue-holds';
 
 export interface ScheduleQuery extends AvailabilityQuery {
@@ -44,11 +44,7 @@ export async function loadSchedule(database: Database, query: ScheduleQuery): Pr
   const { rows } = await sql<BusinessSchedule>`
     select published, min_notice_minutes, booking_horizon_days, slot_step_minutes,
       ${openingHoursJson} as opening_hours,
-      to_json(array(
-        select json_build_object('date', date, 'hours', hours)
-        from date_hours
-        where business_id = businesses.id and date between ${query.from} and ${query.to}
-      )) as date_hours,
+      ${selectDateHoursJson(query)} as date_hours,
       to_json(array(
         select json_build_object(
           'id', id,

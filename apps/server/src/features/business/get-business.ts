@@ -3,13 +3,13 @@ import type { Business } from '@salon/api/routes/business';
 import { TIME_ZONE } from '@salon/domain/amsterdam-time';
 import type { ServerContext } from '../../context';
 import { getBookingPageUrl } from '../../public-urls';
-import { dateHoursJson, openingHoursJson } from './opening-hours';
+import { openingHoursJson, selectDateHoursJson } from './opening-hours';
 
 export async function getBusiness({ database, config }: ServerContext, businessId: string): Promise<Business> {
   const business = await database
     .selectFrom('businesses')
     .selectAll()
-    .select([openingHoursJson.as('openingHours'), dateHoursJson.as('dateHours')])
+    .select([openingHoursJson.as('openingHours'), selectDateHoursJson().as('dateHours')])
     .where('id', '=', businessId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Business', businessId));
 

@@ -1,5 +1,6 @@
+import type { DateRange } from '@salon/api/schemas/time';
 import type { DateHours, WeekdayHours } from '@salon/domain/opening-hours';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { BusinessWriteContext } from '../../context';
 
 /** A subquery for the opening hours of the enclosing query's `businesses` row. */
@@ -11,12 +12,15 @@ export const openingHoursJson = sql<WeekdayHours[]>`to_json(array(
 ))`;
 
 /** A subquery for the date-specific hours of the enclosing query's `businesses` row. */
-export const dateHoursJson = sql<DateHours[]>`to_json(array(
-  select json_build_object('date', date, 'hours', hours)
-  from date_hours
-  where business_id = businesses.id
-  order by date
-))`;
+export function selectDateHoursJson(dateRange?: DateRange): RawBuilder<DateHours[]> {
+  const isInRange = dateRange ? sql`date between ${dateRange.from} and ${dateRange.to}` : sql`true`;
+  return sql`to_json(array(
+    select json_build_object('date', date, 'hours', hours)
+    from date_hours
+    where business_id = businesses.id and ${isInRange}
+    order by date
+  ))`;
+}
 
 export async function replaceOpeningHours(
   { transaction, business }: BusinessWriteContext,
