@@ -1,5 +1,4 @@
-import { toLocalDate } from '@salon/domain/amsterdam-time';
-import { toDateTimeString } from '@salon/domain/amsterdam-time';
+import { toDateTimeString, toLocalDate } from '@salon/domain/amsterdam-time';
 import type { AppointmentPeriod, CalendarSchedule } from '@salon/domain/schedule-conflicts';
 import type { BusinessWriteContext } from '../../context';
 import { openingHoursJson, selectDateHoursJson } from '../business/opening-hours';
