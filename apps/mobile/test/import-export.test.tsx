@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createTestAppointment, createTestBusiness, listAppointments } from '@salon/server/test/factories';
 import {
   createCalendarFile,
@@ -5,7 +6,7 @@ import {
   createTextFile,
   listClientDetails,
 } from '@salon/server/test/import-files';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
 import { server } from './support/server';
 import { createTestDevice } from './support/test-device';
@@ -157,6 +158,31 @@ describe('calendar link', () => {
 
     const [url] = device.dependencies.copyText.mock.calls[0];
     expect(await (await fetch(url)).text()).toContain('BEGIN:VCALENDAR');
+  });
+
+  test('keeps a new link when the response to an earlier refetch arrives after it', async () => {
+    const heldResponses = [];
+    let isHolding = false;
+    const device = createTestDevice({
+      async fetch(url, init) {
+        const response = await fetch(url, init);
+        const isHeld = isHolding && init.method === 'GET' && url.endsWith('/calendar-feed');
+        return isHeld ? new Promise((resolve) => heldResponses.push(() => resolve(response))) : response;
+      },
+    });
+    await renderApp({ url: '/calendar-feed', session: (await createTestBusiness(server)).session, device });
+    await screen.findByText('Create a link');
+    isHolding = true;
+    await setOnline(device, false);
+    await setOnline(device, true);
+    await waitFor(() => expect(heldResponses).not.toHaveLength(0));
+
+    await pressButton('Create a link');
+    await screen.findByText('Your link is ready');
+    for (const deliverResponse of heldResponses) deliverResponse();
+    await act(() => setTimeout(50));
+
+    expect(screen.getByText('Your link is ready')).toBeOnTheScreen();
   });
 
   test('turns the link off after a confirmation', async () => {

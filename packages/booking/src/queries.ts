@@ -6,7 +6,7 @@ import type { Availability, PublicBusiness } from '@salon/api/routes/public-busi
 import type { PublicWaitlistEntry } from '@salon/api/routes/waitlist';
 import type { DatePage } from '@salon/domain/date-pages';
 import { SECOND_MS } from '@salon/domain/duration';
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 type AvailabilityRequest = RouteRequest<'GET /api/public/businesses/:slug/availability'>;
 
@@ -73,6 +73,12 @@ export function getWaitlistEntryQueryOptions(
     queryFn: () => api.request('GET /api/public/waitlist/:token', { params: { token } }).catch(convertNotFoundToNull),
     staleTime,
   };
+}
+
+/** Stores the result of a write. A refetch in flight can be older than the write, and would overwrite it. */
+export async function replaceQueryData(queryClient: QueryClient, queryKey: QueryKey, data: unknown): Promise<void> {
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData(queryKey, data);
 }
 
 /** Stores the response of a write, and refreshes the lists that it affects. */

@@ -18,7 +18,7 @@ import { QueryScreen } from '../components/query-screen';
 import { ResultHeader } from '../components/result-header';
 import { getWaitlistPickTimeHref } from '../hrefs';
 import { createLinkProps } from '../link-props';
-import { getWaitlistEntryQueryOptions } from '../queries';
+import { getWaitlistEntryQueryOptions, replaceQueryData } from '../queries';
 
 export function WaitlistEntryScreen(): ReactNode {
   const { t } = useLingui();
@@ -58,8 +58,8 @@ function ActiveEntry({ entry, onLeft }: { entry: PublicWaitlistEntry; onLeft: ()
   const details = [business.name, joinServiceNames(entry.serviceNames), staffName && t`with ${staffName}`];
   const leaveWaitlist = useMutation({
     mutationFn: () => api.request('DELETE /api/public/waitlist/:token', { params: { token } }),
-    onSuccess() {
-      queryClient.setQueryData(getWaitlistEntryQueryOptions(api, token).queryKey, null);
+    async onSuccess() {
+      await replaceQueryData(queryClient, getWaitlistEntryQueryOptions(api, token).queryKey, null);
       onLeft();
     },
   });

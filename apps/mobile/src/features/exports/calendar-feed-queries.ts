@@ -1,4 +1,5 @@
 import type { CalendarFeed } from '@salon/api/routes/exports';
+import { replaceQueryData } from '@salon/booking/queries';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../session/session-context';
 
@@ -19,7 +20,7 @@ export function useCalendarFeed(): UseQueryResult<CalendarFeed> {
 export function useCalendarFeedWrites(): CalendarFeedWrites {
   const api = useApi();
   const queryClient = useQueryClient();
-  const storeFeed = (feed: CalendarFeed): unknown => queryClient.setQueryData(queryKey, feed);
+  const storeFeed = (feed: CalendarFeed): Promise<void> => replaceQueryData(queryClient, queryKey, feed);
   return {
     createUrl: () => api.request('POST /api/calendar-feed', {}).then(storeFeed),
     revokeUrl: () => api.request('DELETE /api/calendar-feed', {}).then(storeFeed),
